@@ -1,0 +1,10 @@
+import type { ProductId } from './billing';
+import type { StoreProductReference } from '../../modules/store-billing';
+
+/** The identifiers registered in App Store Connect and in the Play Console. */
+export const STORE_PRODUCTS: Record<ProductId, StoreProductReference> = {
+  oneOff: { id: 'uk.backbench.app.oneoff', isSubscription: false },
+  annual: { id: 'uk.backbench.app.annual', isSubscription: true },
+};
+
+export const PRODUCT_IDS: ProductId[] = ['oneOff', 'annual'];
