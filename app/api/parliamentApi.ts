@@ -22,6 +22,8 @@ export interface ActivityPageRequest {
   searchText?: string;
 }
 
+export const MAX_MATCH_COUNT = 200;
+
 /** `tooMany` stands for more than `MAX_MATCH_COUNT` matches, which are not fetched. */
 export type SearchResult<Match> = Match[] | 'tooMany';
 

@@ -1,0 +1,103 @@
+import * as v from 'valibot';
+
+import { NOT_RECORDED } from '../model/messages';
+import type { Role } from '../model/profile';
+import { getCommitteeUrl, getMemberPageUrl } from '../model/recordUrls';
+import { type Client, HOSTS } from './client';
+import { removeDuplicates, sortDescending } from './collections';
+import { LORDS_HOUSE_ID } from './membersApi';
+import {
+  createEnvelopeSchema,
+  createOptionalRowsSchema,
+  createRowsSchema,
+  optionalDate,
+  optionalNumber,
+  optionalText,
+} from './schemas';
+
+const entrySchema = v.object({
+  id: v.number(),
+  house: optionalNumber,
+  name: optionalText,
+  startDate: optionalDate,
+  endDate: optionalDate,
+  additionalInfo: optionalText,
+});
+
+const optionalEntries = createOptionalRowsSchema(entrySchema);
+
+const biographySchema = createEnvelopeSchema(
+  v.object({
+    houseMemberships: createRowsSchema(entrySchema),
+    representations: optionalEntries,
+    partyAffiliations: optionalEntries,
+    committeeMemberships: optionalEntries,
+    governmentPosts: optionalEntries,
+    oppositionPosts: optionalEntries,
+    otherPosts: optionalEntries,
+  }),
+);
+
+export type Biography = v.InferOutput<typeof biographySchema>;
+export type BiographyEntry = v.InferOutput<typeof entrySchema>;
+
+export function fetchBiography(client: Client, memberId: number): Promise<Biography> {
+  const path = `/api/Members/${memberId}/Biography`;
+  return client.fetchJson({ host: HOSTS.members, path, schema: biographySchema });
+}
+
+/** Returns the roles by start date, newest first. */
+export async function getRoles(client: Client, memberId: number): Promise<Role[]> {
+  const biography = await fetchBiography(client, memberId);
+  const toRoles = (entries: BiographyEntry[], kind: Role['kind']): Role[] =>
+    entries
+      .filter((entry) => !isLordsRole(entry, biography))
+      .map((entry) => toRole(memberId, entry, kind));
+
+  const { committeeMemberships } = biography;
+  const roles = [
+    ...toRoles(biography.governmentPosts, 'government'),
+    ...toRoles(biography.oppositionPosts, 'opposition'),
+    ...toRoles(biography.otherPosts, 'other'),
+    ...toRoles(committeeMemberships.filter(isBillCommittee), 'billCommittee'),
+    ...toRoles(
+      committeeMemberships.filter((entry) => !isBillCommittee(entry)),
+      'committee',
+    ),
+  ];
+  return sortDescending(
+    removeDuplicates(roles, (role) => role.id),
+    (role) => [role.start ?? ''],
+  );
+}
+
+// The plural, as in "Consolidation Bills", names a permanent committee.
+function isBillCommittee(entry: BiographyEntry): boolean {
+  return /\bBill\b/.test(entry.name ?? '');
+}
+
+function isLordsRole({ house, startDate }: BiographyEntry, biography: Biography): boolean {
+  if (house === LORDS_HOUSE_ID) return true;
+  if (startDate === null) return false;
+  return biography.houseMemberships.some(
+    (membership) =>
+      membership.house === LORDS_HOUSE_ID &&
+      membership.startDate !== null &&
+      membership.startDate <= startDate &&
+      startDate <= (membership.endDate ?? startDate),
+  );
+}
+
+function toRole(memberId: number, entry: BiographyEntry, kind: Role['kind']): Role {
+  const { id, startDate, endDate, additionalInfo } = entry;
+  return {
+    // The source's id names the post or committee, and repeats across periods.
+    id: [kind, id, startDate, endDate, additionalInfo].join('-'),
+    kind,
+    name: entry.name ?? NOT_RECORDED,
+    detail: additionalInfo,
+    start: startDate,
+    end: endDate,
+    sourceUrl: kind === 'committee' ? getCommitteeUrl(id) : getMemberPageUrl(memberId, 'career'),
+  };
+}
