@@ -1,0 +1,25 @@
+import { addCalendarDays, type CalendarDate, getToday } from '../../../app/model/calendarDate';
+import type { Dataset } from './dataset';
+import { createCalendar } from './sample/calendar';
+import { createBills } from './sample/createBills';
+import { createDivisions } from './sample/createDivisions';
+import { createHouse } from './sample/createHouse';
+import { createPostcodeIndex } from './sample/createPostcodeIndex';
+import { createQuestions } from './sample/createQuestions';
+import { createSpeeches } from './sample/createSpeeches';
+
+/** Returns new records on each call. Their content depends only on `today`. */
+export function createSampleDataset(today: CalendarDate = getToday()): Dataset {
+  const calendar = createCalendar(today);
+  const { members, seats } = createHouse(calendar);
+  return {
+    members,
+    seats,
+    ...createPostcodeIndex(),
+    divisions: createDivisions(calendar),
+    speeches: createSpeeches(members, calendar),
+    questions: createQuestions(members, calendar),
+    bills: createBills(calendar),
+    lastSittingDate: addCalendarDays(today, -3),
+  };
+}

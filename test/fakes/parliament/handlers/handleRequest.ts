@@ -1,0 +1,23 @@
+import type { Dataset } from '../dataset';
+import { BILLS_ROUTES } from './bills';
+import { HANSARD_ROUTES } from './hansard';
+import { MEMBERS_ROUTES } from './members';
+import { QUESTIONS_ROUTES } from './questions';
+import type { FakeResponse, Route } from './route';
+import { VOTES_ROUTES } from './votes';
+
+const ROUTES_BY_HOST: Record<string, Route[]> = {
+  'members-api.parliament.uk': MEMBERS_ROUTES,
+  'commonsvotes-api.parliament.uk': VOTES_ROUTES,
+  'hansard-api.parliament.uk': HANSARD_ROUTES,
+  'questions-statements-api.parliament.uk': QUESTIONS_ROUTES,
+  'bills-api.parliament.uk': BILLS_ROUTES,
+};
+
+export function handleRequest(dataset: Dataset, url: URL): FakeResponse {
+  for (const route of ROUTES_BY_HOST[url.hostname] ?? []) {
+    const match = url.pathname.match(route.path);
+    if (match) return route.handle({ dataset, query: url.searchParams, id: Number(match[1]) });
+  }
+  return { status: 404, body: '' };
+}

@@ -1,0 +1,145 @@
+import type { Dataset, MemberRecord, SeatRecord } from '../dataset';
+import { getCyclicItem, getTextHash } from '../hash';
+import { findMember, getLatestMembership } from '../membership';
+import { drawPortrait } from '../portraits/drawPortrait';
+import { getHouseId, toHistoryJson, toMemberJson, toMembershipJson } from './memberJson';
+import { toBiographyJson, toContactJson, toInterestsJson } from './profileJson';
+import {
+  compareText,
+  createJsonResponse,
+  createNotFoundResponse,
+  type FakeResponse,
+  getPageRange,
+  getParameter,
+  type JsonObject,
+  matchesParameter,
+  type Route,
+  type RouteRequest,
+  wrapValue,
+} from './route';
+import { includesText } from './textSearch';
+
+const POSTCODE_PATTERN = /^([A-Z]{1,2}\d[A-Z\d]?) ?(\d[A-Z]{2})?$/;
+
+function createSearchResponse<Row>(
+  query: URLSearchParams,
+  rows: Row[],
+  toJson: (row: Row) => JsonObject,
+  { resultType, resultContext = '' }: { resultType: string; resultContext?: string },
+): FakeResponse {
+  const { skip, take } = getPageRange(query, { defaultTake: 20, maxTake: 20 });
+  return createJsonResponse({
+    items: rows.slice(skip, skip + take).map((row) => wrapValue(toJson(row))),
+    totalResults: rows.length,
+    resultContext,
+    skip,
+    take,
+    links: [],
+    resultType: rows.length > 0 ? resultType : 'None',
+  });
+}
+
+/** Returns every period for which a member held the seat, newest first. */
+function getRepresentations(
+  dataset: Dataset,
+  seatId: number,
+): { isCurrent: boolean; json: JsonObject }[] {
+  return dataset.members
+    .filter((member) => member.memberships.some(({ seat }) => seat?.id === seatId))
+    .flatMap((member) => member.memberships.map((membership) => ({ member, membership })))
+    .filter(({ membership }) => membership.seat?.id === seatId)
+    .sort((first, second) => compareText(second.membership.startDate, first.membership.startDate))
+    .map(({ member, membership }) => ({
+      isCurrent: membership.endDate === null,
+      json: {
+        member: wrapValue(toMemberJson(member)),
+        representation: toMembershipJson(membership),
+      },
+    }));
+}
+
+function toSeatJson(dataset: Dataset, seat: SeatRecord): JsonObject {
+  const current = getRepresentations(dataset, seat.id).find(({ isCurrent }) => isCurrent);
+  return {
+    id: seat.id,
+    name: seat.name,
+    startDate: '1983-06-09T00:00:00',
+    endDate: null,
+    currentRepresentation: current?.json ?? null,
+  };
+}
+
+function searchSeats({ dataset, query }: RouteRequest): FakeResponse {
+  const searchText = getParameter(query, 'searchText');
+  const toJson = (seat: SeatRecord): JsonObject => toSeatJson(dataset, seat);
+  const [, outwardCode, inwardCode] = searchText?.toUpperCase().match(POSTCODE_PATTERN) ?? [];
+  if (!outwardCode) {
+    const seats = dataset.seats.filter((seat) => includesText(seat.name, searchText));
+    return createSearchResponse(query, seats, toJson, { resultType: 'ConstituencyName' });
+  }
+
+  const postcode = inwardCode ? `${outwardCode} ${inwardCode}` : outwardCode;
+  const seatIds = dataset.seatIdsByPostcode[postcode] ?? [
+    getCyclicItem(dataset.fallbackSeatIds, getTextHash(outwardCode)),
+  ];
+  const seats = dataset.seats.filter((seat) => seatIds.includes(seat.id));
+  return createSearchResponse(query, seats, toJson, {
+    resultType: inwardCode ? 'FullPostcode' : 'PartialPostcode',
+    resultContext: `Result(s) were found based on the postcode ${postcode}.`,
+  });
+}
+
+function searchMembers({ dataset, query }: RouteRequest): FakeResponse {
+  const name = getParameter(query, 'Name');
+  const house = getParameter(query, 'House');
+  const isCurrentMember = getParameter(query, 'IsCurrentMember');
+  const members = dataset.members
+    .filter((member) => {
+      const membership = getLatestMembership(member);
+      return (
+        includesText(member.displayName, name) &&
+        matchesParameter(house, getHouseId(membership)) &&
+        matchesParameter(isCurrentMember, String(membership.endDate === null))
+      );
+    })
+    .sort((first, second) => compareText(first.listName, second.listName));
+  return createSearchResponse(query, members, toMemberJson, { resultType: 'MemberName' });
+}
+
+function listHistories({ dataset, query }: RouteRequest): FakeResponse {
+  const memberIds = query.getAll('ids').map(Number);
+  const members = dataset.members.filter((member) => memberIds.includes(member.id));
+  return createJsonResponse(members.map((member) => wrapValue(toHistoryJson(member))));
+}
+
+function listRepresentations({ dataset, id }: RouteRequest): FakeResponse {
+  return createJsonResponse(wrapValue(getRepresentations(dataset, id).map(({ json }) => json)));
+}
+
+function getThumbnail({ dataset, id }: RouteRequest): FakeResponse {
+  return findMember(dataset, id)?.hasPhoto
+    ? { status: 200, body: drawPortrait(id), contentType: 'image/svg+xml' }
+    : createNotFoundResponse(id);
+}
+
+function createMemberHandler(toJson: (member: MemberRecord) => unknown): Route['handle'] {
+  return ({ dataset, id }) => {
+    const member = findMember(dataset, id);
+    return member ? createJsonResponse(wrapValue(toJson(member))) : createNotFoundResponse(id);
+  };
+}
+
+export const MEMBERS_ROUTES: Route[] = [
+  { path: /^\/api\/Location\/Constituency\/Search$/, handle: searchSeats },
+  { path: /^\/api\/Location\/Constituency\/(\d+)\/Representations$/, handle: listRepresentations },
+  { path: /^\/api\/Members\/Search$/, handle: searchMembers },
+  { path: /^\/api\/Members\/History$/, handle: listHistories },
+  { path: /^\/api\/Members\/(\d+)$/, handle: createMemberHandler(toMemberJson) },
+  { path: /^\/api\/Members\/(\d+)\/Biography$/, handle: createMemberHandler(toBiographyJson) },
+  {
+    path: /^\/api\/Members\/(\d+)\/RegisteredInterests$/,
+    handle: createMemberHandler(toInterestsJson),
+  },
+  { path: /^\/api\/Members\/(\d+)\/Contact$/, handle: createMemberHandler(toContactJson) },
+  { path: /^\/api\/Members\/(\d+)\/Thumbnail$/, handle: getThumbnail },
+];
