@@ -1,8 +1,5 @@
 import * as v from 'valibot';
 
-import { NOT_RECORDED } from '../model/messages';
-import type { Role } from '../model/profile';
-import { getCommitteeUrl, getMemberPageUrl } from '../model/recordUrls';
 import { type Client, HOSTS } from './client';
 import { removeDuplicates, sortDescending } from './collections';
 import { LORDS_HOUSE_ID } from './membersApi';
@@ -14,6 +11,9 @@ import {
   optionalNumber,
   optionalText,
 } from './schemas';
+import { NOT_RECORDED } from '../model/messages';
+import type { Role } from '../model/profile';
+import { getCommitteeUrl, getMemberPageUrl } from '../model/recordUrls';
 
 const entrySchema = v.object({
   id: v.number(),
@@ -55,11 +55,14 @@ export async function getRoles(client: Client, memberId: number): Promise<Role[]
       .map((entry) => toRole(memberId, entry, kind));
 
   const { committeeMemberships } = biography;
+  const billCommittees = committeeMemberships
+    .filter(isBillCommittee)
+    .map((entry) => removePlaceholderDates(entry, biography));
   const roles = [
     ...toRoles(biography.governmentPosts, 'government'),
     ...toRoles(biography.oppositionPosts, 'opposition'),
     ...toRoles(biography.otherPosts, 'other'),
-    ...toRoles(committeeMemberships.filter(isBillCommittee), 'billCommittee'),
+    ...toRoles(billCommittees, 'billCommittee'),
     ...toRoles(
       committeeMemberships.filter((entry) => !isBillCommittee(entry)),
       'committee',
@@ -74,6 +77,14 @@ export async function getRoles(client: Client, memberId: number): Promise<Role[]
 // The plural, as in "Consolidation Bills", names a permanent committee.
 function isBillCommittee(entry: BiographyEntry): boolean {
   return /\bBill\b/.test(entry.name ?? '');
+}
+
+// The source has bill committees dated 1929, long before the member entered Parliament.
+function removePlaceholderDates(entry: BiographyEntry, biography: Biography): BiographyEntry {
+  const { endDate } = entry;
+  const [firstDate] = biography.houseMemberships.flatMap(({ startDate }) => startDate ?? []).sort();
+  const isPlaceholder = endDate !== null && firstDate !== undefined && endDate < firstDate;
+  return isPlaceholder ? { ...entry, startDate: null, endDate: null } : entry;
 }
 
 function isLordsRole({ house, startDate }: BiographyEntry, biography: Biography): boolean {
@@ -96,7 +107,8 @@ function toRole(memberId: number, entry: BiographyEntry, kind: Role['kind']): Ro
     kind,
     name: entry.name ?? NOT_RECORDED,
     detail: additionalInfo,
-    start: startDate,
+    // A few entries start after they end.
+    start: startDate && endDate && startDate > endDate ? null : startDate,
     end: endDate,
     sourceUrl: kind === 'committee' ? getCommitteeUrl(id) : getMemberPageUrl(memberId, 'career'),
   };

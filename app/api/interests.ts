@@ -1,8 +1,5 @@
 import * as v from 'valibot';
 
-import type { CalendarDate } from '../model/calendarDate';
-import { NOT_RECORDED } from '../model/messages';
-import type { Interest, InterestCategory } from '../model/profile';
 import { type Client, HOSTS } from './client';
 import {
   createEnvelopeSchema,
@@ -12,6 +9,9 @@ import {
   optionalMultilineText,
   optionalText,
 } from './schemas';
+import type { CalendarDate } from '../model/calendarDate';
+import { NOT_RECORDED } from '../model/messages';
+import type { Interest, InterestCategory } from '../model/profile';
 
 const entryFields = { id: v.number(), interest: optionalMultilineText, deletedWhen: optionalText };
 

@@ -1,9 +1,5 @@
 import * as v from 'valibot';
 
-import type { CalendarDate } from '../model/calendarDate';
-import type { Member, ServicePeriod } from '../model/member';
-import { NOT_RECORDED } from '../model/messages';
-import { RequestError } from '../model/requestError';
 import { type Biography, type BiographyEntry, fetchBiography } from './biography';
 import { type Client, HOSTS } from './client';
 import { removeDuplicates, sortDescending } from './collections';
@@ -16,6 +12,10 @@ import {
   optionalNumber,
   optionalText,
 } from './schemas';
+import type { CalendarDate } from '../model/calendarDate';
+import type { Member, ServicePeriod } from '../model/member';
+import { NOT_RECORDED } from '../model/messages';
+import { RequestError } from '../model/requestError';
 
 const membershipSchema = v.object({
   house: v.number(),
@@ -104,6 +104,7 @@ export function toMember(client: Client, row: MemberRow): Member {
     status: isLastInCommons(row) && membership.membershipEndDate === null ? 'current' : 'former',
     latestService: toServicePeriod(membership),
     peerSince: null,
+    lastFetched: Date.now(),
   };
 }
 

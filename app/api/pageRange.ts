@@ -1,3 +1,5 @@
+import { removeDuplicates } from './collections';
+import type { ActivityPageRequest } from './parliamentApi';
 import type { ActivityItem, ActivityPage } from '../model/activity';
 import {
   addCalendarDays,
@@ -8,8 +10,6 @@ import {
   getMonthStart,
   getToday,
 } from '../model/calendarDate';
-import { removeDuplicates } from './collections';
-import type { ActivityPageRequest } from './parliamentApi';
 
 export interface PageRange {
   endDate: CalendarDate;

@@ -1,9 +1,5 @@
 import * as v from 'valibot';
 
-import type { ActivityPage, SpeechItem } from '../model/activity';
-import { getLaterDate } from '../model/calendarDate';
-import { NOT_RECORDED } from '../model/messages';
-import { getMemberPageUrl, getSpeechUrl } from '../model/recordUrls';
 import { type Client, HOSTS, prefixQuery } from './client';
 import { sortDescending } from './collections';
 import type { Query } from './fetchJson';
@@ -19,6 +15,10 @@ import {
   requiredDate,
   requiredText,
 } from './schemas';
+import type { ActivityPage, SpeechItem } from '../model/activity';
+import { getLaterDate } from '../model/calendarDate';
+import { NOT_RECORDED } from '../model/messages';
+import { getMemberPageUrl, getSpeechUrl } from '../model/recordUrls';
 
 const BATCH_SIZE = 50;
 

@@ -1,11 +1,5 @@
 import * as v from 'valibot';
 
-import type { ActivityPage, MemberVote, VoteItem } from '../model/activity';
-import { addCalendarDays, type CalendarDate, getLaterDate } from '../model/calendarDate';
-import { getDivisionOutcome } from '../model/divisionOutcome';
-import { NOT_RECORDED } from '../model/messages';
-import { getDivisionUrl } from '../model/recordUrls';
-import { collapseWhitespace } from '../model/whitespace';
 import { type Client, HOSTS, prefixQuery } from './client';
 import { sortDescending } from './collections';
 import { createMalformedBodyError, type Query } from './fetchJson';
@@ -20,6 +14,12 @@ import {
   type RowList,
   timestamp,
 } from './schemas';
+import type { ActivityPage, MemberVote, VoteItem } from '../model/activity';
+import { addCalendarDays, type CalendarDate, getLaterDate } from '../model/calendarDate';
+import { getDivisionOutcome } from '../model/divisionOutcome';
+import { NOT_RECORDED } from '../model/messages';
+import { getDivisionUrl } from '../model/recordUrls';
+import { collapseWhitespace } from '../model/whitespace';
 
 // The Commons Votes API caps take at 25 and returns no total count.
 const BATCH_SIZE = 25;
@@ -60,10 +60,11 @@ export async function getVotePage(
 ): Promise<ActivityPage> {
   const memberId = request.member.id;
   const range = getPageRange(request);
+  const titleParts = splitAtApostrophes(request.searchText ?? '');
   const query = {
     // The source may read endDate as midnight, which would exclude that day's divisions.
     endDate: addCalendarDays(range.anchorDate, 1),
-    searchTerm: request.searchText && collapseWhitespace(request.searchText),
+    searchTerm: sortDescending(titleParts, (part) => [part.length])[0],
   };
   const divisionList = createList(client, 'search', query, divisionListSchema);
   const recordList = createList(
@@ -80,10 +81,22 @@ export async function getVotePage(
   ]);
 
   const items = joinVotes(memberId, divisions.rows, records.rows).filter(
-    (item) => item.date <= range.anchorDate,
+    (item) => item.date <= range.anchorDate && includesTitleParts(item.title, titleParts),
   );
   const completeFrom = getLaterDate(divisions.completeFrom ?? '', records.completeFrom ?? '');
   return createPage(range, items, completeFrom || null);
+}
+
+// Titles mix straight and curly apostrophes, so the source is sent only the longest part of the
+// search text and the device checks the other parts.
+function splitAtApostrophes(searchText: string): string[] {
+  return searchText.split(/['‘’]/).map(collapseWhitespace).filter(Boolean);
+}
+
+function includesTitleParts(title: string, parts: string[]): boolean {
+  return (
+    parts.length < 2 || parts.every((part) => title.toLowerCase().includes(part.toLowerCase()))
+  );
 }
 
 // Any bad row fails the response, because a dropped row would read as "No vote recorded".

@@ -76,7 +76,7 @@ const NAME_QUALIFIER = /\((?![a-z]{1,2}\))[^()]*\)|\[[^[\]]*\]/g;
 const PROCEDURAL_MOTION =
   /\b(reasons committee|programme motion|closure|allocation of time|money resolution|business of the house)\b/;
 const LORDS_STAGE =
-  /\blords['’]? (amendments?|message|reasons?)\b|\bla ?\d|\bwith the lords\b|\) in lieu\b|\b(to insist|insists) on\b/;
+  /\blords['’]? (amendments?|message|reasons?)\b|\bla ?\d|\bwith the lords\b|\) in lieu\b|\b(to insist|insists)\b/;
 const NUMBERED_AMENDMENT = /\bamendments? (no\.? ?)?\d{1,3}[a-z]?\b/;
 const LETTERED_AMENDMENT = /\bamendments? \([a-z]{1,2}\)/;
 const UNLABELLED_AMENDMENT =
