@@ -1,10 +1,11 @@
-import { createParliamentApi } from '../../../app/api/createParliamentApi';
-import type { ParliamentApi } from '../../../app/api/parliamentApi';
 import { createSampleDataset } from './createSampleDataset';
 import type { Dataset } from './dataset';
 import { handleRequest } from './handlers/handleRequest';
 import type { FakeResponse } from './handlers/route';
-import { getPortraitUrl } from './portraits/drawPortrait';
+import { findMember } from './membership';
+import { createPortraitUrl } from './portraits/drawPortrait';
+import { createParliamentApi } from '../../../app/api/createParliamentApi';
+import type { ParliamentApi } from '../../../app/api/parliamentApi';
 
 export type Condition = 'normal' | 'slow' | 'offline' | 'rateLimited' | 'error';
 
@@ -37,6 +38,9 @@ export interface FakeParliament {
   addRule(rule: Rule): void;
   clearRules(): void;
 }
+
+// Fails to load, as the real thumbnail of a member without a photo does.
+const MISSING_IMAGE_URL = 'data:image/png;base64,';
 
 const CONDITION_EFFECTS: Record<Condition, Pick<Rule, 'delayMs' | 'response'>> = {
   normal: {},
@@ -95,6 +99,12 @@ export function createFakeParliament({
       contentType = 'text/plain',
     } = response ?? handleRequest(dataset, parsedUrl);
     return new Response(body, { status, headers: { 'Content-Type': contentType } });
+  }
+
+  function getPortraitUrl(memberId: number): string {
+    return findMember(dataset, memberId)?.hasPhoto
+      ? createPortraitUrl(memberId)
+      : MISSING_IMAGE_URL;
   }
 
   return {

@@ -1,12 +1,13 @@
 import type { House } from '../../../app/model/activity';
 import type { CalendarDate } from '../../../app/model/calendarDate';
 
+/** Shared between datasets. To change a party, assign a new record to `MemberRecord.party`. */
 export interface PartyRecord {
-  id: number;
-  name: string;
-  abbreviation: string;
+  readonly id: number;
+  readonly name: string;
+  readonly abbreviation: string;
   /** Hexadecimal, without `#`. */
-  color: string | null;
+  readonly color: string | null;
 }
 
 export interface SeatRecord {

@@ -79,6 +79,6 @@ export function drawPortrait(memberId: number): string {
   ].join('');
 }
 
-export function getPortraitUrl(memberId: number): string {
+export function createPortraitUrl(memberId: number): string {
   return `data:image/svg+xml;base64,${btoa(drawPortrait(memberId))}`;
 }

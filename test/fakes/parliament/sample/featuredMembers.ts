@@ -4,7 +4,7 @@ import { getSampleSeatId, SAMPLE_MEMBER_IDS as IDS } from '../sampleMemberIds';
 import { createParliamentaryOffice, type MemberFactory, type MemberFields } from './createMember';
 import { createMainInterests, createVeteranInterests } from './interests';
 import { PARTIES } from './parties';
-import { createRoles, MAIN_ROLES, VETERAN_ROLES } from './roles';
+import { createMainRoles, createRoles, createVeteranRoles } from './roles';
 
 type Period = [startDate: CalendarDate, endDate?: CalendarDate];
 
@@ -31,7 +31,7 @@ function createMainFields(today: CalendarDate): MemberFields {
     firstName: 'Priya',
     surname: 'Ashworth',
     party: PARTIES.civic,
-    roles: [...MAIN_ROLES],
+    roles: createMainRoles(),
     interestCategories: createMainInterests(today),
     offices: [
       createParliamentaryOffice('020 7946 0142', 'priya.ashworth@example.org'),
@@ -58,7 +58,7 @@ function createSittingMemberFields(today: CalendarDate): MemberFields[] {
       firstName: 'Alistair',
       surname: 'Penhallow',
       party: PARTIES.union,
-      roles: [...VETERAN_ROLES],
+      roles: createVeteranRoles(),
       interestCategories: createVeteranInterests(today),
     },
     {

@@ -164,6 +164,14 @@ export const HISTORIC_MAIN_SPEECHES = [
     'Eastmere Flooding',
     'I thank the firefighters, farmers and neighbours who worked through Sunday night. The flood defences held in the town centre and failed at Mill Lane. Residents there deserve to know why, and I ask the Secretary of State for an independent review that reports before next winter.',
   ),
+  createChamberSpeech(
+    'Care Home Closures',
+    'Willow Court gave its residents twenty-eight days to find somewhere else to live. The oldest was 101. Nobody can be made to run a business at a loss, but a provider of social care should have to warn the council as soon as it is in difficulty, and not when the removal vans have been booked.',
+  ),
+  createWestminsterHallSpeech(
+    'Careers Advice',
+    'Every sixth-former in Northwold is shown how to apply to university. Those who ask about apprenticeships are handed the address of a website. One application system for both would tell young people, more clearly than any speech of ours, that we value the two routes equally.',
+  ),
   createWestminsterHallSpeech(
     'Demand-responsive Transport',
     'Our on-demand minibus carried nineteen thousand passengers in its first year, and a third of them had never used local bus services before. The pilot ends in March. It would be a pity to prove that something works and then stop doing it.',

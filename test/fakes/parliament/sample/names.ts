@@ -50,7 +50,7 @@ export function generateName(memberId: number): { firstName: string; surname: st
     memberId % 9 === 0
       ? getCyclicItem(WHOLE_SURNAMES, memberId / 9)
       : getCyclicItem(SURNAME_STEMS, memberId * 7) + getCyclicItem(SURNAME_ENDINGS, memberId);
-  return { firstName: getCyclicItem(firstNames, getHash(memberId, 20)), surname };
+  return { firstName: getCyclicItem(firstNames, Math.floor(memberId / 2) * 11), surname };
 }
 
 function generateTownName(index: number): string {

@@ -81,7 +81,7 @@ export function createSupportingMembers(createMember: MemberFactory): MemberReco
       firstName,
       surname,
       party,
-      ...(role && { roles: [role] }),
+      ...(role && { roles: [{ ...role }] }),
     }),
   );
 }
