@@ -29,7 +29,7 @@ function listMainSpeeches(calendar: SampleCalendar): SpeechFields[] {
     ...distributeOverDates(RECENT_MAIN_SPEECHES, recentDates),
     ...distributeOverDates(EARLIER_MAIN_SPEECHES, earlierDates),
     ...distributeOverDates(HISTORIC_MAIN_SPEECHES, serviceDates),
-    { ...MAIDEN_MAIN_SPEECH, date: '2020-01-14' },
+    { ...MAIDEN_MAIN_SPEECH, date: '2019-12-19' },
   ];
 }
 
