@@ -1,0 +1,9 @@
+// Usage: npm run test:contract -- <directory that holds recordings/ and openapi/>
+import './members';
+import './profile';
+import './votes';
+import './speeches';
+import './questions';
+import './bills';
+// Last, because it checks the requests that the other suites made.
+import './requests';
