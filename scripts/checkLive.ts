@@ -1,6 +1,6 @@
 // Usage: npm run check:live -- [postcode of a backbench MP who votes, speaks and tables questions]
-import { runLiveChecks } from './liveChecks';
 import { createParliamentApi } from '../app/api/createParliamentApi';
+import { runLiveChecks } from './liveChecks';
 
 const DEFAULT_POSTCODE = 'BA1 1AA';
 

@@ -1,6 +1,6 @@
 import path from 'node:path';
 
-import { launchBrowser } from './launchBrowser';
+import { launchBrowser } from './preview/launchBrowser';
 
 const OUTPUT_DIRECTORY = path.join(__dirname, '..', 'assets');
 const BRAND_COLOR = '#0A5FD6';

@@ -1,5 +1,9 @@
 import * as v from 'valibot';
 
+import type { ActivityPage, BillItem } from '../model/activity';
+import type { BillDetail, BillStage, BillType } from '../model/activityDetail';
+import { NOT_RECORDED } from '../model/messages';
+import { getBillUrl } from '../model/recordUrls';
 import { type Client, HOSTS } from './client';
 import { removeDuplicates, sortDescending } from './collections';
 import type { Query } from './fetchJson';
@@ -17,10 +21,6 @@ import {
   requiredText,
   timestamp,
 } from './schemas';
-import type { ActivityPage, BillItem } from '../model/activity';
-import type { BillDetail, BillStage, BillType } from '../model/activityDetail';
-import { NOT_RECORDED } from '../model/messages';
-import { getBillUrl } from '../model/recordUrls';
 
 const BATCH_SIZE = 100;
 

@@ -1,5 +1,8 @@
 import * as v from 'valibot';
 
+import { NOT_RECORDED } from '../model/messages';
+import type { Role } from '../model/profile';
+import { getCommitteeUrl, getMemberPageUrl } from '../model/recordUrls';
 import { type Client, HOSTS } from './client';
 import { removeDuplicates, sortDescending } from './collections';
 import { LORDS_HOUSE_ID } from './membersApi';
@@ -11,9 +14,6 @@ import {
   optionalNumber,
   optionalText,
 } from './schemas';
-import { NOT_RECORDED } from '../model/messages';
-import type { Role } from '../model/profile';
-import { getCommitteeUrl, getMemberPageUrl } from '../model/recordUrls';
 
 const entrySchema = v.object({
   id: v.number(),

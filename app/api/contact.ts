@@ -1,5 +1,9 @@
 import * as v from 'valibot';
 
+import { NOT_RECORDED } from '../model/messages';
+import { parsePhoneNumbers } from '../model/phoneNumbers';
+import type { ContactDetails, ContactPoint, Website } from '../model/profile';
+import { isWebUrl } from '../model/recordUrls';
 import { type Client, HOSTS } from './client';
 import { removeDuplicates } from './collections';
 import {
@@ -9,10 +13,6 @@ import {
   optionalMultilineText,
   optionalText,
 } from './schemas';
-import { NOT_RECORDED } from '../model/messages';
-import { parsePhoneNumbers } from '../model/phoneNumbers';
-import type { ContactDetails, ContactPoint, Website } from '../model/profile';
-import { isWebUrl } from '../model/recordUrls';
 
 const contactRowSchema = v.object({
   type: optionalText,

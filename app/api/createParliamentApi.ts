@@ -1,3 +1,4 @@
+import type { ActivityPage } from '../model/activity';
 import { getBillDetail, getBillPage, getBillStages, getBillTypes } from './bills';
 import { getRoles } from './biography';
 import { type Client, HOSTS } from './client';
@@ -14,7 +15,6 @@ import { getDivisionResultText, getLastSittingDate } from './sittings';
 import { getSpeechPage } from './speeches';
 import { getVoters } from './voters';
 import { getVotePage } from './votes';
-import type { ActivityPage } from '../model/activity';
 
 interface ParliamentApiOptions {
   fetch: Fetch;

@@ -1,8 +1,8 @@
 import * as v from 'valibot';
 
+import { RequestError } from '../model/requestError';
 import { rejectOnAbort, throwIfAborted, waitForDelay } from './abort';
 import { createTaskQueue, type RunTask } from './taskQueue';
-import { RequestError } from '../model/requestError';
 
 const REQUEST_TIMEOUT_MS = 15_000;
 const RATE_LIMIT_RETRY_DELAYS_MS = [2_000, 4_000, 8_000];

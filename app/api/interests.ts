@@ -1,5 +1,8 @@
 import * as v from 'valibot';
 
+import type { CalendarDate } from '../model/calendarDate';
+import { NOT_RECORDED } from '../model/messages';
+import type { Interest, InterestCategory } from '../model/profile';
 import { type Client, HOSTS } from './client';
 import {
   createEnvelopeSchema,
@@ -9,9 +12,6 @@ import {
   optionalMultilineText,
   optionalText,
 } from './schemas';
-import type { CalendarDate } from '../model/calendarDate';
-import { NOT_RECORDED } from '../model/messages';
-import type { Interest, InterestCategory } from '../model/profile';
 
 const entryFields = { id: v.number(), interest: optionalMultilineText, deletedWhen: optionalText };
 

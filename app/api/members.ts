@@ -1,5 +1,9 @@
 import * as v from 'valibot';
 
+import type { CalendarDate } from '../model/calendarDate';
+import type { Member, ServicePeriod } from '../model/member';
+import { NOT_RECORDED } from '../model/messages';
+import { RequestError } from '../model/requestError';
 import { type Biography, type BiographyEntry, fetchBiography } from './biography';
 import { type Client, HOSTS } from './client';
 import { removeDuplicates, sortDescending } from './collections';
@@ -12,10 +16,6 @@ import {
   optionalNumber,
   optionalText,
 } from './schemas';
-import type { CalendarDate } from '../model/calendarDate';
-import type { Member, ServicePeriod } from '../model/member';
-import { NOT_RECORDED } from '../model/messages';
-import { RequestError } from '../model/requestError';
 
 const membershipSchema = v.object({
   house: v.number(),

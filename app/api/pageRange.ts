@@ -1,5 +1,3 @@
-import { removeDuplicates } from './collections';
-import type { ActivityPageRequest } from './parliamentApi';
 import type { ActivityItem, ActivityPage } from '../model/activity';
 import {
   addCalendarDays,
@@ -10,6 +8,8 @@ import {
   getMonthStart,
   getToday,
 } from '../model/calendarDate';
+import { removeDuplicates } from './collections';
+import type { ActivityPageRequest } from './parliamentApi';
 
 export interface PageRange {
   endDate: CalendarDate;

@@ -1,6 +1,6 @@
+import { addCalendarDays, type CalendarDate } from '../model/calendarDate';
 import { createMalformedBodyError } from './fetchJson';
 import type { RowList } from './schemas';
-import { addCalendarDays, type CalendarDate } from '../model/calendarDate';
 
 /** One response of a list that is paged by `skip`. */
 export interface Batch<Row> extends RowList<Row> {

@@ -1,5 +1,8 @@
 import * as v from 'valibot';
 
+import type { Answer, Attachment, QuestionDetail } from '../model/activityDetail';
+import { NOT_RECORDED } from '../model/messages';
+import { toWebUrl } from '../model/recordUrls';
 import { type Client, HOSTS } from './client';
 import { getQuestionState, isCorrected, questionFieldsSchema } from './questionFields';
 import {
@@ -9,9 +12,6 @@ import {
   optionalNumber,
   optionalText,
 } from './schemas';
-import type { Answer, Attachment, QuestionDetail } from '../model/activityDetail';
-import { NOT_RECORDED } from '../model/messages';
-import { toWebUrl } from '../model/recordUrls';
 
 const ministerSchema = v.nullish(v.object({ name: optionalText }));
 

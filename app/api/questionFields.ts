@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 
-import { optionalDate, optionalFlag, optionalRawText, optionalText } from './schemas';
 import type { QuestionState } from '../model/activity';
+import { optionalDate, optionalFlag, optionalRawText, optionalText } from './schemas';
 
 /** The fields that a written question has both in a list and in its detail response. */
 export const questionFieldsSchema = v.object({

@@ -1,13 +1,5 @@
 import * as v from 'valibot';
 
-import { type Client, HOSTS } from './client';
-import { sortDescending } from './collections';
-import { createAnswerExcerpt, createListExcerpt } from './listExcerpts';
-import { createPage, getPageRange } from './pageRange';
-import { type DatedRows, fetchRowsConcurrently, type PagedList } from './paging';
-import type { ActivityPageRequest } from './parliamentApi';
-import { getQuestionState, questionFieldsSchema } from './questionFields';
-import { createEnvelopeSchema, createRowListSchema, optionalText, requiredDate } from './schemas';
 import type { ActivityPage, QuestionItem } from '../model/activity';
 import {
   addCalendarDays,
@@ -19,6 +11,14 @@ import {
 import { NOT_RECORDED } from '../model/messages';
 import { getMemberPageUrl, getQuestionUrl } from '../model/recordUrls';
 import { collapseWhitespace } from '../model/whitespace';
+import { type Client, HOSTS } from './client';
+import { sortDescending } from './collections';
+import { createAnswerExcerpt, createListExcerpt } from './listExcerpts';
+import { createPage, getPageRange } from './pageRange';
+import { type DatedRows, fetchRowsConcurrently, type PagedList } from './paging';
+import type { ActivityPageRequest } from './parliamentApi';
+import { getQuestionState, questionFieldsSchema } from './questionFields';
+import { createEnvelopeSchema, createRowListSchema, optionalText, requiredDate } from './schemas';
 
 const BATCH_SIZE = 100;
 const COVERAGE_START_DATE = '2014-01-01';

@@ -1,5 +1,7 @@
 import * as v from 'valibot';
 
+import type { Member, Seat } from '../model/member';
+import { NOT_RECORDED } from '../model/messages';
 import { type Client, HOSTS } from './client';
 import { removeDuplicates } from './collections';
 import { memberSchema, resolveMember, toMember } from './members';
@@ -7,8 +9,6 @@ import { createSearchList, fetchMatches } from './membersApi';
 import { fetchRowsConcurrently, type PagedList } from './paging';
 import type { SearchResult } from './parliamentApi';
 import { createEnvelopeSchema, optionalText } from './schemas';
-import type { Member, Seat } from '../model/member';
-import { NOT_RECORDED } from '../model/messages';
 
 const representationSchema = v.object({ member: memberSchema });
 

@@ -1,10 +1,10 @@
 import * as v from 'valibot';
 
+import type { CalendarDate } from '../model/calendarDate';
+import { getPlainText } from '../model/markup';
 import { type Client, HOSTS, prefixQuery } from './client';
 import type { ParliamentApi } from './parliamentApi';
 import { createRowsSchema, optionalRawText, requiredDate } from './schemas';
-import type { CalendarDate } from '../model/calendarDate';
-import { getPlainText } from '../model/markup';
 
 /** Hansard answers a larger `take` with status 500. */
 const MAX_DIVISION_COUNT = 100;

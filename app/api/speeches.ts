@@ -1,5 +1,10 @@
 import * as v from 'valibot';
 
+import type { ActivityPage, SpeechItem } from '../model/activity';
+import { getLaterDate } from '../model/calendarDate';
+import { NOT_RECORDED } from '../model/messages';
+import { getMemberPageUrl, getSpeechUrl } from '../model/recordUrls';
+import { getRequiredWords } from '../model/textSearch';
 import { type Client, HOSTS, prefixQuery } from './client';
 import { sortDescending } from './collections';
 import type { Query } from './fetchJson';
@@ -15,10 +20,6 @@ import {
   requiredDate,
   requiredText,
 } from './schemas';
-import type { ActivityPage, SpeechItem } from '../model/activity';
-import { getLaterDate } from '../model/calendarDate';
-import { NOT_RECORDED } from '../model/messages';
-import { getMemberPageUrl, getSpeechUrl } from '../model/recordUrls';
 
 const BATCH_SIZE = 50;
 
@@ -51,7 +52,7 @@ export async function getSpeechPage(
 ): Promise<ActivityPage> {
   const memberId = request.member.id;
   const range = getPageRange(request);
-  const searchTerm = request.searchText && toSearchTerm(request.searchText);
+  const searchTerm = request.searchText && getRequiredWords(request.searchText).join(' ');
   if (searchTerm === '') return createPage(range, [], null);
 
   const list = createList(client, { memberId, endDate: range.anchorDate, searchTerm });
@@ -62,15 +63,6 @@ export async function getSpeechPage(
   );
   const ownRows = rows.filter((row) => row.MemberId === memberId && row.House === 'Commons');
   return createPage(range, sortContributions(ownRows).map(toSpeechItem), completeFrom);
-}
-
-// Hansard reads punctuation as directives, and AND and OR as operators.
-function toSearchTerm(searchText: string): string {
-  const words = searchText.toLowerCase().match(/[\p{L}\p{N}]+(['’]\p{L}+)*/gu) ?? [];
-  return words
-    .filter((word) => word !== 'and' && word !== 'or')
-    .join(' ')
-    .replaceAll('’', "'");
 }
 
 function createList(client: Client, filter: Query): PagedList<Contribution> {

@@ -1,11 +1,11 @@
 import * as v from 'valibot';
 
-import { type Client, HOSTS } from './client';
-import { removeDuplicates } from './collections';
-import { createOptionalRowsSchema, createRowsSchema, optionalColor, optionalText } from './schemas';
 import type { MemberVote } from '../model/activity';
 import type { Voter } from '../model/activityDetail';
 import { NOT_RECORDED } from '../model/messages';
+import { type Client, HOSTS } from './client';
+import { removeDuplicates } from './collections';
+import { createOptionalRowsSchema, createRowsSchema, optionalColor, optionalText } from './schemas';
 
 const voterSchema = v.object({
   MemberId: v.number(),

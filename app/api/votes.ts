@@ -1,5 +1,11 @@
 import * as v from 'valibot';
 
+import type { ActivityPage, MemberVote, VoteItem } from '../model/activity';
+import { addCalendarDays, type CalendarDate, getLaterDate } from '../model/calendarDate';
+import { getDivisionOutcome } from '../model/divisionOutcome';
+import { NOT_RECORDED } from '../model/messages';
+import { getDivisionUrl } from '../model/recordUrls';
+import { collapseWhitespace } from '../model/whitespace';
 import { type Client, HOSTS, prefixQuery } from './client';
 import { sortDescending } from './collections';
 import { createMalformedBodyError, type Query } from './fetchJson';
@@ -14,12 +20,6 @@ import {
   type RowList,
   timestamp,
 } from './schemas';
-import type { ActivityPage, MemberVote, VoteItem } from '../model/activity';
-import { addCalendarDays, type CalendarDate, getLaterDate } from '../model/calendarDate';
-import { getDivisionOutcome } from '../model/divisionOutcome';
-import { NOT_RECORDED } from '../model/messages';
-import { getDivisionUrl } from '../model/recordUrls';
-import { collapseWhitespace } from '../model/whitespace';
 
 // The Commons Votes API caps take at 25 and returns no total count.
 const BATCH_SIZE = 25;

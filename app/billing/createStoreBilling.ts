@@ -1,9 +1,9 @@
+import type { StoreBillingModule, StorePurchase } from '../../modules/store-billing';
+import type { Entitlement } from '../model/entitlement';
 import type { Billing, ProductId, PurchaseResult } from './billing';
 import { resolveEntitlement } from './resolveEntitlement';
 import { RestoreCancelledError } from './restoreCancelledError';
 import { PRODUCT_IDS, STORE_PRODUCTS } from './storeProducts';
-import type { StoreBillingModule, StorePurchase } from '../../modules/store-billing';
-import type { Entitlement } from '../model/entitlement';
 
 function getPurchaseResult(productId: ProductId, purchases: StorePurchase[]): PurchaseResult {
   const productPurchases = purchases.filter(

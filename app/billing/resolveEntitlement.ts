@@ -1,6 +1,6 @@
-import { STORE_PRODUCTS } from './storeProducts';
 import type { StorePurchase } from '../../modules/store-billing';
 import { type Entitlement, FREE_ENTITLEMENT } from '../model/entitlement';
+import { STORE_PRODUCTS } from './storeProducts';
 
 function getAccessExpiry(purchase: StorePurchase): number {
   return purchase.gracePeriodExpiresAt ?? purchase.expiresAt ?? Infinity;

@@ -1,5 +1,5 @@
-import type { ProductId } from './billing';
 import type { StoreProductReference } from '../../modules/store-billing';
+import type { ProductId } from './billing';
 
 /** The identifiers registered in App Store Connect and in the Play Console. */
 export const STORE_PRODUCTS: Record<ProductId, StoreProductReference> = {

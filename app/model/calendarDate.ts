@@ -10,6 +10,8 @@ export type CalendarDate = string;
 /** A calendar month as `YYYY-MM`. */
 export type CalendarMonth = string;
 
+export const BEFORE_ALL_DATES: CalendarDate = '1000-01-01';
+
 const ukDateFormat = new Intl.DateTimeFormat('en-GB', {
   timeZone: 'Europe/London',
   day: '2-digit',

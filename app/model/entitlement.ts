@@ -6,3 +6,13 @@ export interface Entitlement {
 }
 
 export const FREE_ENTITLEMENT: Entitlement = { level: 'free', expiresAt: null, source: 'store' };
+
+export const ENTITLEMENT_LABELS: Record<Entitlement['level'], string> = {
+  free: 'You are on the free version',
+  oneOff: 'You own the one-off purchase',
+  annual: 'You have the annual membership',
+};
+
+export function hasExpired({ expiresAt }: Entitlement, now: number): boolean {
+  return expiresAt !== null && expiresAt <= now;
+}

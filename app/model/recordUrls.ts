@@ -9,6 +9,8 @@ type MemberPage =
   | 'writtenquestions'
   | 'portrait';
 
+export const BILL_SEARCH_URL = 'https://bills.parliament.uk/';
+
 export function isWebUrl(url: string): boolean {
   return /^https?:\/\/[^\s/?#]\S*$/i.test(url);
 }

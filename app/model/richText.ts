@@ -25,3 +25,7 @@ export type TextBlock =
   | { kind: 'paragraph'; spans: TextSpan[] }
   | { kind: 'list'; items: ListItem[] }
   | { kind: 'table'; rows: TableCell[][] };
+
+export function createParagraph(text: string): TextBlock {
+  return { kind: 'paragraph', spans: [{ text }] };
+}

@@ -3,9 +3,9 @@ import { test } from 'node:test';
 
 import * as v from 'valibot';
 
+import { sliceRows } from '../unit/api/stubApi';
 import { readRecordings } from './recordings';
 import { createReplayApi } from './replay';
-import { sliceRows } from '../unit/api/stubApi';
 
 const membershipSchema = v.looseObject({
   house: v.number(),

@@ -3,12 +3,12 @@ import { test } from 'node:test';
 
 import * as v from 'valibot';
 
-import { readRecordings, readSingleAndBulk } from './recordings';
-import { assertExcerptOf, createReplayApi, extractWords, getAllItems, splitWords } from './replay';
 import { removeDuplicates } from '../../app/api/collections';
 import type { QuestionItem } from '../../app/model/activity';
 import { getPlainText } from '../../app/model/markup';
 import { getParameter, sliceRows } from '../unit/api/stubApi';
+import { readRecordings, readSingleAndBulk } from './recordings';
+import { assertExcerptOf, createReplayApi, extractWords, getAllItems, splitWords } from './replay';
 
 const rowSchema = v.object({
   value: v.looseObject({

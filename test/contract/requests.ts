@@ -3,10 +3,10 @@ import { test } from 'node:test';
 
 import * as v from 'valibot';
 
-import { readJson } from './recordings';
-import { createReplayApi, replayedUrls } from './replay';
 import { HOSTS } from '../../app/api/client';
 import { MEMBER } from '../unit/api/stubApi';
+import { readJson } from './recordings';
+import { createReplayApi, replayedUrls } from './replay';
 
 const operationSchema = v.object({
   parameters: v.optional(v.array(v.object({ name: v.string(), in: v.string() })), []),

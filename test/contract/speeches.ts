@@ -3,12 +3,12 @@ import { test } from 'node:test';
 
 import * as v from 'valibot';
 
-import { readRecordings } from './recordings';
-import { assertExcerptOf, createReplayApi, extractWords, getAllItems, splitWords } from './replay';
 import { sortDescending } from '../../app/api/collections';
 import type { SpeechItem } from '../../app/model/activity';
 import { getPlainText } from '../../app/model/markup';
 import { getParameter, sliceRows } from '../unit/api/stubApi';
+import { readRecordings } from './recordings';
+import { assertExcerptOf, createReplayApi, extractWords, getAllItems, splitWords } from './replay';
 
 const rowSchema = v.looseObject({
   ContributionExtId: v.string(),

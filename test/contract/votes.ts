@@ -3,11 +3,11 @@ import { test } from 'node:test';
 
 import * as v from 'valibot';
 
-import { readRecordings } from './recordings';
-import { createReplayApi, getAllItems } from './replay';
 import type { VoteItem } from '../../app/model/activity';
 import { getVoteKind } from '../../app/model/voteNote';
 import { getParameter, sliceRows } from '../unit/api/stubApi';
+import { readRecordings } from './recordings';
+import { createReplayApi, getAllItems } from './replay';
 
 const divisions = readRecordings(
   /^commons-votes\/divisions-search-/,

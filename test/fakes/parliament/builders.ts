@@ -1,8 +1,8 @@
+import { getToday } from '../../../app/model/calendarDate';
 import { BILL_TYPES } from './billTypes';
 import type { BillRecord, DivisionRecord, QuestionRecord, SpeechRecord } from './dataset';
 import { PARTIES } from './sample/parties';
 import { SAMPLE_MEMBER_IDS, WHIP_IDS } from './sampleMemberIds';
-import { getToday } from '../../../app/model/calendarDate';
 
 // Above every id of the sample dataset, so a built record sorts first among those of its date.
 let nextId = 99_000_001;

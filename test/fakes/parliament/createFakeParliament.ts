@@ -1,11 +1,11 @@
+import { createParliamentApi } from '../../../app/api/createParliamentApi';
+import type { ParliamentApi } from '../../../app/api/parliamentApi';
 import { createSampleDataset } from './createSampleDataset';
 import type { Dataset } from './dataset';
 import { handleRequest } from './handlers/handleRequest';
 import type { FakeResponse } from './handlers/route';
 import { findMember } from './membership';
 import { createPortraitUrl } from './portraits/drawPortrait';
-import { createParliamentApi } from '../../../app/api/createParliamentApi';
-import type { ParliamentApi } from '../../../app/api/parliamentApi';
 
 export type Condition = 'normal' | 'slow' | 'offline' | 'rateLimited' | 'error';
 

@@ -1,3 +1,4 @@
+import { addCalendarDays, type CalendarDate, getToday } from '../../../app/model/calendarDate';
 import type { Dataset } from './dataset';
 import { createCalendar } from './sample/calendar';
 import { createBills } from './sample/createBills';
@@ -6,7 +7,6 @@ import { createHouse } from './sample/createHouse';
 import { createPostcodeIndex } from './sample/createPostcodeIndex';
 import { createQuestions } from './sample/createQuestions';
 import { createSpeeches } from './sample/createSpeeches';
-import { addCalendarDays, type CalendarDate, getToday } from '../../../app/model/calendarDate';
 
 /** Returns new records on each call. Their content depends only on `today`. */
 export function createSampleDataset(today: CalendarDate = getToday()): Dataset {

@@ -1,5 +1,5 @@
-import type { Dataset, MemberRecord, MembershipRecord, SeatRecord } from './dataset';
 import type { CalendarDate } from '../../../app/model/calendarDate';
+import type { Dataset, MemberRecord, MembershipRecord, SeatRecord } from './dataset';
 
 export function findMember(dataset: Dataset, memberId: number): MemberRecord | undefined {
   return dataset.members.find((member) => member.id === memberId);

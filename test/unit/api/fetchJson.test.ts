@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 
-import { installFixedClock } from './fixedClock';
 import { createFetchJson } from '../../../app/api/fetchJson';
+import { installFixedClock } from './fixedClock';
 
 const REQUEST = {
   host: 'api.example.org',

@@ -1,10 +1,10 @@
-import { installFixedClock } from './fixedClock';
-import { readHistory } from './readHistory';
 import { ACTIVITY_TYPES } from '../../../app/model/activity';
 import { addCalendarDays } from '../../../app/model/calendarDate';
 import { buildSpeech } from '../../fakes/parliament/builders';
 import { createFakeParliament } from '../../fakes/parliament/createFakeParliament';
 import { SAMPLE_MEMBER_IDS } from '../../fakes/parliament/sampleMemberIds';
+import { installFixedClock } from './fixedClock';
+import { readHistory } from './readHistory';
 
 async function setUp(memberId) {
   const fake = createFakeParliament();

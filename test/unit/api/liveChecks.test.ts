@@ -1,8 +1,8 @@
-import { installFixedClock } from './fixedClock';
 import { createParliamentApi } from '../../../app/api/createParliamentApi';
 import { runLiveChecks } from '../../../scripts/liveChecks';
 import { createFakeParliament } from '../../fakes/parliament/createFakeParliament';
 import { SAMPLE_POSTCODES } from '../../fakes/parliament/samplePostcodes';
+import { installFixedClock } from './fixedClock';
 
 async function getFailures(api, postcode = SAMPLE_POSTCODES.main) {
   return (await runLiveChecks(api, postcode)).filter(({ problem }) => problem !== null);

@@ -1,7 +1,7 @@
-import { installFixedClock } from './fixedClock';
-import { createStubApi, sliceRows } from './stubApi';
 import { createParliamentApi } from '../../../app/api/createParliamentApi';
 import { MAX_MATCH_COUNT } from '../../../app/api/parliamentApi';
+import { installFixedClock } from './fixedClock';
+import { createStubApi, sliceRows } from './stubApi';
 
 const LORDS = { house: 2, membershipFrom: 'Life peer', membershipStartDate: '2020-09-01T00:00:00' };
 

@@ -1,6 +1,6 @@
+import { addCalendarDays } from '../../../app/model/calendarDate';
 import { installFixedClock } from './fixedClock';
 import { createStubApi, getParameter, MEMBER, sliceRows } from './stubApi';
-import { addCalendarDays } from '../../../app/model/calendarDate';
 
 const MALFORMED = { failure: { kind: 'malformedBody' } };
 const TELLERS = [{ MemberId: MEMBER.id }];

@@ -1,6 +1,7 @@
 import type { Dataset, MemberRecord, SeatRecord } from '../dataset';
 import { getCyclicItem, getTextHash } from '../hash';
 import { findMember, getLatestMembership } from '../membership';
+import { drawPortrait } from '../portraits/drawPortrait';
 import { getHouseId, toHistoryJson, toMemberJson, toMembershipJson } from './memberJson';
 import { toBiographyJson, toContactJson, toInterestsJson } from './profileJson';
 import {
@@ -17,7 +18,6 @@ import {
   wrapValue,
 } from './route';
 import { includesText } from './textSearch';
-import { drawPortrait } from '../portraits/drawPortrait';
 
 const POSTCODE_PATTERN = /^([A-Z]{1,2}\d[A-Z\d]?) ?(\d[A-Z]{2})?$/;
 

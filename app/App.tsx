@@ -1,0 +1,52 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
+import { QueryClientProvider } from '@tanstack/react-query';
+import { useFonts } from 'expo-font';
+import { hide as hideSplashScreen, preventAutoHideAsync } from 'expo-splash-screen';
+import { type ReactNode, useEffect, useState } from 'react';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { ErrorBoundary } from './components/ErrorBoundary';
+import { ToastHost } from './components/ToastHost';
+import { useDeviceStateSync } from './hooks/useDeviceStateSync';
+import { useEntitlementSync } from './hooks/useEntitlementSync';
+import { RootNavigator } from './navigation/RootNavigator';
+import { loadRuntime, type Runtime, RuntimeContext } from './services/runtime';
+import type { Services } from './services/services';
+import { ThemeProvider } from './theme/ThemeProvider';
+import { FONT_ASSETS } from './theme/typography';
+
+void preventAutoHideAsync();
+
+function Screens(): ReactNode {
+  useDeviceStateSync();
+  useEntitlementSync();
+  return (
+    <ThemeProvider>
+      <ErrorBoundary onError={hideSplashScreen}>
+        <RootNavigator onReady={hideSplashScreen} />
+      </ErrorBoundary>
+      <ToastHost />
+    </ThemeProvider>
+  );
+}
+
+/** The splash screen stays up until the fonts and the stored state are ready. */
+export function App({ services }: { services: Services }): ReactNode {
+  const [areFontsLoaded, fontError] = useFonts({ ...FONT_ASSETS, ...Ionicons.font });
+  const [runtime, setRuntime] = useState<Runtime | null>(null);
+
+  useEffect(() => {
+    void loadRuntime(services).then(setRuntime);
+  }, [services]);
+
+  if (!runtime || (!areFontsLoaded && !fontError)) return null;
+  return (
+    <SafeAreaProvider>
+      <RuntimeContext value={runtime}>
+        <QueryClientProvider client={runtime.queryClient}>
+          <Screens />
+        </QueryClientProvider>
+      </RuntimeContext>
+    </SafeAreaProvider>
+  );
+}

@@ -1,0 +1,79 @@
+import type { ReactNode } from 'react';
+
+import { AppText } from '../../components/AppText';
+import { Badge } from '../../components/Badge';
+import { Card, Divider } from '../../components/Card';
+import { Note } from '../../components/Note';
+import { OfflineBanner } from '../../components/OfflineBanner';
+import { ResourceStatus } from '../../components/ResourceStatus';
+import { ScrollScreen } from '../../components/ScrollScreen';
+import { SectionHeading } from '../../components/SectionHeading';
+import { Skeleton } from '../../components/Skeleton';
+import { Row } from '../../components/Stack';
+import { UnlockBanner } from '../../components/UnlockBanner';
+import { useResource } from '../../hooks/useResource';
+import { useToday } from '../../hooks/useToday';
+import type { BillItem } from '../../model/activity';
+import { describeBillStage, labelItemDate } from '../../model/activityLabels';
+import { formatLongDate } from '../../model/formatDate';
+import { NOT_RECORDED, NOTHING_RECORDED } from '../../model/messages';
+import type { ItemDetailProps } from '../itemDetailProps';
+import { BillTimeline } from './BillTimeline';
+import { Byline } from './Byline';
+import { GlossaryCard } from './GlossaryCard';
+import { ItemHeading } from './ItemHeading';
+import { StatusLabel } from './StatusLabel';
+
+export function BillDetailView({ item, member, isUnlocked }: ItemDetailProps<BillItem>): ReactNode {
+  const today = useToday();
+  const detail = useResource((resources) => resources.billDetail(item.billId));
+  const stages = useResource((resources) => resources.billStages(item.billId));
+  const types = useResource((resources) => resources.billTypes());
+  const typeName = types.data?.find(({ id }) => id === item.billTypeId)?.name;
+
+  return (
+    <ScrollScreen>
+      <OfflineBanner fetchedAt={stages.fetchedAt} />
+      <ItemHeading item={item} details={labelItemDate(item, formatLongDate(item.date))} />
+      <Card>
+        <Byline
+          member={member}
+          title={member.displayName}
+          subtitle="Named as a sponsor of this bill"
+        />
+        {detail.data && (
+          <AppText selectable variant="reading">
+            {detail.data.longTitle ?? `Long title: ${NOT_RECORDED}`}
+          </AppText>
+        )}
+        <Divider />
+        <Row canWrap>
+          {types.data && <Badge label={typeName ?? `Type: ${NOT_RECORDED}`} />}
+          <StatusLabel status={item.status} />
+        </Row>
+        <AppText variant="secondary">{describeBillStage(item)}</AppText>
+      </Card>
+      {detail.status === 'failed' && <ResourceStatus state={detail} subject="The long title" />}
+      {types.status === 'failed' && <ResourceStatus state={types} subject="The type of bill" />}
+
+      <SectionHeading title="Stages" />
+      <ResourceStatus
+        state={stages}
+        subject="The stages"
+        skeleton={<Skeleton label="Loading the stages" cardCount={1} />}
+      />
+      {stages.data?.length === 0 && <Note text={NOTHING_RECORDED} />}
+      {!!stages.data?.length && (
+        <Card>
+          <BillTimeline stages={stages.data} today={today} />
+          <Divider />
+          <Note text="These are the dates that Parliament lists. A listed sitting does not always go ahead." />
+        </Card>
+      )}
+      <GlossaryCard
+        texts={[typeName, item.stageName, ...(stages.data ?? []).map(({ name }) => name)]}
+      />
+      {!isUnlocked && <UnlockBanner title="Get the complete record" />}
+    </ScrollScreen>
+  );
+}

@@ -1,0 +1,129 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Card, ListCard } from '../../components/Card';
+import { ListRow } from '../../components/ListRow';
+import { Note } from '../../components/Note';
+import { OfflineBanner } from '../../components/OfflineBanner';
+import { ResourceStatus } from '../../components/ResourceStatus';
+import { ScrollScreen } from '../../components/ScrollScreen';
+import { UnlockBanner } from '../../components/UnlockBanner';
+import { useResource } from '../../hooks/useResource';
+import type { QuestionItem, QuestionState } from '../../model/activity';
+import type { Answer, Attachment } from '../../model/activityDetail';
+import { QUESTION_STATE_LABELS } from '../../model/activityLabels';
+import { formatLongDate } from '../../model/formatDate';
+import { formatByteCount, joinDetails } from '../../model/formatText';
+import { getReadableText, type ReadableText } from '../../model/readableText';
+import { openWebPage } from '../../services/deviceActions';
+import { SPACING } from '../../theme/metrics';
+import { useTheme } from '../../theme/theme';
+import type { ItemDetailProps } from '../itemDetailProps';
+import { Byline } from './Byline';
+import { GlossaryCard } from './GlossaryCard';
+import { ItemHeading } from './ItemHeading';
+import { RichTextBlock } from './RichTextBlock';
+import { StatusLabel } from './StatusLabel';
+
+const STATE_NOTES: Partial<Record<QuestionState, string>> = {
+  awaiting: 'No answer has been published yet.',
+  holding: 'This is a holding answer, not the full one.',
+  withdrawn: 'This question was withdrawn.',
+};
+
+function AttachmentList({ attachments }: { attachments: Attachment[] }): ReactNode {
+  if (attachments.length === 0) return null;
+  return (
+    <ListCard>
+      {attachments.map(({ title, url, fileType, sizeBytes }) => (
+        <ListRow
+          key={url}
+          icon="attach-outline"
+          title={title}
+          subtitle={joinDetails([
+            fileType?.toUpperCase(),
+            !!sizeBytes && formatByteCount(sizeBytes),
+          ])}
+          destination="link"
+          onPress={() => openWebPage(url)}
+        />
+      ))}
+    </ListCard>
+  );
+}
+
+function describeAnswerDates(item: QuestionItem, answer: Answer | null | undefined): string {
+  const date = answer ? answer.date : item.answerDate;
+  return joinDetails([
+    date ? formatLongDate(date) : 'Date not recorded',
+    answer?.correctedDate && `Corrected ${formatLongDate(answer.correctedDate)}`,
+  ]);
+}
+
+export function QuestionDetailView(props: ItemDetailProps<QuestionItem>): ReactNode {
+  const { item, member, isUnlocked, patterns } = props;
+  const { colors } = useTheme();
+  const detailState = useResource((resources) => resources.questionDetail(item));
+  const detail = detailState.data;
+  const { state, department } = detail ?? item;
+  const answer = detail?.answer;
+
+  const questionText = getReadableText(detail?.questionText, item.excerpt, isUnlocked);
+  const hasAnswer = detail ? !!answer : item.answerExcerpt !== null;
+  const answerText = getReadableText(answer?.fullText, item.answerExcerpt, isUnlocked);
+  const stateNote = STATE_NOTES[state];
+  const renderBlocks = ({ blocks }: ReadableText): ReactNode =>
+    blocks.map((block, index) => <RichTextBlock key={index} block={block} patterns={patterns} />);
+
+  return (
+    <ScrollScreen>
+      <OfflineBanner fetchedAt={detailState.fetchedAt} />
+      <ItemHeading item={item} details={item.uin ? `No. ${item.uin}` : ''}>
+        <StatusLabel status={state} />
+      </ItemHeading>
+      <Card style={styles.card}>
+        <Byline
+          member={member}
+          title={`${member.displayName} asked`}
+          subtitle={formatLongDate(item.date)}
+        />
+        {renderBlocks(questionText)}
+        {detail?.hasDeclaredInterest && (
+          <Note text="The MP declared an interest in this question." />
+        )}
+      </Card>
+      {hasAnswer && (
+        <Card edgeColor={colors.question} style={styles.card}>
+          <Byline
+            member={null}
+            title={`${answer?.ministerName ?? 'A minister'} answered`}
+            subtitle={joinDetails([department, describeAnswerDates(item, answer)])}
+          />
+          {renderBlocks(answerText)}
+        </Card>
+      )}
+      {stateNote && <Note text={stateNote} />}
+      {isUnlocked && answer && <AttachmentList attachments={answer.attachments} />}
+      {detailState.status === 'offline' ? (
+        <Note
+          icon="cloud-offline-outline"
+          text="The full text will load when you are back online."
+        />
+      ) : (
+        <ResourceStatus
+          state={detailState}
+          subject="The full text"
+          skeleton={<Note icon="hourglass-outline" text="Loading the full text…" />}
+        />
+      )}
+      {!isUnlocked && (
+        <UnlockBanner
+          title={answerText.isExcerpt ? 'Read the whole answer here' : 'Get the complete record'}
+        />
+      )}
+      <GlossaryCard texts={['Written question', QUESTION_STATE_LABELS[state]]} />
+    </ScrollScreen>
+  );
+}
+
+const styles = StyleSheet.create({ card: { gap: SPACING.md } });

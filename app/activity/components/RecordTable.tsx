@@ -1,0 +1,70 @@
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import type { TableCell } from '../../model/richText';
+import { layOutTable } from '../../model/tableLayout';
+import type { SearchPatterns } from '../../model/textSearch';
+import { RADIUS, SPACING } from '../../theme/metrics';
+import { createStyleHook } from '../../theme/theme';
+import { TextSpans } from './TextSpans';
+
+interface Props {
+  rows: TableCell[][];
+  patterns: SearchPatterns;
+}
+
+/** Fills the card, and scrolls sideways when its columns need more room. */
+export function RecordTable({ rows, patterns }: Props): ReactNode {
+  const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
+  return (
+    <ScrollView
+      horizontal
+      persistentScrollbar
+      style={styles.frame}
+      contentContainerStyle={styles.content}
+    >
+      <View role="table" style={styles.content}>
+        {layOutTable(rows).map((row, rowIndex) => (
+          <View key={rowIndex} role="row" style={[styles.row, rowIndex > 0 && styles.ruledRow]}>
+            {row.map(({ spans, isHeader, isNumeric, width }, cellIndex) => (
+              <View
+                key={cellIndex}
+                style={[
+                  isHeader && styles.headerCell,
+                  { width: width * fontScale, flexGrow: width },
+                ]}
+              >
+                <AppText
+                  selectable
+                  variant={isHeader ? 'strong' : 'body'}
+                  style={[styles.cellText, isNumeric && styles.numeric]}
+                >
+                  <TextSpans isSerif={false} spans={spans} patterns={patterns} />
+                </AppText>
+              </View>
+            ))}
+          </View>
+        ))}
+      </View>
+    </ScrollView>
+  );
+}
+
+const useStyles = createStyleHook((colors) =>
+  StyleSheet.create({
+    frame: {
+      flexGrow: 0,
+      borderWidth: 1,
+      borderColor: colors.divider,
+      borderRadius: RADIUS.button,
+    },
+    content: { flexGrow: 1 },
+    row: { flexDirection: 'row' },
+    ruledRow: { borderTopWidth: 1, borderTopColor: colors.divider },
+    headerCell: { backgroundColor: colors.surfaceMuted },
+    cellText: { paddingHorizontal: SPACING.md, paddingVertical: SPACING.sm },
+    numeric: { textAlign: 'right', fontVariant: ['tabular-nums'] },
+  }),
+);

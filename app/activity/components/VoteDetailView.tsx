@@ -1,0 +1,118 @@
+import type { FlashListRef } from '@shopify/flash-list';
+import { type ReactNode, useRef } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { ChipGroup } from '../../components/ChipGroup';
+import { ListScreen } from '../../components/ListScreen';
+import { Note } from '../../components/Note';
+import { OfflineBanner } from '../../components/OfflineBanner';
+import { ResourceStatus } from '../../components/ResourceStatus';
+import { SectionHeading } from '../../components/SectionHeading';
+import { Skeleton } from '../../components/Skeleton';
+import { Stack } from '../../components/Stack';
+import { TextField } from '../../components/TextField';
+import { UnlockBanner } from '../../components/UnlockBanner';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useResource } from '../../hooks/useResource';
+import type { VoteItem } from '../../model/activity';
+import type { Voter } from '../../model/activityDetail';
+import { MEMBER_VOTE_LABELS, OUTCOME_LABELS } from '../../model/activityLabels';
+import { MAX_SEARCH_LENGTH } from '../../model/searchText';
+import { useRuntime } from '../../services/runtime';
+import { SPACING } from '../../theme/metrics';
+import { useNonVotingNotes } from '../hooks/useNonVotingNotes';
+import { useVoterFilter } from '../hooks/useVoterFilter';
+import type { ItemDetailProps } from '../itemDetailProps';
+import { GlossaryCard } from './GlossaryCard';
+import { PartyBreakdown } from './PartyBreakdown';
+import { VoteResultCard } from './VoteResultCard';
+import { VoterRow } from './VoterRow';
+
+export function VoteDetailView({ item, member, isUnlocked }: ItemDetailProps<VoteItem>): ReactNode {
+  const listRef = useRef<FlashListRef<Voter>>(null);
+  const filterOffset = useRef(0);
+  const myMpId = useStore(useRuntime().stores.myMp, (state) => state.myMp?.member.id);
+  const votersState = useResource((resources) => resources.voters(item.divisionId));
+  const voters = votersState.data ?? [];
+  const filter = useVoterFilter(item, voters);
+  const getNonVotingNote = useNonVotingNotes(member);
+  useAnnouncement(filter.group ? null : filter.note);
+
+  // The division's own list has the member's party and seat on that day, and is the better source.
+  const memberVoter: Voter = voters.find(({ memberId }) => memberId === member.id) ?? {
+    ...member,
+    memberId: member.id,
+    vote: item.memberVote,
+  };
+  const myMpVoter = voters.find(({ memberId }) => memberId === myMpId);
+  const hasBothLobbyVoter = voters.some(({ vote }) => vote === 'both');
+
+  return (
+    <ListScreen
+      ref={listRef}
+      data={filter.matchingVoters}
+      keyExtractor={(voter) => String(voter.memberId)}
+      renderItem={({ item: voter }) => (
+        <View style={styles.voter}>
+          <VoterRow voter={voter} isMyMp={voter.memberId === myMpId} />
+        </View>
+      )}
+      header={
+        <>
+          <OfflineBanner fetchedAt={votersState.fetchedAt} />
+          <VoteResultCard item={item} />
+          <VoterRow
+            voter={memberVoter}
+            note={getNonVotingNote({ ...item, memberVote: memberVoter.vote })}
+          />
+          <PartyBreakdown voters={voters} />
+          <GlossaryCard
+            texts={[
+              'Division, teller',
+              item.title,
+              OUTCOME_LABELS[item.outcome],
+              hasBothLobbyVoter ? MEMBER_VOTE_LABELS.both : null,
+              MEMBER_VOTE_LABELS.notRecorded,
+            ]}
+          />
+          <SectionHeading title="How every MP voted" />
+          <ResourceStatus
+            state={votersState}
+            subject="The list of MPs"
+            skeleton={<Skeleton label="Loading how every MP voted" squareSize={44} />}
+          />
+          {myMpVoter && <VoterRow isMyMp voter={myMpVoter} />}
+          {votersState.data && (
+            <Stack
+              gap="sm"
+              onLayout={({ nativeEvent }) => {
+                filterOffset.current = nativeEvent.layout.y;
+              }}
+            >
+              <TextField
+                label="Find an MP in this vote"
+                placeholder="Name or constituency"
+                icon="search-outline"
+                maxLength={MAX_SEARCH_LENGTH}
+                value={filter.nameText}
+                onChangeText={filter.setNameText}
+                // Leaves room for the matches between the field and the keyboard.
+                onFocus={() => listRef.current?.scrollToOffset({ offset: filterOffset.current })}
+              />
+              <ChipGroup
+                options={filter.groupOptions}
+                selectedValue={filter.group}
+                onSelect={filter.setGroup}
+              />
+              {filter.note && <Note text={filter.note} />}
+            </Stack>
+          )}
+        </>
+      }
+      footer={!isUnlocked && <UnlockBanner title="See votes from every year" />}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ voter: { paddingBottom: SPACING.sm } });

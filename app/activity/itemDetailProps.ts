@@ -1,0 +1,11 @@
+import type { ActivityItem } from '../model/activity';
+import type { Member } from '../model/member';
+import type { SearchPatterns } from '../model/textSearch';
+
+export interface ItemDetailProps<Item extends ActivityItem> {
+  item: Item;
+  member: Member;
+  isUnlocked: boolean;
+  /** The search terms to highlight. */
+  patterns: SearchPatterns;
+}

@@ -1,0 +1,81 @@
+import { type ReactNode, useLayoutEffect } from 'react';
+import { Platform } from 'react-native';
+
+import { IconButton } from '../../components/Button';
+import { MessageCard } from '../../components/MessageCard';
+import { ScrollScreen } from '../../components/ScrollScreen';
+import { UnlockBanner } from '../../components/UnlockBanner';
+import { useAccess } from '../../hooks/useAccess';
+import type { ScreenProps } from '../../hooks/useAppNavigation';
+import { FREE_WINDOW_DAYS } from '../../model/access';
+import type { ActivityItem } from '../../model/activity';
+import { createShareText } from '../../model/shareText';
+import { createSearchPatterns } from '../../model/textSearch';
+import { shareText } from '../../services/deviceActions';
+import { BillDetailView } from '../components/BillDetailView';
+import { ItemActionBar } from '../components/ItemActionBar';
+import { QuestionDetailView } from '../components/QuestionDetailView';
+import { SpeechDetailView } from '../components/SpeechDetailView';
+import { VoteDetailView } from '../components/VoteDetailView';
+import { useNonVotingNotes } from '../hooks/useNonVotingNotes';
+import type { ItemDetailProps } from '../itemDetailProps';
+
+const SHARE_ICON = Platform.OS === 'android' ? 'share-social-outline' : 'share-outline';
+
+function ItemDetailView({ item, ...props }: ItemDetailProps<ActivityItem>): ReactNode {
+  switch (item.type) {
+    case 'vote':
+      return <VoteDetailView {...props} item={item} />;
+    case 'speech':
+      return <SpeechDetailView {...props} item={item} />;
+    case 'question':
+      return <QuestionDetailView {...props} item={item} />;
+    case 'bill':
+      return <BillDetailView {...props} item={item} />;
+  }
+}
+
+/** Seen when a membership ends while an older item is open. */
+function LockedItem(): ReactNode {
+  return (
+    <ScrollScreen>
+      <MessageCard
+        icon="lock-closed-outline"
+        title={`This item is more than ${FREE_WINDOW_DAYS} days old.`}
+      />
+      <UnlockBanner title="See every year here" />
+    </ScrollScreen>
+  );
+}
+
+export function ItemDetailScreen({ navigation, route }: ScreenProps<'ItemDetail'>): ReactNode {
+  const { item, member, searchText = '' } = route.params;
+  const { isUnlocked, cutoffDate } = useAccess();
+  const isVisible = item.date > cutoffDate;
+  const sharedText = createShareText(item, member, useNonVotingNotes(member)(item));
+
+  useLayoutEffect(() => {
+    navigation.setOptions({
+      headerRight: () =>
+        isVisible && (
+          <IconButton icon={SHARE_ICON} label="Share" onPress={() => shareText(sharedText)} />
+        ),
+    });
+  }, [isVisible, navigation, sharedText]);
+
+  return (
+    <>
+      {isVisible ? (
+        <ItemDetailView
+          item={item}
+          member={member}
+          isUnlocked={isUnlocked}
+          patterns={createSearchPatterns(searchText, item.type)}
+        />
+      ) : (
+        <LockedItem />
+      )}
+      <ItemActionBar item={item} member={member} />
+    </>
+  );
+}

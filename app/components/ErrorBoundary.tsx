@@ -1,0 +1,60 @@
+import { Component, type PropsWithChildren, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+
+import { clearSavedData, useRuntime } from '../services/runtime';
+import { SPACING } from '../theme/metrics';
+import { createStyleHook } from '../theme/theme';
+import { Button } from './Button';
+import { MessageCard } from './MessageCard';
+import { ScrollScreen } from './ScrollScreen';
+
+function RecoveryScreen({ onRestart }: { onRestart: () => void }): ReactNode {
+  const runtime = useRuntime();
+  const styles = useStyles();
+  return (
+    <SafeAreaView edges={['top']} style={styles.screen}>
+      <ScrollScreen>
+        <MessageCard
+          icon="construct-outline"
+          title="Something went wrong."
+          detail="Backbench could not show that screen. Your MP, bookmarks and purchases are safe."
+        >
+          <Button label="Start again" onPress={onRestart} />
+          <Button
+            variant="plain"
+            label="Clear cache and start again"
+            onPress={() => clearSavedData(runtime).then(onRestart, onRestart)}
+          />
+        </MessageCard>
+      </ScrollScreen>
+    </SafeAreaView>
+  );
+}
+
+interface Props extends PropsWithChildren {
+  onError: () => void;
+}
+
+export class ErrorBoundary extends Component<Props, { hasError: boolean }> {
+  override state = { hasError: false };
+
+  static getDerivedStateFromError(): { hasError: boolean } {
+    return { hasError: true };
+  }
+
+  override componentDidCatch(): void {
+    this.props.onError();
+  }
+
+  override render(): ReactNode {
+    if (!this.state.hasError) return this.props.children;
+    return <RecoveryScreen onRestart={() => this.setState({ hasError: false })} />;
+  }
+}
+
+const useStyles = createStyleHook((colors) =>
+  StyleSheet.create({
+    screen: { flex: 1, paddingTop: SPACING.lg * 3, backgroundColor: colors.screenBackground },
+  }),
+);

@@ -1,0 +1,85 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, Switch } from 'react-native';
+import { useStore } from 'zustand';
+
+import { useHasLargeText } from '../hooks/useHasLargeText';
+import { describeMemberStatus, type Member } from '../model/member';
+import { NOT_RECORDED } from '../model/messages';
+import { useRuntime } from '../services/runtime';
+import { layoutStyles } from '../theme/layoutStyles';
+import { MIN_TOUCH_SIZE, SPACING } from '../theme/metrics';
+import { useTheme } from '../theme/theme';
+import { AppText } from './AppText';
+import { Badge, DotLabel } from './Badge';
+import { Card, Divider } from './Card';
+import { Portrait } from './Portrait';
+import { Row, Stack } from './Stack';
+
+export const PROFILE_PORTRAIT_SIZE = 86;
+
+function MyMpSwitch({ member }: { member: Member }): ReactNode {
+  const { stores } = useRuntime();
+  const { colors } = useTheme();
+  const { myMp, setMyMp, unsetMyMp } = useStore(stores.myMp);
+
+  function changeMyMp(isMyMp: boolean): void {
+    if (!isMyMp) return unsetMyMp();
+    const postcodeLookup = stores.recentLookups
+      .getState()
+      .lookups.find(({ kind, memberId }) => kind === 'postcode' && memberId === member.id);
+    setMyMp(member, postcodeLookup?.query ?? null);
+  }
+
+  return (
+    <Row style={styles.switchRow}>
+      <AppText aria-hidden variant="strong" style={layoutStyles.fill}>
+        Set as my MP
+      </AppText>
+      <Switch
+        aria-label="Set as my MP"
+        value={myMp?.member.id === member.id}
+        onValueChange={changeMyMp}
+        thumbColor={colors.switchThumb}
+        trackColor={{ true: colors.brand, false: colors.switchTrack }}
+      />
+    </Row>
+  );
+}
+
+export function ProfileHeader({ member }: { member: Member }): ReactNode {
+  const hasLargeText = useHasLargeText();
+  return (
+    <Card style={styles.card}>
+      <Row gap="card" style={[styles.identity, hasLargeText && styles.stacked]}>
+        <Portrait person={member} size={PROFILE_PORTRAIT_SIZE} />
+        <Stack isFlexible={!hasLargeText} style={styles.details}>
+          <AppText role="heading" variant="title">
+            {member.displayName}
+          </AppText>
+          <DotLabel label={member.party ?? `Party: ${NOT_RECORDED}`} dotColor={member.partyColor} />
+          <AppText variant="secondary">
+            {member.constituencyName ?? `Constituency: ${NOT_RECORDED}`}
+          </AppText>
+          <Row canWrap>
+            {member.status === 'former' && (
+              <Badge label="Former MP" color="warning" background="warningTint" />
+            )}
+            <AppText variant="secondary" style={layoutStyles.shrink}>
+              {describeMemberStatus(member)}
+            </AppText>
+          </Row>
+        </Stack>
+      </Row>
+      <Divider />
+      <MyMpSwitch member={member} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: SPACING.xs, paddingBottom: SPACING.xs },
+  identity: { alignItems: 'flex-start', paddingBottom: SPACING.sm },
+  stacked: { flexDirection: 'column', alignItems: 'stretch' },
+  details: { gap: 2 },
+  switchRow: { minHeight: MIN_TOUCH_SIZE },
+});

@@ -1,0 +1,85 @@
+import type { ComponentProps, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { ListCard } from '../../components/Card';
+import { ListRow } from '../../components/ListRow';
+import { Note } from '../../components/Note';
+import { createMailtoUrl } from '../../model/emailDraft';
+import { NOT_RECORDED } from '../../model/messages';
+import type { ContactPoint, PhoneNumber } from '../../model/profile';
+import { copyText, openEmailApp, openPhoneApp } from '../../services/deviceActions';
+import { SPACING } from '../../theme/metrics';
+
+type RowProps = ComponentProps<typeof ListRow>;
+
+function createCopyAction(text: string, fieldName: string): NonNullable<RowProps['action']> {
+  return {
+    icon: 'copy-outline',
+    label: `Copy ${text}`,
+    onPress: () => copyText(text, `${fieldName} copied.`),
+  };
+}
+
+function createEmailRow(email: string): RowProps {
+  return {
+    icon: 'mail-outline',
+    title: email,
+    subtitle: 'Email',
+    spokenLabel: `Email ${email}`,
+    onPress: () => openEmailApp(createMailtoUrl(email), email),
+    action: createCopyAction(email, 'Email address'),
+  };
+}
+
+function createPhoneRow({ number, label, dialString }: PhoneNumber): RowProps {
+  const action = createCopyAction(number, 'Phone number');
+  const suffix = label ? ` (${label})` : '';
+  return {
+    icon: 'call-outline',
+    title: number,
+    subtitle: `Phone${suffix}`,
+    spokenLabel: `${dialString ? 'Call' : 'Phone:'} ${number}${suffix}`,
+    onPress: dialString ? () => openPhoneApp(dialString, number) : action.onPress,
+    action,
+  };
+}
+
+function createAddressRow(address: string): RowProps {
+  const action = createCopyAction(address, 'Address');
+  return {
+    icon: 'business-outline',
+    title: address,
+    subtitle: 'Address',
+    onPress: action.onPress,
+    action,
+  };
+}
+
+export function OfficeCard({
+  office: { emails, phones, address, notes },
+}: {
+  office: ContactPoint;
+}): ReactNode {
+  const recordedRows = [
+    ...emails.map(createEmailRow),
+    ...phones.map(createPhoneRow),
+    ...(address ? [createAddressRow(address)] : []),
+  ];
+  return (
+    <ListCard>
+      {recordedRows.map((row, index) => (
+        <ListRow key={index} {...row} />
+      ))}
+      {emails.length === 0 && <ListRow icon="mail-outline" title={NOT_RECORDED} subtitle="Email" />}
+      {phones.length === 0 && <ListRow icon="call-outline" title={NOT_RECORDED} subtitle="Phone" />}
+      {!address && <ListRow icon="business-outline" title={NOT_RECORDED} subtitle="Address" />}
+      {notes && (
+        <View style={styles.notes}>
+          <Note text={notes} />
+        </View>
+      )}
+    </ListCard>
+  );
+}
+
+const styles = StyleSheet.create({ notes: { paddingVertical: SPACING.md } });

@@ -1,0 +1,74 @@
+import type { ReactNode } from 'react';
+
+import { Note } from '../../components/Note';
+import { ProfileList } from '../../components/ProfileList';
+import { ResourceStatus } from '../../components/ResourceStatus';
+import { SectionHeading } from '../../components/SectionHeading';
+import { Skeleton } from '../../components/Skeleton';
+import { Stack } from '../../components/Stack';
+import { useProfile } from '../../hooks/useProfile';
+import { useResource } from '../../hooks/useResource';
+import { useToday } from '../../hooks/useToday';
+import { getRolePeriod, groupRoles, type RoleGroup, type RolePeriod } from '../../model/roleGroups';
+import { layoutStyles } from '../../theme/layoutStyles';
+import { EmptyGroupCard } from '../components/EmptyGroupCard';
+import { RoleGroupCard } from '../components/RoleGroupCard';
+
+const PERIODS: { period: RolePeriod; title: string }[] = [
+  { period: 'current', title: 'Current' },
+  { period: 'noEndDate', title: 'No end date recorded' },
+  { period: 'past', title: 'Past' },
+];
+
+interface PeriodSection {
+  period: RolePeriod;
+  title: string;
+  groups: RoleGroup[];
+}
+
+function RoleSection({ period, title, groups }: PeriodSection): ReactNode {
+  return (
+    <Stack gap="md" style={layoutStyles.listItem}>
+      <SectionHeading title={title} />
+      {period === 'noEndDate' && (
+        <Note text="Parliament gives no end date for these. They may have finished." />
+      )}
+      {groups.length === 0 && <EmptyGroupCard />}
+      {groups.map((group) => (
+        <RoleGroupCard key={group.kind} group={group} period={period} />
+      ))}
+    </Stack>
+  );
+}
+
+export function RolesScreen(): ReactNode {
+  const { member } = useProfile();
+  const today = useToday();
+  const state = useResource((resources) => resources.roles(member.id));
+  const sections = PERIODS.map(({ period, title }) => ({
+    period,
+    title,
+    groups: groupRoles(
+      (state.data ?? []).filter((role) => getRolePeriod(role, member, today) === period),
+    ),
+  })).filter(({ period, groups }) => period !== 'noEndDate' || groups.length > 0);
+
+  return (
+    <ProfileList
+      data={state.data ? sections : []}
+      keyExtractor={({ period }) => period}
+      // A type of its own keeps one section's expanded state from being recycled into another.
+      getItemType={({ period }) => period}
+      renderItem={({ item }) => <RoleSection {...item} />}
+      fetchedAt={state.fetchedAt}
+      onRefresh={state.refetch}
+      header={
+        <ResourceStatus
+          state={state}
+          subject="Roles and committees"
+          skeleton={<Skeleton label="Loading roles" />}
+        />
+      }
+    />
+  );
+}

@@ -1,0 +1,42 @@
+import type { CalendarDate } from './calendarDate';
+import { formatShortDate } from './formatDate';
+import type { Member } from './member';
+import type { Role } from './profile';
+
+export type RolePeriod = 'current' | 'noEndDate' | 'past';
+
+export interface RoleGroup {
+  kind: Role['kind'];
+  roles: Role[];
+}
+
+const KIND_ORDER: Role['kind'][] = [
+  'government',
+  'opposition',
+  'other',
+  'committee',
+  'billCommittee',
+];
+
+/** The record leaves many finished bill committees open, and some roles of former MPs. */
+export function getRolePeriod(role: Role, member: Member, today: CalendarDate): RolePeriod {
+  if (role.end) return role.end <= today || member.status === 'former' ? 'past' : 'current';
+  return role.kind === 'billCommittee' || member.status === 'former' ? 'noEndDate' : 'current';
+}
+
+/** Groups by kind, with the latest start first. */
+export function groupRoles(roles: Role[]): RoleGroup[] {
+  const sortedRoles = [...roles].sort((first, second) =>
+    (second.start ?? '').localeCompare(first.start ?? ''),
+  );
+  return KIND_ORDER.map((kind) => ({
+    kind,
+    roles: sortedRoles.filter((role) => role.kind === kind),
+  })).filter((group) => group.roles.length > 0);
+}
+
+export function describeRoleDates({ start, end }: Role, period: RolePeriod): string {
+  if (!start) return end ? `Until ${formatShortDate(end)}` : 'Dates not recorded';
+  if (end) return `${formatShortDate(start)} to ${formatShortDate(end)}`;
+  return `${period === 'current' ? 'Since' : 'From'} ${formatShortDate(start)}`;
+}

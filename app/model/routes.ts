@@ -1,0 +1,16 @@
+import type { ActivityItem } from './activity';
+import type { Lookup, LookupMatch } from './lookup';
+import type { Member } from './member';
+
+export type RootStackParams = {
+  Home: { searchKind: Lookup['kind'] } | undefined;
+  Results: { lookup: Lookup; matches: LookupMatch[] };
+  /** `memberId` is text because a deep link can hold anything. */
+  Profile: { memberId?: string; vacantSeatName?: string };
+  ItemDetail: { member: Member; item: ActivityItem; searchText?: string };
+  ContributionSearch: { member: Member; searchText?: string };
+  Summary: { member: Member };
+  Upgrade: undefined;
+  Settings: undefined;
+  Legal: { document: 'privacy' | 'terms' };
+};

@@ -1,0 +1,22 @@
+const MIN_SEARCH_LENGTH = 2;
+export const MAX_SEARCH_LENGTH = 100;
+
+export type ParsedSearchText =
+  { status: 'valid'; text: string } | { status: 'invalid'; message: string };
+
+/** Cleans typed or pasted text into the form that Parliament's searches match. */
+export function parseSearchText(input: string): ParsedSearchText {
+  const text = input
+    .normalize('NFC')
+    .replace(/\p{Cf}/gu, '')
+    .replace(/[‘’ʼ`]/g, "'")
+    .replace(/\s+/g, ' ')
+    .trim();
+  if (text.length > MAX_SEARCH_LENGTH) {
+    return { status: 'invalid', message: `Use ${MAX_SEARCH_LENGTH} characters or fewer.` };
+  }
+  if (text.replace(/[^\p{L}\p{N}]/gu, '').length < MIN_SEARCH_LENGTH) {
+    return { status: 'invalid', message: 'Enter at least two letters.' };
+  }
+  return { status: 'valid', text };
+}

@@ -1,0 +1,57 @@
+function createWordSet(...wordLists: string[]): Set<string> {
+  return new Set(wordLists.join(' ').split(/\s+/));
+}
+
+const FUNCTION_WORDS = `about above across after again against all almost along already also although
+  always am among an and another any anybody anyone anything are around as at away back be because
+  been before behind being below between beyond both but by can cannot could did do does doing done
+  down during each either else enough even ever every everybody everyone everything far few for from
+  further had has have having he her here hers herself him himself his how however if in indeed
+  instead into is it its itself just least less many may me might more most much must my myself
+  neither never no nobody none nor not nothing now of off often on once only onto or other others
+  otherwise our ours ourselves out over own per perhaps quite rather same several shall she should
+  since so some somebody someone something sometimes still such than that the their theirs them
+  themselves then there therefore these they this those though through throughout thus to together
+  too towards under unless until up upon us very via was we well were what whatever when where
+  whether which while who whom whose why will with within without would yes yet you your`;
+
+const PROCEDURAL_WORDS = `act adjournment amendment amendments answer assessment backbench baroness
+  beg bench benches bill bills chair chairship chairmanship chamber clause clauses colleague
+  colleagues committee commons congratulate constituency constituent constituents debate debates
+  department deputy despatch dispatch dr friend friends gallant gentleman government governments
+  grateful hall hon honourable house inaudible interruption intervention lady leader learned lord
+  lords madam member members minister ministerial ministers motion mp mps mr mrs ms noble opposition
+  oral order parliament parliamentary party pleasure prime pursuant question questions reading reply
+  schedule secretary section shadow sir speaker speech statement subsection thank thanks topical
+  tribute welcome westminster written`;
+
+const CONVERSATIONAL_WORDS = `able absolutely actually add address ago agree allow apply ask asked
+  asking assure aware bad become believe best better big billion bring brought call called came
+  certain certainly clear clearly come comes coming completely concern concerned concerns confirm
+  consider continue course current currently day days deal different difficult discussions earlier
+  eight end enormous ensure entirely especially estimate example excellent explain extremely fact
+  feel finally find first five following forward found four full fully get gets getting give given
+  gives giving go goes going gone good got great greater half happen happened happening happens happy
+  hear heard help hope huge hundred hundreds impact important include included includes including
+  increase incredibly issue issues keep kind know known knows large last later led let like likely
+  little long longer look looking lot lots made make makes making massive matter matters mean means
+  meet mentioned million millions moment month months move need needed needs new next nine number
+  numbers obviously one opportunity part particular particularly past pay place plans please pleased
+  point points possible potential pretty previous provide provided put raise raised real really reason
+  recent recently recognise reference remain right said say saying says second see seems seen set
+  seven significant simply six sort speak steps sure take taken takes taking talk talked talking tell
+  ten term terms thing things think third thought thousand thousands three time times today told
+  try trying two understand urge use used using various vast view want wanted wants way ways week
+  weeks went whole wish wonder year years yesterday`;
+
+/** Words that no topic holds. */
+export const STOP_WORDS = createWordSet(FUNCTION_WORDS, PROCEDURAL_WORDS, CONVERSATIONAL_WORDS);
+
+/** Words that name a subject only beside another, as in "social care". */
+export const GENERIC_WORDS = createWordSet(
+  `access action affairs business care change community communities control country development
+  economic foreign funding future general global home human independent international law life local
+  middle east west north south national office people plan policy power programme protection public
+  reform report review rights rural safety sector security service services social special state
+  strategy support system uk united update work working world young`,
+);

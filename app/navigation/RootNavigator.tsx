@@ -1,0 +1,76 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactNode } from 'react';
+
+import { ContributionSearchScreen } from '../activity/screens/ContributionSearchScreen';
+import { ItemDetailScreen } from '../activity/screens/ItemDetailScreen';
+import { useIsMotionReduced } from '../hooks/useIsMotionReduced';
+import { TYPE_LABELS } from '../model/activityLabels';
+import type { RootStackParams } from '../model/routes';
+import { HomeScreen } from '../search/screens/HomeScreen';
+import { ResultsScreen } from '../search/screens/ResultsScreen';
+import { LEGAL_DOCUMENTS } from '../settings/legalDocuments';
+import { LegalScreen } from '../settings/screens/LegalScreen';
+import { SettingsScreen } from '../settings/screens/SettingsScreen';
+import { SummaryScreen } from '../summary/screens/SummaryScreen';
+import { useTheme } from '../theme/theme';
+import { UpgradeScreen } from '../upgrade/screens/UpgradeScreen';
+import { KeyboardAvoidingScreen } from './KeyboardAvoidingScreen';
+import { LINKING } from './linking';
+import { ProfileScreen } from './ProfileScreen';
+
+const Root = createNativeStackNavigator<RootStackParams>();
+
+export function RootNavigator({ onReady }: { onReady: () => void }): ReactNode {
+  const { isDark, colors } = useTheme();
+  const isMotionReduced = useIsMotionReduced();
+  const navigationTheme = {
+    dark: isDark,
+    fonts: DefaultTheme.fonts,
+    colors: {
+      primary: colors.brand,
+      background: colors.screenBackground,
+      card: colors.screenBackground,
+      text: colors.textPrimary,
+      border: colors.divider,
+      notification: colors.negative,
+    },
+  };
+
+  return (
+    <NavigationContainer linking={LINKING} theme={navigationTheme} onReady={onReady}>
+      <Root.Navigator
+        screenLayout={({ children }) => <KeyboardAvoidingScreen>{children}</KeyboardAvoidingScreen>}
+        screenOptions={{
+          animation: isMotionReduced ? 'fade' : 'default',
+          headerBackButtonDisplayMode: 'minimal',
+          headerShadowVisible: false,
+          headerTintColor: colors.brand,
+          headerTitleStyle: { color: colors.textPrimary },
+        }}
+      >
+        <Root.Screen name="Home" component={HomeScreen} options={{ headerShown: false }} />
+        <Root.Screen name="Results" component={ResultsScreen} />
+        <Root.Screen name="Profile" component={ProfileScreen} options={{ title: '' }} />
+        <Root.Screen
+          name="ItemDetail"
+          component={ItemDetailScreen}
+          options={({ route }) => ({ title: TYPE_LABELS[route.params.item.type].singular })}
+        />
+        <Root.Screen
+          name="ContributionSearch"
+          component={ContributionSearchScreen}
+          options={{ title: 'Search' }}
+        />
+        <Root.Screen name="Summary" component={SummaryScreen} />
+        <Root.Screen name="Upgrade" component={UpgradeScreen} />
+        <Root.Screen name="Settings" component={SettingsScreen} />
+        <Root.Screen
+          name="Legal"
+          component={LegalScreen}
+          options={({ route }) => ({ title: LEGAL_DOCUMENTS[route.params.document].title })}
+        />
+      </Root.Navigator>
+    </NavigationContainer>
+  );
+}

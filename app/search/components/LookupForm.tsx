@@ -1,0 +1,81 @@
+import { type ReactNode, useState } from 'react';
+import { Keyboard, StyleSheet } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { Note } from '../../components/Note';
+import { SegmentedControl } from '../../components/SegmentedControl';
+import { TextField } from '../../components/TextField';
+import { type Lookup, type LookupKind, parseLookup } from '../../model/lookup';
+import { SPACING } from '../../theme/metrics';
+import { LOOKUP_KINDS } from '../lookupKinds';
+
+const KIND_OPTIONS = (['postcode', 'name', 'constituency'] as const).map((kind) => ({
+  value: kind,
+  label: LOOKUP_KINDS[kind].label,
+}));
+
+interface Props {
+  kind: LookupKind;
+  onChangeKind: (kind: LookupKind) => void;
+  isLoading: boolean;
+  /** Why the last valid lookup was refused. */
+  refusalMessage: string | null;
+  onSubmit: (lookup: Lookup) => void;
+  onEdit: () => void;
+}
+
+export function LookupForm(props: Props): ReactNode {
+  const { kind, onChangeKind, isLoading, refusalMessage, onSubmit, onEdit } = props;
+  const [texts, setTexts] = useState({ postcode: '', name: '', constituency: '' });
+  const [formatMessage, setFormatMessage] = useState<string | null>(null);
+  const { label, icon, inputProps } = LOOKUP_KINDS[kind];
+
+  function clearMessages(): void {
+    setFormatMessage(null);
+    onEdit();
+  }
+
+  function submitLookup(): void {
+    const parsed = parseLookup(kind, texts[kind]);
+    if (parsed.status === 'invalid') return setFormatMessage(parsed.message);
+    Keyboard.dismiss();
+    onSubmit(parsed.lookup);
+  }
+
+  return (
+    <Card style={styles.card}>
+      <AppText role="heading" variant="title">
+        Find your MP
+      </AppText>
+      <SegmentedControl
+        label="Search by"
+        options={KIND_OPTIONS}
+        selectedValue={kind}
+        onSelect={(nextKind) => {
+          clearMessages();
+          onChangeKind(nextKind);
+        }}
+      />
+      <TextField
+        {...inputProps}
+        isInsideCard
+        label={label}
+        icon={icon}
+        value={texts[kind]}
+        errorMessage={formatMessage ?? refusalMessage}
+        submitBehavior="submit"
+        onSubmitEditing={submitLookup}
+        onChangeText={(text) => {
+          clearMessages();
+          setTexts({ ...texts, [kind]: text });
+        }}
+      />
+      <Button label="Search" isBusy={isLoading} onPress={submitLookup} />
+      <Note icon="lock-closed-outline" text="Sent only to Parliament. Never to us." />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ card: { gap: SPACING.md } });

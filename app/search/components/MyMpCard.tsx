@@ -1,0 +1,92 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { Card, Divider } from '../../components/Card';
+import { describeMemberRow, getStatusBadges, MemberRow } from '../../components/MemberRow';
+import { Row } from '../../components/Stack';
+import { Touchable } from '../../components/Touchable';
+import { TypeBadge } from '../../components/TypeBadge';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useMember, useOpenMember } from '../../hooks/useMember';
+import { labelItemDate, TYPE_LABELS } from '../../model/activityLabels';
+import { formatLongDate, formatShortDate } from '../../model/formatDate';
+import { joinSentences } from '../../model/formatText';
+import type { Lookup } from '../../model/lookup';
+import type { Member } from '../../model/member';
+import type { MyMp } from '../../store/myMpStore';
+import { SPACING } from '../../theme/metrics';
+import { useTheme } from '../../theme/theme';
+import { useLatestItem } from '../hooks/useLatestItem';
+
+function LatestItem({ member }: { member: Member }): ReactNode {
+  const navigation = useAppNavigation();
+  const item = useLatestItem(member);
+  if (!item) return null;
+  const type = TYPE_LABELS[item.type].singular;
+  const spokenDate = labelItemDate(item, formatLongDate(item.date));
+  return (
+    <>
+      <Divider />
+      <Touchable
+        aria-label={joinSentences([`Latest saved item: ${type}, ${spokenDate}`, item.title])}
+        style={styles.latestItem}
+        onPress={() => navigation.navigate('ItemDetail', { member, item })}
+      >
+        <Row isSpread canWrap>
+          <TypeBadge type={item.type} />
+          <AppText variant="secondary">{labelItemDate(item, formatShortDate(item.date))}</AppText>
+        </Row>
+        <AppText variant="control">{item.title}</AppText>
+      </Touchable>
+    </>
+  );
+}
+
+/** A postcode finds the right seat even after a boundary change. */
+function getSeatLookup({ postcode, member }: MyMp): Lookup | null {
+  if (postcode) return { kind: 'postcode', query: postcode };
+  return member.constituencyName ? { kind: 'constituency', query: member.constituencyName } : null;
+}
+
+interface Props {
+  myMp: MyMp;
+  onLookup: (lookup: Lookup) => void;
+}
+
+export function MyMpCard({ myMp, onLookup }: Props): ReactNode {
+  const { colors } = useTheme();
+  const openMember = useOpenMember();
+  const member = useMember(myMp.member.id).data ?? myMp.member;
+  const row = { person: member, badges: getStatusBadges(member) };
+  const seatLookup = getSeatLookup(myMp);
+
+  return (
+    <Card edgeColor={member.partyColor ?? colors.divider} style={styles.card}>
+      <Touchable aria-label={`My MP: ${describeMemberRow(row)}`} onPress={() => openMember(member)}>
+        <MemberRow {...row} />
+      </Touchable>
+      {member.status === 'current' ? (
+        <LatestItem member={member} />
+      ) : (
+        <>
+          <Divider />
+          <AppText>{member.displayName} is no longer an MP.</AppText>
+          {seatLookup && (
+            <Button
+              variant="tinted"
+              label="Find the current MP"
+              onPress={() => onLookup(seatLookup)}
+            />
+          )}
+        </>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: SPACING.md },
+  latestItem: { gap: 6 },
+});

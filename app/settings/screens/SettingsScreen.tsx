@@ -1,0 +1,91 @@
+import { nativeApplicationVersion } from 'expo-application';
+import type { ReactNode } from 'react';
+import { useStore } from 'zustand';
+
+import { AppText } from '../../components/AppText';
+import { ListCard } from '../../components/Card';
+import { ListRow } from '../../components/ListRow';
+import { Note } from '../../components/Note';
+import { ScrollScreen } from '../../components/ScrollScreen';
+import { SectionHeading } from '../../components/SectionHeading';
+import { SegmentedControl } from '../../components/SegmentedControl';
+import { useEntitlement } from '../../hooks/useAccess';
+import type { ScreenProps } from '../../hooks/useAppNavigation';
+import { useRestorePurchases } from '../../hooks/useRestorePurchases';
+import { ENTITLEMENT_LABELS } from '../../model/entitlement';
+import { joinDetails } from '../../model/formatText';
+import { useRuntime } from '../../services/runtime';
+import type { AppearancePreference } from '../../store/preferenceStore';
+import { layoutStyles } from '../../theme/layoutStyles';
+import { Attribution } from '../components/Attribution';
+import { StorageSettings } from '../components/StorageSettings';
+import { INDEPENDENCE_STATEMENT } from '../legalDocuments';
+
+const APPEARANCE_OPTIONS: { value: AppearancePreference; label: string }[] = [
+  { value: 'system', label: 'System' },
+  { value: 'light', label: 'Light' },
+  { value: 'dark', label: 'Dark' },
+];
+
+export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNode {
+  const { appearance, setAppearance } = useStore(useRuntime().stores.preferences);
+  const { level } = useEntitlement();
+  const { restorePurchases, isRestoring } = useRestorePurchases();
+
+  return (
+    <ScrollScreen>
+      <SectionHeading title="Appearance" />
+      <SegmentedControl
+        label="Appearance"
+        options={APPEARANCE_OPTIONS}
+        selectedValue={appearance}
+        onSelect={setAppearance}
+      />
+
+      <SectionHeading title="Purchases" />
+      <ListCard>
+        <ListRow
+          icon={level === 'free' ? 'lock-closed-outline' : 'lock-open-outline'}
+          title="The complete record"
+          subtitle={ENTITLEMENT_LABELS[level]}
+          destination="screen"
+          onPress={() => navigation.navigate('Upgrade')}
+        />
+        <ListRow
+          icon="refresh"
+          title="Restore Purchases"
+          subtitle={isRestoring ? 'Checking with the store…' : null}
+          onPress={isRestoring ? undefined : restorePurchases}
+        />
+      </ListCard>
+
+      <SectionHeading title="On this device" />
+      <StorageSettings />
+
+      <SectionHeading title="About" />
+      <Note text={INDEPENDENCE_STATEMENT} />
+      <Attribution />
+      <ListCard>
+        <ListRow
+          icon="shield-checkmark-outline"
+          title="Privacy policy"
+          destination="screen"
+          onPress={() => navigation.navigate('Legal', { document: 'privacy' })}
+        />
+        <ListRow
+          icon="reader-outline"
+          title="Terms of use"
+          destination="screen"
+          onPress={() => navigation.navigate('Legal', { document: 'terms' })}
+        />
+      </ListCard>
+      <AppText variant="secondary" style={layoutStyles.centerText}>
+        {joinDetails([
+          'Backbench',
+          'Your MP, on the record',
+          `Version ${nativeApplicationVersion ?? 'unknown'}`,
+        ])}
+      </AppText>
+    </ScrollScreen>
+  );
+}

@@ -1,0 +1,28 @@
+import type { StateStorage } from 'zustand/middleware';
+
+import type { Visit } from '../model/visit';
+import { createPersistedStore, type PersistedStore } from './createPersistedStore';
+
+const MAX_VISIT_COUNT = 50;
+
+export interface VisitState {
+  /** Newest first. */
+  visits: { memberId: number; visit: Visit }[];
+  getVisit: (memberId: number) => Visit | undefined;
+  /** Types that `visit` lacks keep their earlier record. */
+  recordVisit: (memberId: number, visit: Visit) => void;
+}
+
+export function createVisitStore(storage: StateStorage): PersistedStore<VisitState> {
+  return createPersistedStore<VisitState>({ name: 'visits', storage }, (set, get) => ({
+    visits: [],
+    getVisit: (memberId) => get().visits.find((entry) => entry.memberId === memberId)?.visit,
+    recordVisit: (memberId, visit) => {
+      const { visits, getVisit } = get();
+      const recorded = { memberId, visit: { ...getVisit(memberId), ...visit } };
+      if (JSON.stringify(recorded) === JSON.stringify(visits[0])) return;
+      const others = visits.filter((entry) => entry.memberId !== memberId);
+      set({ visits: [recorded, ...others].slice(0, MAX_VISIT_COUNT) });
+    },
+  }));
+}

@@ -1,0 +1,31 @@
+import { StatusBar } from 'expo-status-bar';
+import { setBackgroundColorAsync } from 'expo-system-ui';
+import { type PropsWithChildren, type ReactNode, useLayoutEffect } from 'react';
+import { Appearance, useColorScheme } from 'react-native';
+import { useStore } from 'zustand';
+
+import { useRuntime } from '../services/runtime';
+import { DARK_THEME, LIGHT_THEME, ThemeContext } from './theme';
+
+export function ThemeProvider({ children }: PropsWithChildren): ReactNode {
+  const appearance = useStore(useRuntime().stores.preferences, (state) => state.appearance);
+  const systemScheme = useColorScheme();
+  const scheme = appearance === 'system' ? systemScheme : appearance;
+  const theme = scheme === 'dark' ? DARK_THEME : LIGHT_THEME;
+
+  useLayoutEffect(() => {
+    // Themes the keyboard, share sheet and system bars. react-native-web lacks this method.
+    Appearance.setColorScheme?.(appearance === 'system' ? 'unspecified' : appearance);
+  }, [appearance]);
+
+  useLayoutEffect(() => {
+    void setBackgroundColorAsync(theme.colors.screenBackground);
+  }, [theme]);
+
+  return (
+    <ThemeContext value={theme}>
+      <StatusBar style={theme.isDark ? 'light' : 'dark'} />
+      {children}
+    </ThemeContext>
+  );
+}

@@ -1,0 +1,41 @@
+import type { ReactNode } from 'react';
+
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { getUkDate } from '../../model/calendarDate';
+import type { Entitlement } from '../../model/entitlement';
+import { formatLongDate } from '../../model/formatDate';
+import { useRuntime } from '../../services/runtime';
+import { showToast } from '../../services/toast';
+import { useTheme } from '../../theme/theme';
+
+function describeOwnership({ level, expiresAt }: Entitlement): string {
+  if (level === 'oneOff') return 'Everything is unlocked for good, with nothing more to pay.';
+  if (expiresAt === null) return 'Your membership is active.';
+  return `Your membership is active until ${formatLongDate(getUkDate(expiresAt))}.`;
+}
+
+export function OwnershipCard({ entitlement }: { entitlement: Entitlement }): ReactNode {
+  const { billing } = useRuntime();
+  const { colors } = useTheme();
+  const isMember = entitlement.level === 'annual';
+
+  function manageSubscription(): void {
+    billing
+      .manageSubscription()
+      .catch(() => showToast('The store could not be opened. Try again later.', 'error'));
+  }
+
+  return (
+    <Card edgeColor={colors.positive}>
+      <AppText variant="cardTitle">{describeOwnership(entitlement)}</AppText>
+      <AppText variant="secondary">
+        {isMember
+          ? 'If you switch to the one-off purchase, cancel your membership too: the store does not do it for you.'
+          : 'If you also had the annual membership, check that it is cancelled.'}
+      </AppText>
+      <Button variant="tinted" label="Manage subscription" onPress={manageSubscription} />
+    </Card>
+  );
+}

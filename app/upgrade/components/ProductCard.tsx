@@ -1,0 +1,60 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import type { Product, ProductId } from '../../billing/billing';
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { Row, Stack } from '../../components/Stack';
+import { layoutStyles } from '../../theme/layoutStyles';
+import { SPACING } from '../../theme/metrics';
+import { createStyleHook } from '../../theme/theme';
+
+const PRODUCT_TEXTS: Record<ProductId, Record<'name' | 'terms' | 'action', string>> = {
+  oneOff: { name: 'One-off purchase', terms: 'Pay once. Not a subscription.', action: 'Buy once' },
+  annual: {
+    name: 'Annual membership',
+    terms: 'Renews yearly until you cancel.',
+    action: 'Become a member',
+  },
+};
+
+interface Props {
+  product: Product;
+  isBusy: boolean;
+  isDisabled: boolean;
+  onPurchase: () => void;
+}
+
+export function ProductCard({ product, onPurchase, ...buttonState }: Props): ReactNode {
+  const styles = useStyles();
+  const { name, terms, action } = PRODUCT_TEXTS[product.id];
+  const isOneOff = product.id === 'oneOff';
+  return (
+    <Card style={[styles.card, isOneOff && styles.outlined]}>
+      <Row accessible isSpread canWrap>
+        <Stack style={layoutStyles.shrink}>
+          <AppText variant="cardTitle">{name}</AppText>
+          <AppText variant="secondary">{terms}</AppText>
+        </Stack>
+        <AppText variant="title">
+          {product.displayPrice}
+          {!isOneOff && <AppText variant="secondary"> a year</AppText>}
+        </AppText>
+      </Row>
+      <Button
+        {...buttonState}
+        variant={isOneOff ? 'filled' : 'tinted'}
+        label={action}
+        onPress={onPurchase}
+      />
+    </Card>
+  );
+}
+
+const useStyles = createStyleHook((colors) =>
+  StyleSheet.create({
+    card: { gap: SPACING.md },
+    outlined: { borderWidth: 2, borderColor: colors.brand, padding: SPACING.card - 2 },
+  }),
+);

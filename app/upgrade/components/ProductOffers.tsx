@@ -1,0 +1,67 @@
+import { useQuery } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+
+import { Button } from '../../components/Button';
+import { MessageCard } from '../../components/MessageCard';
+import { Banner } from '../../components/Note';
+import { Skeleton } from '../../components/Skeleton';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useRuntime } from '../../services/runtime';
+import { type PurchaseNotice, usePurchase } from '../hooks/usePurchase';
+import { ProductCard } from './ProductCard';
+
+const NOTICES: Record<PurchaseNotice, string> = {
+  pending: 'Your purchase is waiting for approval. Everything unlocks when the store confirms it.',
+  cancelled: 'Purchase cancelled. You have not been charged.',
+  failed:
+    'The store could not complete the purchase. Try again, or use Restore Purchases if you were charged.',
+};
+
+interface Props {
+  isMember: boolean;
+  onPurchased: () => void;
+}
+
+export function ProductOffers({ isMember, onPurchased }: Props): ReactNode {
+  const { billing } = useRuntime();
+  const { purchaseProduct, activeProductId, notice } = usePurchase(onPurchased);
+  const {
+    data: products,
+    isFetching,
+    refetch,
+  } = useQuery({
+    queryKey: ['products'],
+    queryFn: () => billing.getProducts(),
+    networkMode: 'always',
+  });
+  useAnnouncement(notice && NOTICES[notice]);
+
+  if (!products) {
+    if (isFetching) return <Skeleton label="Loading prices" cardCount={2} />;
+    return (
+      <MessageCard
+        icon="storefront-outline"
+        title="The store is not available."
+        detail="Check your connection and that you are signed in to your app store."
+      >
+        <Button variant="tinted" icon="refresh" label="Try again" onPress={() => refetch()} />
+      </MessageCard>
+    );
+  }
+  return (
+    <>
+      {notice && <Banner text={NOTICES[notice]} />}
+      {products
+        .filter(({ id }) => !isMember || id === 'oneOff')
+        .map((product) => (
+          <ProductCard
+            key={product.id}
+            product={product}
+            isBusy={activeProductId === product.id}
+            isDisabled={activeProductId !== null}
+            onPurchase={() => purchaseProduct(product.id)}
+          />
+        ))}
+    </>
+  );
+}

@@ -1,0 +1,62 @@
+// Usage: npm run screenshots -- [--only <pattern>] [<directory that holds recordings/>]
+import path from 'node:path';
+import { parseArgs } from 'node:util';
+import type { Page } from 'playwright-core';
+
+import { REPOSITORY_ROOT } from '../exportBundle';
+import { type Preview, startPreview } from '../preview/startPreview';
+import { SCENES } from './scenes';
+import type { Scene } from './steps';
+import { applyVariant, VARIANTS } from './variants';
+
+const OUTPUT_DIRECTORY = path.join(REPOSITORY_ROOT, 'screenshots');
+const CONCURRENT_PAGE_COUNT = 3;
+
+/** Holds a slow response or a toast in its present state while the variants are captured. */
+async function cancelPendingTimers(page: Page): Promise<void> {
+  await page.evaluate(() => {
+    for (let id = window.setTimeout(() => undefined); id > 0; id--) window.clearTimeout(id);
+  });
+}
+
+async function captureScene(preview: Preview, name: string, scene: Scene): Promise<void> {
+  const page = await preview.openPage(
+    scene.memberId ? `/mp/${scene.memberId}` : '/',
+    scene.answerRequest,
+  );
+  await page.addStyleTag({ content: '[data-testid="control-bar"] { display: none }' });
+  for (const step of scene.steps) await step(page);
+  await page.waitForTimeout(500);
+  await cancelPendingTimers(page);
+
+  for (const variant of VARIANTS) {
+    await applyVariant(page, variant);
+    await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, variant.name, `${name}.png`) });
+  }
+  await page.close();
+}
+
+async function captureScenes(): Promise<void> {
+  const { values } = parseArgs({
+    options: { only: { type: 'string', default: '' } },
+    allowPositionals: true,
+  });
+  const queue = Object.entries(SCENES).filter(([name]) => new RegExp(values.only).test(name));
+  const sceneCount = queue.length;
+  const preview = await startPreview();
+
+  async function drainQueue(): Promise<void> {
+    for (let entry = queue.shift(); entry; entry = queue.shift()) {
+      const [name, scene] = entry;
+      await captureScene(preview, name, scene).catch((error: unknown) => {
+        console.error(`Scene ${name} failed: ${String(error)}`);
+        process.exitCode = 1;
+      });
+    }
+  }
+  await Promise.all(Array.from({ length: CONCURRENT_PAGE_COUNT }, drainQueue));
+  await preview.stop();
+  console.log(`${sceneCount} scenes in ${VARIANTS.length} variants: ${OUTPUT_DIRECTORY}`);
+}
+
+void captureScenes();
