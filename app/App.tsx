@@ -3,6 +3,7 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { useFonts } from 'expo-font';
 import { hide as hideSplashScreen, preventAutoHideAsync } from 'expo-splash-screen';
 import { type ReactNode, useEffect, useState } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { ErrorBoundary } from './components/ErrorBoundary';
@@ -23,7 +24,7 @@ function Screens(): ReactNode {
   return (
     <ThemeProvider>
       <ErrorBoundary onError={hideSplashScreen}>
-        <RootNavigator onReady={hideSplashScreen} />
+        {(isRestart) => <RootNavigator opensLaunchLink={!isRestart} onReady={hideSplashScreen} />}
       </ErrorBoundary>
       <ToastHost />
     </ThemeProvider>
@@ -41,12 +42,14 @@ export function App({ services }: { services: Services }): ReactNode {
 
   if (!runtime || (!areFontsLoaded && !fontError)) return null;
   return (
-    <SafeAreaProvider>
-      <RuntimeContext value={runtime}>
-        <QueryClientProvider client={runtime.queryClient}>
-          <Screens />
-        </QueryClientProvider>
-      </RuntimeContext>
-    </SafeAreaProvider>
+    <GestureHandlerRootView>
+      <SafeAreaProvider>
+        <RuntimeContext value={runtime}>
+          <QueryClientProvider client={runtime.queryClient}>
+            <Screens />
+          </QueryClientProvider>
+        </RuntimeContext>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
   );
 }

@@ -7,13 +7,15 @@ import { Touchable } from './Touchable';
 
 interface Props extends PropsWithChildren {
   edgeColor?: string;
+  gap?: keyof typeof SPACING;
   style?: StyleProp<ViewStyle>;
 }
 
-function useCardStyle({ edgeColor, style }: Props): StyleProp<ViewStyle> {
+function useCardStyle({ edgeColor, gap = 'sm', style }: Props): StyleProp<ViewStyle> {
   const styles = useStyles();
   return [
     styles.card,
+    { gap: SPACING[gap] },
     edgeColor !== undefined && [styles.edge, { borderLeftColor: edgeColor }],
     style,
   ];
@@ -63,7 +65,6 @@ const EDGE_WIDTH = 3;
 const useStyles = createStyleHook((colors) =>
   StyleSheet.create({
     card: {
-      gap: SPACING.sm,
       padding: SPACING.card,
       borderRadius: RADIUS.card,
       backgroundColor: colors.surface,

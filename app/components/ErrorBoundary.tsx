@@ -1,4 +1,4 @@
-import { Component, type PropsWithChildren, type ReactNode } from 'react';
+import { Component, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
@@ -32,14 +32,21 @@ function RecoveryScreen({ onRestart }: { onRestart: () => void }): ReactNode {
   );
 }
 
-interface Props extends PropsWithChildren {
+interface Props {
+  /** `isRestart` is true once the user has started again after an error. */
+  children: (isRestart: boolean) => ReactNode;
   onError: () => void;
 }
 
-export class ErrorBoundary extends Component<Props, { hasError: boolean }> {
-  override state = { hasError: false };
+interface State {
+  hasError: boolean;
+  isRestart: boolean;
+}
 
-  static getDerivedStateFromError(): { hasError: boolean } {
+export class ErrorBoundary extends Component<Props, State> {
+  override state: State = { hasError: false, isRestart: false };
+
+  static getDerivedStateFromError(): Partial<State> {
     return { hasError: true };
   }
 
@@ -48,8 +55,8 @@ export class ErrorBoundary extends Component<Props, { hasError: boolean }> {
   }
 
   override render(): ReactNode {
-    if (!this.state.hasError) return this.props.children;
-    return <RecoveryScreen onRestart={() => this.setState({ hasError: false })} />;
+    if (!this.state.hasError) return this.props.children(this.state.isRestart);
+    return <RecoveryScreen onRestart={() => this.setState({ hasError: false, isRestart: true })} />;
   }
 }
 

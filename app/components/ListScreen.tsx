@@ -19,6 +19,7 @@ export function ListScreen<Item>({
 }: ListScreenProps<Item>): ReactNode {
   return (
     <FlashList
+      testID="list"
       maintainVisibleContentPosition={{ disabled: true }}
       {...useScrollProps()}
       {...listProps}

@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, Switch } from 'react-native';
+import { StyleSheet, Switch, useWindowDimensions } from 'react-native';
 import { useStore } from 'zustand';
 
-import { useHasLargeText } from '../hooks/useHasLargeText';
 import { describeMemberStatus, type Member } from '../model/member';
 import { NOT_RECORDED } from '../model/messages';
 import { useRuntime } from '../services/runtime';
@@ -16,6 +15,9 @@ import { Portrait } from './Portrait';
 import { Row, Stack } from './Stack';
 
 export const PROFILE_PORTRAIT_SIZE = 86;
+
+const TITLE_CHARACTER_WIDTH = 12.5;
+const MIN_LINE_LENGTH = 12;
 
 function MyMpSwitch({ member }: { member: Member }): ReactNode {
   const { stores } = useRuntime();
@@ -36,7 +38,7 @@ function MyMpSwitch({ member }: { member: Member }): ReactNode {
         Set as my MP
       </AppText>
       <Switch
-        aria-label="Set as my MP"
+        accessibilityLabel="Set as my MP"
         value={myMp?.member.id === member.id}
         onValueChange={changeMyMp}
         thumbColor={colors.switchThumb}
@@ -46,13 +48,21 @@ function MyMpSwitch({ member }: { member: Member }): ReactNode {
   );
 }
 
+/** Estimates whether the longest word of `name` fits beside the portrait without breaking. */
+function useFitsBesidePortrait(name: string): boolean {
+  const { width, fontScale } = useWindowDimensions();
+  const availableWidth = width - 2 * SPACING.gutter - 3 * SPACING.card - PROFILE_PORTRAIT_SIZE;
+  const wordLength = Math.max(MIN_LINE_LENGTH, ...name.split(/[ -]/).map((word) => word.length));
+  return wordLength * TITLE_CHARACTER_WIDTH * fontScale <= availableWidth;
+}
+
 export function ProfileHeader({ member }: { member: Member }): ReactNode {
-  const hasLargeText = useHasLargeText();
+  const isSideBySide = useFitsBesidePortrait(member.displayName);
   return (
     <Card style={styles.card}>
-      <Row gap="card" style={[styles.identity, hasLargeText && styles.stacked]}>
+      <Row gap="card" style={[styles.identity, !isSideBySide && styles.stacked]}>
         <Portrait person={member} size={PROFILE_PORTRAIT_SIZE} />
-        <Stack isFlexible={!hasLargeText} style={styles.details}>
+        <Stack isFlexible={isSideBySide} style={styles.details}>
           <AppText role="heading" variant="title">
             {member.displayName}
           </AppText>

@@ -114,7 +114,7 @@ const GLOSSARY: GlossaryTerm[] = [
   },
   {
     name: 'Ballot bill',
-    pattern: /\(ballot\)/i,
+    pattern: /\(ballot\b/i,
     explanation:
       'A bill from one of 20 backbench MPs whose names are drawn each session. These have first call on the time set aside for such bills.',
   },

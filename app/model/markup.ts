@@ -2,6 +2,7 @@ import { Parser } from 'htmlparser2';
 
 import { toWebUrl } from './recordUrls';
 import type { TextBlock, TextSpan } from './richText';
+import { toScriptText } from './scriptText';
 import { type Container, TextBlockBuilder, type TextStyle } from './textBlockBuilder';
 
 type Attributes = Record<string, string | undefined>;
@@ -30,7 +31,6 @@ const ROOT_SCOPE: Scope = {
 
 const BLOCK_TAG = /^(p|div|h[1-6]|blockquote|pre|hr|[uod]l|li|d[td]|table|caption|t[rhd])$/;
 const HIDDEN_TAG = /^(script|style|del)$/;
-const SUPERSCRIPT_DIGITS = '⁰¹²³⁴⁵⁶⁷⁸⁹';
 
 /** Parses Hansard text or the HTML of a written answer. */
 export function parseMarkup(markup: string): TextBlock[] {
@@ -68,6 +68,10 @@ export function parseMarkup(markup: string): TextBlock[] {
 /** Returns the words of `markup`, with `\n` between blocks, list items and table rows. */
 export function getPlainText(markup: string): string {
   return parseMarkup(markup).flatMap(getLines).join('\n');
+}
+
+export function getBlockText(block: TextBlock): string {
+  return getLines(block).join('\n');
 }
 
 function openElement(
@@ -145,9 +149,7 @@ function getLines(block: TextBlock): string[] {
 function joinSpans(spans: TextSpan[]): string {
   return spans
     .map(({ text, script }) =>
-      script === 'superscript'
-        ? text.replace(/\d/g, (digit) => SUPERSCRIPT_DIGITS.charAt(Number(digit)))
-        : text,
+      script === 'superscript' ? (toScriptText(text, script) ?? text) : text,
     )
     .join('');
 }

@@ -1,7 +1,7 @@
 const TITLES = new Set(['mr', 'mrs', 'ms', 'miss', 'dr', 'sir', 'dame', 'rt', 'hon', 'mp']);
 
 /** Removes the differences that people do not type: case, accents and punctuation. */
-export function normalizeName(name: string): string {
+function normalizeName(name: string): string {
   return name
     .normalize('NFD')
     .replace(/[\p{M}'‘’]/gu, '')
@@ -21,6 +21,25 @@ export function createNameMatcher(query: string): (name: string) => boolean {
     const normalizedName = normalizeName(name);
     return requiredWords.every((word) => normalizedName.includes(word));
   };
+}
+
+/** Orders by the exact name, then whole words, then the start of a word: Bath, Bathgate, Corbath. */
+export function rankByName<Item>(
+  items: Item[],
+  query: string,
+  getName: (item: Item) => string,
+): Item[] {
+  const text = normalizeName(query);
+  const getRank = (item: Item): number => {
+    const name = ` ${normalizeName(getName(item))} `;
+    return [
+      name === ` ${text} `,
+      name.includes(` ${text} `),
+      name.includes(` ${text}`),
+      true,
+    ].indexOf(true);
+  };
+  return [...items].sort((first, second) => getRank(first) - getRank(second));
 }
 
 export function getInitials(name: string): string {

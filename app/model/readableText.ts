@@ -1,12 +1,29 @@
 import { createExcerpt } from './excerpt';
-import { getPlainText, parseMarkup } from './markup';
+import { getBlockText, parseMarkup } from './markup';
 import { NOT_RECORDED } from './messages';
 import { createParagraph, type TextBlock } from './richText';
+import { collapseWhitespace } from './whitespace';
 
 export interface ReadableText {
   blocks: TextBlock[];
   /** Whether words of the record are left out. */
   isExcerpt: boolean;
+}
+
+/** Blocks that lie wholly inside the excerpt keep their form, so that a small table stays a table. */
+function cutToExcerpt(blocks: TextBlock[]): ReadableText {
+  let remainingText = createExcerpt(blocks.map(getBlockText).join(' '));
+  for (const [index, block] of blocks.entries()) {
+    const text = collapseWhitespace(getBlockText(block));
+    if (!`${remainingText} `.startsWith(`${text} `)) {
+      return {
+        blocks: [...blocks.slice(0, index), createParagraph(remainingText)],
+        isExcerpt: true,
+      };
+    }
+    remainingText = remainingText.slice(text.length + 1);
+  }
+  return { blocks, isExcerpt: false };
 }
 
 /** Returns what the user may read of `markup`. `listExcerpt` stands in until the markup is loaded. */
@@ -15,9 +32,9 @@ export function getReadableText(
   listExcerpt: string | null,
   isUnlocked: boolean,
 ): ReadableText {
-  const fullBlocks = markup && isUnlocked ? parseMarkup(markup) : [];
-  if (fullBlocks.length > 0) return { blocks: fullBlocks, isExcerpt: false };
+  const blocks = parseMarkup(markup ?? '');
+  if (blocks.length > 0) return isUnlocked ? { blocks, isExcerpt: false } : cutToExcerpt(blocks);
 
-  const text = (markup ? createExcerpt(getPlainText(markup)) : listExcerpt) || NOT_RECORDED;
+  const text = listExcerpt ?? NOT_RECORDED;
   return { blocks: [createParagraph(text)], isExcerpt: text.endsWith('…') };
 }

@@ -18,7 +18,7 @@ const FUNCTION_WORDS = `about above across after again against all almost along 
 const PROCEDURAL_WORDS = `act adjournment amendment amendments answer assessment backbench baroness
   beg bench benches bill bills chair chairship chairmanship chamber clause clauses colleague
   colleagues committee commons congratulate constituency constituent constituents debate debates
-  department deputy despatch dispatch dr friend friends gallant gentleman government governments
+  department deputy despatch dispatch dr e-petition friend friends gallant gentleman government governments
   grateful hall hon honourable house inaudible interruption intervention lady leader learned lord
   lords madam member members minister ministerial ministers motion mp mps mr mrs ms noble opposition
   oral order parliament parliamentary party pleasure prime pursuant question questions reading reply
@@ -27,8 +27,8 @@ const PROCEDURAL_WORDS = `act adjournment amendment amendments answer assessment
 
 const CONVERSATIONAL_WORDS = `able absolutely actually add address ago agree allow apply ask asked
   asking assure aware bad become believe best better big billion bring brought call called came
-  certain certainly clear clearly come comes coming completely concern concerned concerns confirm
-  consider continue course current currently day days deal different difficult discussions earlier
+  certain certainly clear clearly closely come comes coming completely concern concerned concerns confirm
+  consider considered continue course current currently day days deal different difficult discussions earlier
   eight end enormous ensure entirely especially estimate example excellent explain extremely fact
   feel finally find first five following forward found four full fully get gets getting give given
   gives giving go goes going gone good got great greater half happen happened happening happens happy
@@ -39,7 +39,7 @@ const CONVERSATIONAL_WORDS = `able absolutely actually add address ago agree all
   numbers obviously one opportunity part particular particularly past pay place plans please pleased
   point points possible potential pretty previous provide provided put raise raised real really reason
   recent recently recognise reference remain right said say saying says second see seems seen set
-  seven significant simply six sort speak steps sure take taken takes taking talk talked talking tell
+  seven significant simply situation six sort speak steps sure take taken takes taking talk talked talking tell
   ten term terms thing things think third thought thousand thousands three time times today told
   try trying two understand urge use used using various vast view want wanted wants way ways week
   weeks went whole wish wonder year years yesterday`;
@@ -49,9 +49,10 @@ export const STOP_WORDS = createWordSet(FUNCTION_WORDS, PROCEDURAL_WORDS, CONVER
 
 /** Words that name a subject only beside another, as in "social care". */
 export const GENERIC_WORDS = createWordSet(
-  `access action affairs business care change community communities control country development
-  economic foreign funding future general global home human independent international law life local
-  middle east west north south national office people plan policy power programme protection public
-  reform report review rights rural safety sector security service services social special state
-  strategy support system uk united update work working world young`,
+  `access action affairs agreement british business care change communities community control cost
+  costs country development digital east economic foreign funding future general global home human
+  independent international law life local middle military national north office online payment
+  people plan policy power programme protection provision public reform regulations report review
+  rights rural safety scheme sector security service services sexual social south special standards
+  state strategy support system uk united update west work working world young`,
 );

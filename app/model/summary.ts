@@ -2,6 +2,7 @@ import type { ActivityItem, ActivityType } from './activity';
 import { addCalendarDays, type CalendarDate, getEarlierDate, getLaterDate } from './calendarDate';
 import { mergeSources, type SourceData } from './feed';
 import { getPlainText } from './markup';
+import type { Member } from './member';
 import { isUnrecordedVote } from './service';
 import { findTopics, type Topic, type TopicSource } from './topics';
 
@@ -56,7 +57,7 @@ function getTopicSources(item: ActivityItem): TopicSource[] {
   return [{ title: item.title, text }];
 }
 
-export function createSummary(sources: SourceData[], today: CalendarDate): Summary {
+export function createSummary(sources: SourceData[], member: Member, today: CalendarDate): Summary {
   const cutoffDate = addCalendarDays(today, -SUMMARY_DAY_COUNT);
   const startDate = addCalendarDays(cutoffDate, 1);
   const items = mergeSources(sources, cutoffDate).filter((item) => !isUnrecordedVote(item));
@@ -67,6 +68,6 @@ export function createSummary(sources: SourceData[], today: CalendarDate): Summa
       const date = addCalendarDays(startDate, index);
       return { date, count: items.filter((item) => item.date === date).length };
     }),
-    topics: findTopics(items.flatMap(getTopicSources)),
+    topics: findTopics(items.flatMap(getTopicSources), member.constituencyName ?? ''),
   };
 }

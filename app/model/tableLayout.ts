@@ -37,7 +37,10 @@ export function layOutTable(rows: TableCell[][]): PositionedCell[][] {
     }),
   );
 
-  return rows.map((row) => {
+  return rows.map((row, rowIndex) => {
+    // Most answers mark their header row with bold text, not with header cells.
+    const isHeaderRow =
+      rowIndex === 0 && row.every(({ spans }) => spans.every(({ isBold }) => isBold));
     const columnCount = row.reduce((total, cell) => total + cell.columnSpan, 0);
     const filler = { spans: [], isHeader: false, columnSpan: columns.length - columnCount };
     const fullRow = filler.columnSpan > 0 ? [...row, filler] : row;
@@ -47,6 +50,7 @@ export function layOutTable(rows: TableCell[][]): PositionedCell[][] {
       );
       return {
         ...cell,
+        isHeader: cell.isHeader || isHeaderRow,
         width: cellColumns.reduce((total, { width }) => total + width, 0),
         isNumeric: cell.columnSpan === 1 && cellColumns.every(({ isNumeric }) => isNumeric),
       };

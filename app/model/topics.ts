@@ -2,7 +2,14 @@ import { GENERIC_WORDS, STOP_WORDS } from './stopWords';
 
 const MAX_TOPIC_COUNT = 6;
 const MIN_SOURCE_COUNT = 2;
-const TOKEN_PATTERN = /[\p{L}]+(?:['’-]\p{L}+)*|[^\p{L} ]/gu;
+/** By word count. A longer term says more, so it wins unless it is much rarer. */
+const LENGTH_WEIGHTS = [0.5, 1.5, 2];
+const TITLE_WEIGHT = 2;
+
+// A word, or a mark that ends a phrase.
+const TOKEN_PATTERN = /[A-Za-zÀ-ž]+(?:['’-][A-Za-zÀ-ž]+)*|\S/g;
+// Members address each other as "the hon. Member for Bath (Jane Smith)".
+const COLLEAGUE_PATTERN = /Members? for [^().]{1,80}\([^()]*\)/g;
 
 export interface TopicSource {
   /** The debate's or question's heading. It is never counted: it marks which words are subjects. */
@@ -16,19 +23,30 @@ export interface Topic {
   count: number;
 }
 
-/** Maps each word and pair of adjacent words that could name a subject to its spelling in `text`. */
+/** Returns the runs of adjacent words that hold no stop word, possessive or punctuation. */
+function findPhrases(text: string): string[][] {
+  const phrases: string[][] = [[]];
+  for (const token of text.replace(COLLEAGUE_PATTERN, '.').match(TOKEN_PATTERN) ?? []) {
+    const phrase = phrases.at(-1) ?? [];
+    const isSubjectWord =
+      token.length > 1 && !STOP_WORDS.has(token.toLowerCase()) && !/['’]/.test(token);
+    if (isSubjectWord) phrase.push(token);
+    else if (phrase.length > 0) phrases.push([]);
+  }
+  return phrases;
+}
+
+/** Maps each term of one to three words, in lower case, to its spelling in `text`. */
 function collectTerms(text: string): Map<string, string> {
   const terms = new Map<string, string>();
-  let previousWord: string | null = null;
-  for (const word of text.match(TOKEN_PATTERN) ?? []) {
-    const key = word.toLowerCase();
-    if (word.length < 2 || STOP_WORDS.has(key) || /['’]/.test(word)) {
-      previousWord = null;
-      continue;
+  for (const words of findPhrases(text)) {
+    for (let start = 0; start < words.length; start++) {
+      let term = '';
+      for (const word of words.slice(start, start + LENGTH_WEIGHTS.length)) {
+        term = term === '' ? word : `${term} ${word}`;
+        terms.set(term.toLowerCase(), term);
+      }
     }
-    terms.set(key, word);
-    if (previousWord) terms.set(`${previousWord.toLowerCase()} ${key}`, `${previousWord} ${word}`);
-    previousWord = word;
   }
   return terms;
 }
@@ -50,31 +68,37 @@ function countTerms(sources: TopicSource[]): Map<string, Topic> {
   return topics;
 }
 
-/** Returns the subjects that recur in the most sources, preferring "social care" to "care". */
-export function findTopics(sources: TopicSource[]): Topic[] {
+/** A single word counts as a subject only if a debate or question was named after it. */
+function getSubjectWeight(words: string[], isInTitle: boolean): number {
+  const isVagueWord = words.length === 1 && (!isInTitle || GENERIC_WORDS.has(words.join()));
+  if (isVagueWord) return 0;
+  return (LENGTH_WEIGHTS[words.length - 1] ?? 0) * (isInTitle ? TITLE_WEIGHT : 1);
+}
+
+/**
+ * Returns the subjects that recur in the most sources, preferring "social care" to "care".
+ * Members name their own seat whatever the subject, so the words of `seatName` are no topic.
+ */
+export function findTopics(sources: TopicSource[], seatName: string): Topic[] {
   const titleTerms = collectTerms([...new Set(sources.map(({ title }) => title))].join('.'));
-  const candidates = [...countTerms(sources)]
-    .filter(([, { count }]) => count >= MIN_SOURCE_COUNT)
-    .map(([key, topic]) => {
-      const words = key.split(' ');
-      return { topic, words, score: topic.count * getSubjectWeight(key, words, titleTerms) };
-    })
-    .filter(({ score }) => score > 0)
-    .sort((first, second) => second.score - first.score);
+  const seatTerms = collectTerms(seatName);
+  const candidates: { topic: Topic; words: string[]; score: number }[] = [];
+  countTerms(sources).forEach((topic, key) => {
+    if (topic.count < MIN_SOURCE_COUNT || seatTerms.has(key)) return;
+    const words = key.split(' ');
+    const score = topic.count * getSubjectWeight(words, titleTerms.has(key));
+    if (score > 0) candidates.push({ topic, words, score });
+  });
 
   const topics: Topic[] = [];
   const usedWords = new Set<string>();
-  for (const { topic, words } of candidates) {
+  for (const { topic, words } of candidates.sort((first, second) => second.score - first.score)) {
     if (topics.length === MAX_TOPIC_COUNT) break;
-    if (words.some((word) => usedWords.has(word))) continue;
-    words.filter((word) => !GENERIC_WORDS.has(word)).forEach((word) => usedWords.add(word));
+    const specificWords = words.filter((word) => !GENERIC_WORDS.has(word));
+    const identifyingWords = specificWords.length > 0 ? specificWords : words;
+    if (identifyingWords.some((word) => usedWords.has(word))) continue;
+    words.forEach((word) => usedWords.add(word));
     topics.push(topic);
   }
   return topics.sort((first, second) => second.count - first.count);
-}
-
-function getSubjectWeight(key: string, words: string[], titleTerms: Map<string, string>): number {
-  const isInTitle = titleTerms.has(key);
-  if (words.length === 1) return isInTitle && !GENERIC_WORDS.has(key) ? 1 : 0;
-  return isInTitle ? 3 : 1.5;
 }

@@ -21,7 +21,13 @@ import { ProfileScreen } from './ProfileScreen';
 
 const Root = createNativeStackNavigator<RootStackParams>();
 
-export function RootNavigator({ onReady }: { onReady: () => void }): ReactNode {
+interface Props {
+  /** False after a rendering error, which the link that launched the app could cause again. */
+  opensLaunchLink: boolean;
+  onReady: () => void;
+}
+
+export function RootNavigator({ opensLaunchLink, onReady }: Props): ReactNode {
   const { isDark, colors } = useTheme();
   const isMotionReduced = useIsMotionReduced();
   const navigationTheme = {
@@ -38,7 +44,11 @@ export function RootNavigator({ onReady }: { onReady: () => void }): ReactNode {
   };
 
   return (
-    <NavigationContainer linking={LINKING} theme={navigationTheme} onReady={onReady}>
+    <NavigationContainer
+      linking={opensLaunchLink ? LINKING : { ...LINKING, getInitialURL: () => null }}
+      theme={navigationTheme}
+      onReady={onReady}
+    >
       <Root.Navigator
         screenLayout={({ children }) => <KeyboardAvoidingScreen>{children}</KeyboardAvoidingScreen>}
         screenOptions={{
@@ -46,7 +56,7 @@ export function RootNavigator({ onReady }: { onReady: () => void }): ReactNode {
           headerBackButtonDisplayMode: 'minimal',
           headerShadowVisible: false,
           headerTintColor: colors.brand,
-          headerTitleStyle: { color: colors.textPrimary },
+          headerTitleStyle: { color: colors.textPrimary, fontFamily: 'System', fontWeight: '600' },
         }}
       >
         <Root.Screen name="Home" component={HomeScreen} options={{ headerShown: false }} />

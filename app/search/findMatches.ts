@@ -1,7 +1,7 @@
 import type { ParliamentApi, SearchResult } from '../api/parliamentApi';
 import type { Lookup, LookupMatch } from '../model/lookup';
 import type { Member, Seat } from '../model/member';
-import { createNameMatcher, normalizeName } from '../model/nameMatching';
+import { createNameMatcher, rankByName } from '../model/nameMatching';
 
 interface LookupContext {
   api: ParliamentApi;
@@ -20,17 +20,6 @@ function resolveSeats(seats: Seat[], { api, signal }: LookupContext): Promise<Lo
   );
 }
 
-/** Parliament does not rank seats, so this puts the exact name first, then names that start with it. */
-function rankSeats(seats: Seat[], query: string): Seat[] {
-  const normalizedQuery = normalizeName(query);
-  const getRank = (seat: Seat): number => {
-    const name = normalizeName(seat.name);
-    if (name === normalizedQuery) return 0;
-    return name.startsWith(normalizedQuery) ? 1 : 2;
-  };
-  return [...seats].sort((first, second) => getRank(first) - getRank(second));
-}
-
 async function findSeats(
   { kind, query }: Lookup,
   context: LookupContext,
@@ -43,7 +32,10 @@ async function findSeats(
     const matchesName = createNameMatcher(query);
     seats = (await context.getAllSeats()).filter((seat) => matchesName(seat.name));
   }
-  return resolveSeats(rankSeats(seats, query), context);
+  return resolveSeats(
+    rankByName(seats, query, (seat) => seat.name),
+    context,
+  );
 }
 
 async function findMembers(
@@ -62,7 +54,9 @@ async function findMembers(
       matchesName(displayName) && !formerMembers.some((former) => former.id === id);
     sittingMembers = (await getAllSeats()).flatMap(({ member }) => member ?? []).filter(isMatch);
   }
-  return [...sittingMembers, ...formerMembers].map((member) => ({ member, vacantSeatName: null }));
+  return [sittingMembers, formerMembers]
+    .flatMap((group) => rankByName(group, query, (member) => member.displayName))
+    .map((member) => ({ member, vacantSeatName: null }));
 }
 
 /** Parliament matches literal text only, so a search that finds no sitting MP is repeated on the device. */

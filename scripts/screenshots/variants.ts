@@ -38,7 +38,9 @@ async function doubleTextSize(page: Page): Promise<void> {
         fontFamily.includes('ionicons') || element.parentElement?.ariaHidden === 'true';
       const isCapped = element.closest('[role="tablist"]') || element.textContent === 'Backbench';
       const scale = isCapped ? 1.35 : 2;
-      if (isFixed) continue;
+      // The navigation bar is native on a phone, and keeps its size.
+      const isNavigationTitle = element.style.fontWeight === '600' && element.tagName === 'H1';
+      if (isFixed || isNavigationTitle) continue;
       element.style.fontSize = `${parseFloat(fontSize) * scale}px`;
       element.style.lineHeight = `${parseFloat(lineHeight) * scale}px`;
     }

@@ -1,4 +1,5 @@
 import { memo, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Badge } from '../../components/Badge';
@@ -11,7 +12,6 @@ import {
   MEMBER_VOTE_LABELS,
 } from '../../model/activityLabels';
 import type { Member } from '../../model/member';
-import { layoutStyles } from '../../theme/layoutStyles';
 import { ItemCard } from './ItemCard';
 import { StatusLabel } from './StatusLabel';
 import { TallyBar } from './TallyBar';
@@ -25,12 +25,13 @@ function VoteSummary({ item }: { item: VoteItem }): ReactNode {
       {note && <AppText variant="secondary">{note.summary}</AppText>}
       {item.description && <AppText variant="secondary">{item.description}</AppText>}
       <TallyBar ayeCount={item.ayeCount} noCount={item.noCount} />
-      <Row isSpread canWrap>
-        <Row canWrap style={layoutStyles.shrink}>
-          <Badge label={MEMBER_VOTE_LABELS[item.memberVote]} />
-          <StatusLabel status={item.outcome} />
-        </Row>
-        <AppText variant="secondary">{`${item.ayeCount} to ${item.noCount}`}</AppText>
+      <Row canWrap>
+        <Badge label={MEMBER_VOTE_LABELS[item.memberVote]} />
+        <StatusLabel status={item.outcome} />
+        <AppText
+          variant="secondary"
+          style={styles.counts}
+        >{`${item.ayeCount} to ${item.noCount}`}</AppText>
       </Row>
     </>
   );
@@ -74,3 +75,5 @@ export const ActivityCard = memo(function ActivityCard(props: Props): ReactNode 
     </ItemCard>
   );
 });
+
+const styles = StyleSheet.create({ counts: { marginLeft: 'auto' } });

@@ -6,6 +6,7 @@ import { Card, Divider } from '../../components/Card';
 import { Note } from '../../components/Note';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { ResourceStatus } from '../../components/ResourceStatus';
+import { RetryCard } from '../../components/RetryCard';
 import { ScrollScreen } from '../../components/ScrollScreen';
 import { SectionHeading } from '../../components/SectionHeading';
 import { Skeleton } from '../../components/Skeleton';
@@ -17,6 +18,7 @@ import type { BillItem } from '../../model/activity';
 import { describeBillStage, labelItemDate } from '../../model/activityLabels';
 import { formatLongDate } from '../../model/formatDate';
 import { NOT_RECORDED, NOTHING_RECORDED } from '../../model/messages';
+import { layoutStyles } from '../../theme/layoutStyles';
 import type { ItemDetailProps } from '../itemDetailProps';
 import { BillTimeline } from './BillTimeline';
 import { Byline } from './Byline';
@@ -30,12 +32,13 @@ export function BillDetailView({ item, member, isUnlocked }: ItemDetailProps<Bil
   const stages = useResource((resources) => resources.billStages(item.billId));
   const types = useResource((resources) => resources.billTypes());
   const typeName = types.data?.find(({ id }) => id === item.billTypeId)?.name;
+  const failedStates = [detail, types].filter(({ status }) => status === 'failed');
 
   return (
     <ScrollScreen>
       <OfflineBanner fetchedAt={stages.fetchedAt} />
       <ItemHeading item={item} details={labelItemDate(item, formatLongDate(item.date))} />
-      <Card>
+      <Card gap="md">
         <Byline
           member={member}
           title={member.displayName}
@@ -50,11 +53,19 @@ export function BillDetailView({ item, member, isUnlocked }: ItemDetailProps<Bil
         <Row canWrap>
           {types.data && <Badge label={typeName ?? `Type: ${NOT_RECORDED}`} />}
           <StatusLabel status={item.status} />
+          <AppText variant="secondary" style={layoutStyles.shrink}>
+            {describeBillStage(item)}
+          </AppText>
         </Row>
-        <AppText variant="secondary">{describeBillStage(item)}</AppText>
       </Card>
-      {detail.status === 'failed' && <ResourceStatus state={detail} subject="The long title" />}
-      {types.status === 'failed' && <ResourceStatus state={types} subject="The type of bill" />}
+      {failedStates[0] && (
+        <RetryCard
+          subject="The bill’s details"
+          error={failedStates[0].error}
+          hasSavedData={failedStates.every(({ data }) => data !== undefined)}
+          onRetry={() => failedStates.forEach((state) => void state.refetch())}
+        />
+      )}
 
       <SectionHeading title="Stages" />
       <ResourceStatus

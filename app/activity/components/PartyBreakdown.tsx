@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { DotLabel } from '../../components/Badge';
@@ -8,7 +7,6 @@ import { SectionHeading } from '../../components/SectionHeading';
 import { Row, Stack } from '../../components/Stack';
 import type { Voter } from '../../model/activityDetail';
 import { countVotes, tallyByParty } from '../../model/voters';
-import { SPACING } from '../../theme/metrics';
 import { TallyBar } from './TallyBar';
 
 export function PartyBreakdown({ voters }: { voters: Voter[] }): ReactNode {
@@ -18,7 +16,7 @@ export function PartyBreakdown({ voters }: { voters: Voter[] }): ReactNode {
   return (
     <>
       <SectionHeading title="By party" />
-      <Card style={styles.card}>
+      <Card gap="md">
         {tallies.map(({ party, partyColor, ayeCount, noCount }) => (
           <Stack
             key={party}
@@ -37,5 +35,3 @@ export function PartyBreakdown({ voters }: { voters: Voter[] }): ReactNode {
     </>
   );
 }
-
-const styles = StyleSheet.create({ card: { gap: SPACING.md } });

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { Card, ListCard } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
@@ -16,7 +15,6 @@ import { formatLongDate } from '../../model/formatDate';
 import { formatByteCount, joinDetails } from '../../model/formatText';
 import { getReadableText, type ReadableText } from '../../model/readableText';
 import { openWebPage } from '../../services/deviceActions';
-import { SPACING } from '../../theme/metrics';
 import { useTheme } from '../../theme/theme';
 import type { ItemDetailProps } from '../itemDetailProps';
 import { Byline } from './Byline';
@@ -81,7 +79,7 @@ export function QuestionDetailView(props: ItemDetailProps<QuestionItem>): ReactN
       <ItemHeading item={item} details={item.uin ? `No. ${item.uin}` : ''}>
         <StatusLabel status={state} />
       </ItemHeading>
-      <Card style={styles.card}>
+      <Card gap="md">
         <Byline
           member={member}
           title={`${member.displayName} asked`}
@@ -93,11 +91,13 @@ export function QuestionDetailView(props: ItemDetailProps<QuestionItem>): ReactN
         )}
       </Card>
       {hasAnswer && (
-        <Card edgeColor={colors.question} style={styles.card}>
+        <Card edgeColor={colors.question} gap="md">
           <Byline
             member={null}
-            title={`${answer?.ministerName ?? 'A minister'} answered`}
-            subtitle={joinDetails([department, describeAnswerDates(item, answer)])}
+            title={
+              answer?.ministerName ? `${answer.ministerName} answered` : 'The department answered'
+            }
+            subtitle={[department, describeAnswerDates(item, answer)].filter(Boolean).join('\n')}
           />
           {renderBlocks(answerText)}
         </Card>
@@ -125,5 +125,3 @@ export function QuestionDetailView(props: ItemDetailProps<QuestionItem>): ReactN
     </ScrollScreen>
   );
 }
-
-const styles = StyleSheet.create({ card: { gap: SPACING.md } });

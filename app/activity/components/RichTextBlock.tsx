@@ -20,7 +20,7 @@ export function RichTextBlock({ block, patterns }: Props): ReactNode {
   switch (block.kind) {
     case 'paragraph':
       return (
-        <AppText selectable variant="reading">
+        <AppText selectable testID="record-paragraph" variant="reading">
           <TextSpans isSerif spans={block.spans} patterns={patterns} />
         </AppText>
       );

@@ -3,7 +3,7 @@ import { type ReactNode, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { ChipGroup } from '../../components/ChipGroup';
+import { ChipBar } from '../../components/ChipGroup';
 import { ListScreen } from '../../components/ListScreen';
 import { Note } from '../../components/Note';
 import { OfflineBanner } from '../../components/OfflineBanner';
@@ -31,7 +31,7 @@ import { VoterRow } from './VoterRow';
 
 export function VoteDetailView({ item, member, isUnlocked }: ItemDetailProps<VoteItem>): ReactNode {
   const listRef = useRef<FlashListRef<Voter>>(null);
-  const filterOffset = useRef(0);
+  const filterHeight = useRef(0);
   const myMpId = useStore(useRuntime().stores.myMp, (state) => state.myMp?.member.id);
   const votersState = useResource((resources) => resources.voters(item.divisionId));
   const voters = votersState.data ?? [];
@@ -47,6 +47,13 @@ export function VoteDetailView({ item, member, isUnlocked }: ItemDetailProps<Vot
   };
   const myMpVoter = voters.find(({ memberId }) => memberId === myMpId);
   const hasBothLobbyVoter = voters.some(({ vote }) => vote === 'both');
+
+  /** Leaves room for the matches between the field and the keyboard. */
+  function scrollFilterToTop(): void {
+    const list = listRef.current;
+    const offset = list ? list.getFirstItemOffset() - filterHeight.current - SPACING.lg : 0;
+    list?.scrollToOffset({ offset, animated: false });
+  }
 
   return (
     <ListScreen
@@ -87,7 +94,7 @@ export function VoteDetailView({ item, member, isUnlocked }: ItemDetailProps<Vot
             <Stack
               gap="sm"
               onLayout={({ nativeEvent }) => {
-                filterOffset.current = nativeEvent.layout.y;
+                filterHeight.current = nativeEvent.layout.height;
               }}
             >
               <TextField
@@ -97,10 +104,9 @@ export function VoteDetailView({ item, member, isUnlocked }: ItemDetailProps<Vot
                 maxLength={MAX_SEARCH_LENGTH}
                 value={filter.nameText}
                 onChangeText={filter.setNameText}
-                // Leaves room for the matches between the field and the keyboard.
-                onFocus={() => listRef.current?.scrollToOffset({ offset: filterOffset.current })}
+                onFocus={scrollFilterToTop}
               />
-              <ChipGroup
+              <ChipBar
                 options={filter.groupOptions}
                 selectedValue={filter.group}
                 onSelect={filter.setGroup}

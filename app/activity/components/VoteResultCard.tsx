@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Card, Divider } from '../../components/Card';
@@ -10,8 +9,7 @@ import { useResource } from '../../hooks/useResource';
 import type { VoteItem } from '../../model/activity';
 import { getVoteNote } from '../../model/activityLabels';
 import { formatLongDate } from '../../model/formatDate';
-import { joinDetails, joinSentences } from '../../model/formatText';
-import { SPACING } from '../../theme/metrics';
+import { joinDetails } from '../../model/formatText';
 import { ItemHeading } from './ItemHeading';
 import { StatusLabel } from './StatusLabel';
 import { TallyBar } from './TallyBar';
@@ -23,7 +21,7 @@ export function VoteResultCard({ item }: { item: VoteItem }): ReactNode {
   const division = item.divisionNumber !== null && `Division ${item.divisionNumber}`;
 
   return (
-    <Card style={styles.card}>
+    <Card gap="md">
       <ItemHeading item={item} details={joinDetails([formatLongDate(item.date), division])} />
       <StatusLabel status={item.outcome} />
       {item.description && <AppText variant="quote">{item.description}</AppText>}
@@ -32,7 +30,7 @@ export function VoteResultCard({ item }: { item: VoteItem }): ReactNode {
         <StatTile label="Noes" count={item.noCount} color="negative" />
       </Row>
       <TallyBar ayeCount={item.ayeCount} noCount={item.noCount} />
-      {note && <Note text={joinSentences([note.summary, note.explanation])} />}
+      {note && <Note text={note.explanation} />}
       {!!resultText && (
         <>
           <Divider />
@@ -45,5 +43,3 @@ export function VoteResultCard({ item }: { item: VoteItem }): ReactNode {
     </Card>
   );
 }
-
-const styles = StyleSheet.create({ card: { gap: SPACING.md } });

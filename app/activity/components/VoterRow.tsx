@@ -35,7 +35,7 @@ export function VoterRow({ voter, isMyMp = false, note }: Props): ReactNode {
     >
       <Row gap="md">
         <Portrait person={voter} size={44} />
-        <Stack isFlexible>
+        <Stack isFlexible gap="xs">
           <Row isSpread canWrap>
             <AppText variant="strong" style={layoutStyles.shrink}>
               {displayName}

@@ -1,6 +1,6 @@
 import { type ReactNode, useState } from 'react';
 
-import { ChipGroup } from '../../components/ChipGroup';
+import { ChipBar } from '../../components/ChipGroup';
 import { Note } from '../../components/Note';
 import { ProfileList } from '../../components/ProfileList';
 import { Stack } from '../../components/Stack';
@@ -79,7 +79,7 @@ export function ActivityScreen(): ReactNode {
       header={
         <>
           <Stack gap="sm">
-            <ChipGroup options={FILTER_OPTIONS} selectedValue={filter} onSelect={selectFilter} />
+            <ChipBar options={FILTER_OPTIONS} selectedValue={filter} onSelect={selectFilter} />
             {filter === 'vote' && (
               <SubmittedSearchField
                 label="Find a vote by its title"

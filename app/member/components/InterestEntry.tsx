@@ -22,6 +22,19 @@ function describeRegistration({ registeredDate, payments }: Interest): string | 
   return payments.length > 0 ? null : `Registration date: ${NOT_RECORDED}`;
 }
 
+/** Mutes a leading field name, such as "Payer:", so that the values are easy to scan. */
+function RegisterLine({ line }: { line: string }): ReactNode {
+  const fieldName = /^[^:.\d]+: /.exec(line)?.[0] ?? '';
+  return (
+    <AppText variant="quote">
+      <AppText variant="quote" color="textSecondary">
+        {fieldName}
+      </AppText>
+      {line.slice(fieldName.length)}
+    </AppText>
+  );
+}
+
 export function InterestEntry({
   row,
   sourceUrl,
@@ -46,9 +59,7 @@ export function InterestEntry({
         <Row style={layoutStyles.alignTop}>
           <Stack isFlexible gap="xs">
             {lines.map((line, index) => (
-              <AppText key={index} variant="quote">
-                {line}
-              </AppText>
+              <RegisterLine key={index} line={line} />
             ))}
             {registration && <AppText variant="secondary">{registration}</AppText>}
           </Stack>

@@ -1,5 +1,5 @@
 import { type ReactNode, useState } from 'react';
-import { Keyboard, StyleSheet } from 'react-native';
+import { Keyboard } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
@@ -8,7 +8,6 @@ import { Note } from '../../components/Note';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { TextField } from '../../components/TextField';
 import { type Lookup, type LookupKind, parseLookup } from '../../model/lookup';
-import { SPACING } from '../../theme/metrics';
 import { LOOKUP_KINDS } from '../lookupKinds';
 
 const KIND_OPTIONS = (['postcode', 'name', 'constituency'] as const).map((kind) => ({
@@ -45,7 +44,7 @@ export function LookupForm(props: Props): ReactNode {
   }
 
   return (
-    <Card style={styles.card}>
+    <Card gap="md">
       <AppText role="heading" variant="title">
         Find your MP
       </AppText>
@@ -77,5 +76,3 @@ export function LookupForm(props: Props): ReactNode {
     </Card>
   );
 }
-
-const styles = StyleSheet.create({ card: { gap: SPACING.md } });

@@ -16,7 +16,6 @@ import { joinSentences } from '../../model/formatText';
 import type { Lookup } from '../../model/lookup';
 import type { Member } from '../../model/member';
 import type { MyMp } from '../../store/myMpStore';
-import { SPACING } from '../../theme/metrics';
 import { useTheme } from '../../theme/theme';
 import { useLatestItem } from '../hooks/useLatestItem';
 
@@ -63,7 +62,7 @@ export function MyMpCard({ myMp, onLookup }: Props): ReactNode {
   const seatLookup = getSeatLookup(myMp);
 
   return (
-    <Card edgeColor={member.partyColor ?? colors.divider} style={styles.card}>
+    <Card edgeColor={member.partyColor ?? colors.divider} gap="md">
       <Touchable aria-label={`My MP: ${describeMemberRow(row)}`} onPress={() => openMember(member)}>
         <MemberRow {...row} />
       </Touchable>
@@ -87,6 +86,5 @@ export function MyMpCard({ myMp, onLookup }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: SPACING.md },
   latestItem: { gap: 6 },
 });

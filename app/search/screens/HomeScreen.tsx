@@ -69,7 +69,7 @@ export function HomeScreen({ navigation, route }: ScreenProps<'Home'>): ReactNod
         )}
         <Bookmarks />
         <RecentLookups onSelect={repeatLookup} />
-        {isEmpty && (
+        {isEmpty && state.status !== 'failed' && (
           <MessageCard
             icon="location-outline"
             title="Enter your postcode to find your MP."

@@ -1,18 +1,28 @@
+import { useRoute } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 
 import { ListCard } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { formatByteCount } from '../../model/formatText';
 import { clearSavedData, useRuntime } from '../../services/runtime';
 import { showToast } from '../../services/toast';
 
 export function StorageSettings(): ReactNode {
   const runtime = useRuntime();
+  const navigation = useAppNavigation();
+  const routeKey = useRoute().key;
   const [cacheByteCount, setCacheByteCount] = useState(() => runtime.cache.getByteCount());
+
+  /** Home stays mounted under Settings, where it would keep typed text and saved items in memory. */
+  function remountHome(): void {
+    navigation.reset({ index: 1, routes: [{ name: 'Home' }, { key: routeKey, name: 'Settings' }] });
+  }
 
   function clearPostcode(): void {
     runtime.stores.myMp.getState().clearPostcode();
     runtime.stores.recentLookups.getState().removePostcodes();
+    remountHome();
     showToast('Saved postcode cleared.');
   }
 
@@ -24,6 +34,7 @@ export function StorageSettings(): ReactNode {
       },
       () => showToast('The cache could not be cleared.', 'error'),
     );
+    remountHome();
   }
 
   return (

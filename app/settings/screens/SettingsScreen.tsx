@@ -83,7 +83,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNo
         {joinDetails([
           'Backbench',
           'Your MP, on the record',
-          `Version ${nativeApplicationVersion ?? 'unknown'}`,
+          nativeApplicationVersion && `Version ${nativeApplicationVersion}`,
         ])}
       </AppText>
     </ScrollScreen>

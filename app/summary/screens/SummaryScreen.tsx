@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { MessageCard } from '../../components/MessageCard';
 import { Note } from '../../components/Note';
@@ -22,12 +23,28 @@ import { CountTiles } from '../components/CountTiles';
 import { DayChart } from '../components/DayChart';
 import { TopicList } from '../components/TopicList';
 
+function EmptyDigest(): ReactNode {
+  const navigation = useAppNavigation();
+  return (
+    <ScrollScreen>
+      <MessageCard
+        icon="stats-chart-outline"
+        title="There is nothing to summarise yet."
+        detail="The Summary reads what the Activity tab has loaded, and appears here as soon as it has."
+      >
+        <Button variant="tinted" label="Back to the profile" onPress={() => navigation.goBack()} />
+      </MessageCard>
+    </ScrollScreen>
+  );
+}
+
 function Digest({ member }: { member: Member }): ReactNode {
   const navigation = useAppNavigation();
   const today = useToday();
   const cutoffDate = addCalendarDays(today, -SUMMARY_DAY_COUNT);
   const sources = useActivitySources(member, () => ({ cutoffDate, fetchPolicy: 'none' }));
-  const { startDate, counts, days, topics } = createSummary(sources, today);
+  const { startDate, counts, days, topics } = createSummary(sources, member, today);
+  if (counts.every(({ coverage }) => coverage === 'none')) return <EmptyDigest />;
 
   return (
     <ScrollScreen>

@@ -31,7 +31,7 @@ export function ProductCard({ product, onPurchase, ...buttonState }: Props): Rea
   const { name, terms, action } = PRODUCT_TEXTS[product.id];
   const isOneOff = product.id === 'oneOff';
   return (
-    <Card style={[styles.card, isOneOff && styles.outlined]}>
+    <Card gap="md" style={isOneOff && styles.outlined}>
       <Row accessible isSpread canWrap>
         <Stack style={layoutStyles.shrink}>
           <AppText variant="cardTitle">{name}</AppText>
@@ -54,7 +54,6 @@ export function ProductCard({ product, onPurchase, ...buttonState }: Props): Rea
 
 const useStyles = createStyleHook((colors) =>
   StyleSheet.create({
-    card: { gap: SPACING.md },
     outlined: { borderWidth: 2, borderColor: colors.brand, padding: SPACING.card - 2 },
   }),
 );

@@ -60,7 +60,7 @@ export function UpgradeScreen({ navigation }: ScreenProps<'Upgrade'>): ReactNode
       </Card>
       {level !== 'free' && <OwnershipCard entitlement={entitlement} />}
       {level !== 'oneOff' && (
-        <ProductOffers isMember={level === 'annual'} onPurchased={returnToReading} />
+        <ProductOffers key={level} isMember={level === 'annual'} onPurchased={returnToReading} />
       )}
       <Stack>
         <Button

@@ -60,7 +60,9 @@ export function toBiographyJson(member: MemberRecord): JsonObject {
     governmentPosts: getRoles('government'),
     oppositionPosts: getRoles('opposition'),
     otherPosts: getRoles('other'),
-    partyAffiliations: [],
+    partyAffiliations: memberships.flatMap((membership) =>
+      member.party ? [toPeriodJson(membership, member.party.id, member.party.name)] : [],
+    ),
     committeeMemberships: getRoles('committee'),
   };
 }

@@ -1,0 +1,234 @@
+import { screen } from '@testing-library/react-native';
+import { openBrowserAsync } from 'expo-web-browser';
+
+import { buildDivision, buildSpeech } from '../fakes/parliament/builders';
+import { SAMPLE_MEMBER_IDS } from '../fakes/parliament/sampleMemberIds';
+import {
+  getCardLabels,
+  pressControl,
+  pullToRefresh,
+  readWholeList,
+  searchFor,
+} from '../support/actions';
+import { REQUESTS } from '../support/requests';
+import { device } from '../support/testDevice';
+import { advanceTime, HOUR_MS } from '../support/time';
+
+const ROUND_TRIP_MS = 300;
+
+const getCardTime = (label) => Date.parse(`${/\d+ \w+ \d{4}/.exec(label)[0]} UTC`);
+const getRequestKind = (url) => Object.keys(REQUESTS).find((kind) => REQUESTS[kind].test(url));
+
+describe('from postcode to first activity', () => {
+  beforeEach(async () => {
+    device.parliament.addRule({ match: /./, delayMs: ROUND_TRIP_MS });
+    await device.launchApp();
+    await searchFor('Postcode', 'NW9 4ZZ');
+    await advanceTime(ROUND_TRIP_MS);
+  });
+
+  it('draws the header after one round trip', () => {
+    expect(screen.getByRole('heading', { name: 'Priya Ashworth' })).toBeOnTheScreen();
+  });
+
+  it('makes the lookup, then five requests in parallel, and no other', () => {
+    const [lookup, ...sources] = device.getRequestUrls().map(getRequestKind);
+
+    expect(lookup).toBe('seatSearch');
+    expect(sources.sort()).toEqual(['bills', 'divisions', 'memberVotes', 'questions', 'speeches']);
+  });
+
+  it('shows activity after two round trips', async () => {
+    await advanceTime(ROUND_TRIP_MS);
+
+    expect(getCardLabels()[0]).toBe(
+      'Vote, 7 January 2027. Bus Services Bill Report Stage: New Clause 4. A vote on a proposed addition, not the whole bill. Voted Aye. Passed, 312 to 198.',
+    );
+  });
+});
+
+describe('the free window', () => {
+  it('lists every item of the last 90 days, newest first', async () => {
+    await device.launchProfile();
+
+    const times = (await readWholeList()).map(getCardTime);
+
+    expect(times).toHaveLength(60 + 30 + 25 + 2);
+    expect(times).toEqual([...times].sort((first, second) => second - first));
+  });
+
+  it('ends with its 90th day', async () => {
+    device.parliament.dataset.speeches = [
+      buildSpeech({ date: '2026-10-13', title: 'Inside' }),
+      buildSpeech({ date: '2026-10-12', title: 'Outside' }),
+    ];
+    await device.launchProfile();
+
+    await pressControl('Speeches');
+
+    expect(getCardLabels()).toEqual([expect.stringContaining('Inside')]);
+  });
+
+  it('links to the full record for free', async () => {
+    await device.launchProfile();
+
+    await pressControl('Votes', /^Full voting record/);
+
+    expect(openBrowserAsync).toHaveBeenCalledWith(
+      'https://members.parliament.uk/member/900001/voting',
+    );
+  });
+});
+
+describe('an empty list', () => {
+  it('says that nothing is on record', async () => {
+    await device.launchProfile(SAMPLE_MEMBER_IDS.quiet);
+
+    await pressControl('Speeches');
+
+    expect(screen.getByText('Nothing recorded in the parliamentary data.')).toBeOnTheScreen();
+  });
+
+  it('says that nothing is in the last 90 days when older items exist', async () => {
+    await device.launchProfile(SAMPLE_MEMBER_IDS.former);
+
+    await pressControl('Speeches');
+
+    expect(screen.getByText('No speeches in the last 90 days.')).toBeOnTheScreen();
+  });
+
+  it('says that it is loading until its source answers', async () => {
+    device.parliament.addRule({ match: REQUESTS.speeches, delayMs: 5000 });
+    await device.launchProfile(SAMPLE_MEMBER_IDS.quiet);
+
+    await pressControl('Speeches');
+
+    expect(screen.getByRole('progressbar', { name: 'Loading speeches' })).toBeOnTheScreen();
+    expect(screen.queryByText(/^Nothing recorded/)).toBeNull();
+  });
+});
+
+describe('a slow source', () => {
+  beforeEach(async () => {
+    device.parliament.addRule({ match: REQUESTS.speeches, delayMs: 5000 });
+    await device.launchProfile();
+  });
+
+  it('is named and does not hold back the others', () => {
+    expect(screen.getByText('Loading speeches…')).toBeOnTheScreen();
+    expect(getCardLabels(/^Vote, /)).not.toEqual([]);
+  });
+
+  it('is inserted in date order when it arrives', async () => {
+    await advanceTime(5000);
+
+    expect(getCardLabels()[1]).toMatch(/^Speech, 7 January 2027\. Rural Bus Services/);
+  });
+});
+
+it('stops at the date that an unfinished source has reached', async () => {
+  device.parliament.addRule({ match: /commonsvotes.*endDate=2026/, delayMs: Infinity });
+  device.parliament.addRule({ match: /commonsvotes.*endDate=2027-01-01/, delayMs: Infinity });
+  device.parliament.addRule({ match: /Spoken|writtenquestions|Bills/, delayMs: 1000 });
+  await device.launchProfile();
+  const [oldestVote] = (await readWholeList()).slice(-1);
+
+  await advanceTime(1000);
+
+  const times = (await readWholeList()).map(getCardTime);
+  expect(Math.min(...times)).toBeGreaterThanOrEqual(getCardTime(oldestVote) - 6 * 24 * HOUR_MS);
+  expect(screen.getByRole('progressbar', { name: 'Loading votes' })).toBeOnTheScreen();
+});
+
+it('keeps older rows while a refresh loads the pages above them', async () => {
+  await device.launchProfile();
+  await pressControl('Votes');
+  const divisions = Array.from({ length: 30 }, (_, index) =>
+    buildDivision({ date: index < 15 ? '2027-01-09' : '2027-01-08' }),
+  );
+  device.parliament.dataset.divisions.push(...divisions);
+  device.parliament.addRule({
+    match: /commonsvotes.*endDate=2027-01-11.*skip=25/,
+    delayMs: Infinity,
+  });
+
+  await pullToRefresh();
+
+  expect(await readWholeList()).toHaveLength(60);
+});
+
+it('shows a new item after pull to refresh', async () => {
+  await device.launchProfile();
+  device.parliament.dataset.speeches.push(buildSpeech({ title: 'Village Halls' }));
+
+  await pullToRefresh();
+
+  expect(getCardLabels()[0]).toContain('Village Halls');
+});
+
+it('changes chip without a request', async () => {
+  await device.launchProfile();
+  const earlierRequests = device.getRequestUrls();
+
+  await pressControl('Votes', 'Speeches', 'Questions', 'Bills', 'All');
+
+  expect(device.getRequestUrls()).toEqual(earlierRequests);
+});
+
+it('heads each month', async () => {
+  await device.launchProfile();
+
+  expect(screen.getByRole('heading', { name: 'January 2027' })).toBeOnTheScreen();
+});
+
+it('says when its data was fetched', async () => {
+  await device.launchProfile();
+
+  expect(screen.getByText('Updated 10 January 2027 at 12:00')).toBeOnTheScreen();
+});
+
+it('says where oral questions are', async () => {
+  await device.launchProfile();
+
+  await pressControl('Questions');
+
+  expect(screen.getByText(/Questions asked aloud are under Speeches/)).toBeOnTheScreen();
+});
+
+it('dates a bill by its last update and gives only its last recorded stage', async () => {
+  await device.launchProfile();
+
+  await pressControl('Bills');
+
+  expect(getCardLabels()[0]).toBe(
+    'Bill, Last updated 21 December 2026. Community Transport (Licensing) Bill. Last recorded stage: Committee stage in the Lords.',
+  );
+});
+
+describe('a quiet period', () => {
+  it('gives the last sitting date after more than a week', async () => {
+    device.parliament.dataset.lastSittingDate = '2027-01-02';
+
+    await device.launchProfile();
+
+    expect(screen.getByText(/^The Commons last sat on 2 January 2027\./)).toBeOnTheScreen();
+  });
+
+  it('is not mentioned after exactly a week', async () => {
+    device.parliament.dataset.lastSittingDate = '2027-01-03';
+
+    await device.launchProfile();
+
+    expect(screen.queryByText(/last sat/)).toBeNull();
+  });
+
+  it('is not claimed from an old saved date', async () => {
+    device.parliament.dataset.lastSittingDate = '2026-12-20';
+    await device.launchProfile();
+    await device.setIsOnline(false);
+
+    await device.returnAfter(72 * HOUR_MS);
+
+    expect(screen.queryByText(/last sat/)).toBeNull();
+  });
+});

@@ -1,0 +1,26 @@
+import { REQUESTS } from '../support/requests';
+import { device } from '../support/testDevice';
+import { tourEveryScreen } from '../support/tour';
+
+const POSTCODE = /NW9[^a-z]*4ZZ/i;
+
+describe('across a tour of every screen', () => {
+  beforeEach(() => tourEveryScreen(() => undefined));
+
+  it('contacts only parliament.uk, over HTTPS', () => {
+    const urls = device.getRequestUrls();
+
+    expect(urls.length).toBeGreaterThan(20);
+    expect(urls.filter((url) => !/^https:\/\/[\w-]+\.parliament\.uk\//.test(url))).toEqual([]);
+  });
+
+  it('sends the postcode only in the lookup', () => {
+    expect(device.getRequestUrls(POSTCODE)).toEqual([expect.stringMatching(REQUESTS.seatSearch)]);
+  });
+
+  it('keeps the postcode out of the cache', () => {
+    const rows = [...device.storage.rows].filter((row) => POSTCODE.test(row.join()));
+
+    expect(rows.map(([key]) => key).sort()).toEqual(['user/lookups', 'user/myMp']);
+  });
+});

@@ -1,0 +1,237 @@
+import { screen } from '@testing-library/react-native';
+
+import { buildDivision } from '../fakes/parliament/builders';
+import { SAMPLE_MEMBER_IDS } from '../fakes/parliament/sampleMemberIds';
+import {
+  getCardLabels,
+  pressControl,
+  queryControls,
+  readWholeList,
+  scrollTo,
+  setMyMp,
+  submitText,
+  typeText,
+} from '../support/actions';
+import { REQUESTS, SERVER_ERROR } from '../support/requests';
+import { device } from '../support/testDevice';
+import { advanceTime } from '../support/time';
+
+const { main, teller, newMember, speaker, deputySpeaker, lastOfVacantSeat } = SAMPLE_MEMBER_IDS;
+const OPEN_VOTE = /^Vote.*New Clause 4/;
+const VOTER_ROW = /^(?!Vote, ).*\. (Voted .*|Teller .*|No vote recorded)\.$/;
+const NAME_FILTER = 'Find an MP in this vote';
+
+describe('the card', () => {
+  it.each([
+    { input: { memberVotes: { [main]: 'no' } }, expected: 'Voted No.' },
+    { input: { memberVotes: { [main]: 'both' } }, expected: 'Voted in both lobbies.' },
+    { input: { memberVotes: { [main]: 'notRecorded' } }, expected: 'No vote recorded.' },
+    { input: { memberVotes: {}, ayeTellerIds: [main, teller] }, expected: 'Teller for the Ayes.' },
+    {
+      input: { memberVotes: {}, noTellerIds: [main, newMember] },
+      expected: 'Teller for the Noes.',
+    },
+    { input: { ayeCount: 100, noCount: 100 }, expected: 'Outcome not recorded, 100 to 100.' },
+    { input: { ayeCount: 150, noCount: 250 }, expected: 'Failed, 150 to 250.' },
+  ])('says "$expected"', async ({ input, expected }) => {
+    device.parliament.dataset.divisions.push(buildDivision(input));
+
+    await device.launchProfile();
+
+    expect(getCardLabels()[0]).toContain(expected);
+  });
+
+  it.each([
+    { input: speaker, expected: 'The Speaker does not vote' },
+    { input: deputySpeaker, expected: 'Deputy Speakers do not vote' },
+  ])('explains: $expected', async ({ input, expected }) => {
+    await device.launchProfile(input);
+
+    expect(getCardLabels(/^Vote, /)[0]).toContain(expected);
+  });
+});
+
+describe('"No vote recorded"', () => {
+  it('is absent for divisions before the member was elected', async () => {
+    device.parliament.dataset.divisions.push(
+      buildDivision({ date: '2026-11-20', title: 'Before the by-election' }),
+    );
+    await device.launchProfile(newMember);
+    await pressControl('Votes');
+
+    const labels = await readWholeList();
+
+    expect(labels).not.toEqual([]);
+    expect(labels.join()).not.toContain('Before the by-election');
+  });
+
+  it('is absent for divisions after the member left', async () => {
+    await device.launchProfile(lastOfVacantSeat);
+
+    expect(getCardLabels(/^Vote, /)[0]).toContain('December 2026');
+  });
+
+  it('is absent when the request for the member’s votes fails', async () => {
+    device.parliament.addRule({ match: REQUESTS.memberVotes, response: SERVER_ERROR });
+
+    await device.launchProfile();
+
+    expect(screen.getByText('Votes could not be loaded.')).toBeOnTheScreen();
+    expect(getCardLabels(/^Vote, /)).toEqual([]);
+  });
+});
+
+describe('a vote in full', () => {
+  beforeEach(() => device.launchProfile());
+
+  it('shows the official counts', async () => {
+    await pressControl(OPEN_VOTE);
+
+    expect(screen.getByLabelText('Ayes: 312.')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Noes: 198.')).toBeOnTheScreen();
+  });
+
+  it('explains what an Aye decides', async () => {
+    await pressControl(OPEN_VOTE);
+
+    expect(screen.getByText(/does not show whether the MP supports the bill/)).toBeOnTheScreen();
+  });
+
+  it('quotes Hansard’s wording of the result', async () => {
+    await pressControl(OPEN_VOTE);
+
+    expect(screen.getByText(/^Question accordingly agreed to/)).toBeOnTheScreen();
+  });
+
+  it('has party counts that add up to the Ayes', async () => {
+    await pressControl(OPEN_VOTE);
+
+    const ayeCounts = getCardLabels(/: \d+ Aye, \d+ No\.$/).map((label) =>
+      Number(/(\d+) Aye/.exec(label)[1]),
+    );
+    expect(ayeCounts.reduce((total, count) => total + count)).toBe(312);
+  });
+
+  it('mounts only a screenful of the list', async () => {
+    await pressControl(OPEN_VOTE);
+
+    await scrollTo(15_000);
+
+    expect(getCardLabels(VOTER_ROW).length).toBeLessThan(40);
+  });
+
+  it('marks the four tellers', async () => {
+    await pressControl(OPEN_VOTE, 'Tellers 4');
+
+    expect(getCardLabels(/Teller for the (Ayes|Noes)\.$/)).toHaveLength(4);
+  });
+
+  it('finds a name whichever way the MP voted', async () => {
+    await pressControl(OPEN_VOTE);
+
+    await typeText(NAME_FILTER, 'achebe');
+
+    expect(queryControls(/Achebe.*No vote recorded\.$/)).toHaveLength(1);
+  });
+
+  it('says when no name matches', async () => {
+    await pressControl(OPEN_VOTE);
+
+    await typeText(NAME_FILTER, 'zzzz');
+
+    expect(screen.getByText('0 MPs match that name.')).toBeOnTheScreen();
+  });
+
+  it('opens the profile of a listed MP', async () => {
+    await pressControl(OPEN_VOTE);
+    await typeText(NAME_FILTER, 'sian o’rourke');
+
+    await pressControl(/^Siân O'Rourke/);
+
+    expect(screen.getByRole('heading', { name: "Siân O'Rourke" })).toBeOnTheScreen();
+  });
+
+  it('pins My MP above the list', async () => {
+    await device.openLink(`app://mp/${speaker}`);
+    await setMyMp();
+    await device.openLink(`app://mp/${main}`);
+
+    await pressControl(OPEN_VOTE);
+
+    expect(getCardLabels(VOTER_ROW)[1]).toMatch(/^My MP\. .*Achebe/);
+  });
+
+  it('shows a skeleton while the list loads', async () => {
+    device.parliament.addRule({ match: REQUESTS.voters, delayMs: 5000 });
+
+    await pressControl(OPEN_VOTE);
+
+    expect(
+      screen.getByRole('progressbar', { name: 'Loading how every MP voted' }),
+    ).toBeOnTheScreen();
+  });
+
+  it('keeps the result and offers a retry when the list fails', async () => {
+    device.parliament.addRule({ match: REQUESTS.voters, count: 1, response: SERVER_ERROR });
+    await pressControl(OPEN_VOTE);
+    expect(screen.getByLabelText('Ayes: 312.')).toBeOnTheScreen();
+
+    await pressControl('Try again: The list of MPs');
+
+    expect(queryControls('Aye 312')).toHaveLength(1);
+  });
+});
+
+describe('finding a vote', () => {
+  const findVote = (text) => submitText('Find a vote by its title', text);
+
+  beforeEach(async () => {
+    device.parliament.dataset.divisions.push(
+      buildDivision({ date: '2026-11-02', title: 'Renters’ Orchards Bill: Third Reading' }),
+      buildDivision({ date: '2021-03-02', title: "Renters' Orchards Bill: Second Reading" }),
+    );
+    await device.launchProfile();
+    await pressControl('Votes');
+  });
+
+  it('gives a free user the matches of the last 90 days, and names the window', async () => {
+    await findVote('renters’ orchards');
+
+    expect(getCardLabels()).toEqual([expect.stringContaining('Third Reading')]);
+    expect(screen.getByText('1 match in the last 90 days')).toBeOnTheScreen();
+    expect(queryControls(/^Full voting record/)).toHaveLength(1);
+  });
+
+  it('gives an owner the matches of every year', async () => {
+    device.store.setAccount('oneOff');
+    await advanceTime(0);
+
+    await findVote('orchards');
+
+    expect(getCardLabels()).toHaveLength(2);
+  });
+
+  it('says when no title matches', async () => {
+    await findVote('zebra');
+
+    expect(screen.getByText(/^No votes match “zebra”/)).toBeOnTheScreen();
+  });
+
+  it('searches the saved votes while offline', async () => {
+    await device.setIsOnline(false);
+
+    await findVote('orchards');
+
+    expect(
+      screen.getByText('You are offline, so only saved items were searched: 1 match.'),
+    ).toBeOnTheScreen();
+  });
+
+  it('returns to every vote when the text is cleared', async () => {
+    await findVote('orchards');
+
+    await pressControl('Clear text');
+
+    expect(getCardLabels()[0]).toMatch(OPEN_VOTE);
+  });
+});

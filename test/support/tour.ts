@@ -1,0 +1,45 @@
+import { goBack, pressControl, searchFor, setMyMp, submitText } from './actions';
+import { device } from './testDevice';
+
+const SEARCH = 'Search speeches and answers';
+
+/** Visits every screen, locked and unlocked, and calls `inspectScreen` on each. */
+export async function tourEveryScreen(inspectScreen: () => void): Promise<void> {
+  async function visitScreen(...controlNames: (string | RegExp)[]): Promise<void> {
+    await pressControl(...controlNames);
+    inspectScreen();
+  }
+  async function visitAndReturn(...controlNames: (string | RegExp)[]): Promise<void> {
+    await visitScreen(...controlNames);
+    await goBack();
+  }
+
+  await device.launchApp();
+  inspectScreen();
+  await searchFor('Name', 'Smith');
+  await visitAndReturn();
+  await searchFor('Postcode', 'NW9 4ZZ');
+  await setMyMp();
+  await visitScreen('Bookmark this MP');
+  await visitScreen('Votes');
+  await visitAndReturn(/^Vote, /);
+  await visitAndReturn('Speeches', /^Speech, /);
+  await visitAndReturn('Bills', /^Bill, /);
+  await visitAndReturn(SEARCH);
+
+  await visitScreen('Summary');
+  await visitScreen(/^Get the Summary/);
+  await visitAndReturn('Buy once');
+  await visitAndReturn('Questions', /Pharmacy: Closures/);
+  await pressControl(SEARCH);
+  await submitText(SEARCH, 'bus');
+  await visitAndReturn();
+
+  await visitScreen('Roles & Committees');
+  await visitScreen('Interests');
+  await visitAndReturn('Contact');
+  inspectScreen();
+  await visitScreen('Settings');
+  await visitAndReturn('Privacy policy');
+  await visitAndReturn('Terms of use');
+}
