@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 
 import { createCachedQuery, readQueryData, saveResource } from '../cache/cachedQuery';
+import { ACTIVITY_TYPES } from '../model/activity';
 import { isNewerRecord, type Member } from '../model/member';
 import { useRuntime } from '../services/runtime';
 import { useAppNavigation } from './useAppNavigation';
@@ -27,6 +28,12 @@ export function useOpenMember(): (member: Member, vacantSeatName?: string | null
   const navigation = useAppNavigation();
 
   return (member, vacantSeatName) => {
+    // The requests run while the profile mounts. A page that is still fresh makes none.
+    for (const type of ACTIVITY_TYPES) {
+      const page = resources.activityPage({ member, type, month: null });
+      void queryClient.prefetchQuery(createCachedQuery(cache, page));
+    }
+
     const resource = resources.member(member.id);
     const query = createCachedQuery(cache, resource);
     const saved = readQueryData(queryClient, query);

@@ -1,4 +1,5 @@
-import { GENERIC_WORDS, STOP_WORDS } from './stopWords';
+import { GENERIC_WORDS } from './stopWords';
+import { countTerms } from './termCounts';
 
 const MAX_TOPIC_COUNT = 6;
 const MIN_SOURCE_COUNT = 2;
@@ -6,8 +7,6 @@ const MIN_SOURCE_COUNT = 2;
 const LENGTH_WEIGHTS = [0.5, 1.5, 2];
 const TITLE_WEIGHT = 2;
 
-// A word, or a mark that ends a phrase.
-const TOKEN_PATTERN = /[A-Za-zÀ-ž]+(?:['’-][A-Za-zÀ-ž]+)*|\S/g;
 // Members address each other as "the hon. Member for Bath (Jane Smith)".
 const COLLEAGUE_PATTERN = /Members? for [^().]{1,80}\([^()]*\)/g;
 
@@ -23,51 +22,6 @@ export interface Topic {
   count: number;
 }
 
-/** Returns the runs of adjacent words that hold no stop word, possessive or punctuation. */
-function findPhrases(text: string): string[][] {
-  const phrases: string[][] = [[]];
-  for (const token of text.replace(COLLEAGUE_PATTERN, '.').match(TOKEN_PATTERN) ?? []) {
-    const phrase = phrases.at(-1) ?? [];
-    const isSubjectWord =
-      token.length > 1 && !STOP_WORDS.has(token.toLowerCase()) && !/['’]/.test(token);
-    if (isSubjectWord) phrase.push(token);
-    else if (phrase.length > 0) phrases.push([]);
-  }
-  return phrases;
-}
-
-/** Maps each term of one to three words, in lower case, to its spelling in `text`. */
-function collectTerms(text: string): Map<string, string> {
-  const terms = new Map<string, string>();
-  for (const words of findPhrases(text)) {
-    for (let start = 0; start < words.length; start++) {
-      let term = '';
-      for (const word of words.slice(start, start + LENGTH_WEIGHTS.length)) {
-        term = term === '' ? word : `${term} ${word}`;
-        terms.set(term.toLowerCase(), term);
-      }
-    }
-  }
-  return terms;
-}
-
-function countTerms(sources: TopicSource[]): Map<string, Topic> {
-  const topics = new Map<string, Topic>();
-  for (const { text } of sources) {
-    for (const [key, spelling] of collectTerms(text)) {
-      const topic = topics.get(key);
-      if (!topic) {
-        topics.set(key, { term: spelling, count: 1 });
-        continue;
-      }
-      topic.count += 1;
-      // A term keeps its capitals only if it always has them, as a name does.
-      if (spelling === key) topic.term = key;
-    }
-  }
-  return topics;
-}
-
 /** A single word counts as a subject only if a debate or question was named after it. */
 function getSubjectWeight(words: string[], isInTitle: boolean): number {
   const isVagueWord = words.length === 1 && (!isInTitle || GENERIC_WORDS.has(words.join()));
@@ -80,14 +34,15 @@ function getSubjectWeight(words: string[], isInTitle: boolean): number {
  * Members name their own seat whatever the subject, so the words of `seatName` are no topic.
  */
 export function findTopics(sources: TopicSource[], seatName: string): Topic[] {
-  const titleTerms = collectTerms([...new Set(sources.map(({ title }) => title))].join('.'));
-  const seatTerms = collectTerms(seatName);
+  const titleTerms = countTerms(sources.map(({ title }) => title));
+  const seatTerms = countTerms([seatName]);
+  const texts = sources.map(({ text }) => text.replace(COLLEAGUE_PATTERN, '.'));
   const candidates: { topic: Topic; words: string[]; score: number }[] = [];
-  countTerms(sources).forEach((topic, key) => {
-    if (topic.count < MIN_SOURCE_COUNT || seatTerms.has(key)) return;
+  countTerms(texts).forEach(({ spelling, textCount }, key) => {
+    if (textCount < MIN_SOURCE_COUNT || seatTerms.has(key)) return;
     const words = key.split(' ');
-    const score = topic.count * getSubjectWeight(words, titleTerms.has(key));
-    if (score > 0) candidates.push({ topic, words, score });
+    const score = textCount * getSubjectWeight(words, titleTerms.has(key));
+    if (score > 0) candidates.push({ topic: { term: spelling, count: textCount }, words, score });
   });
 
   const topics: Topic[] = [];

@@ -1,3 +1,5 @@
+/** Trims `text` and replaces each run of whitespace with one space. */
 export function collapseWhitespace(text: string): string {
-  return text.replace(/\s+/g, ' ').trim();
+  // Leaving single spaces unmatched makes this several times faster on prose.
+  return text.replace(/\s{2,}|[^\S ]/g, ' ').trim();
 }

@@ -19,14 +19,14 @@ export interface Preview {
 }
 
 /** Builds the development entry for the browser, as an optimised bundle. */
-export async function startPreview(): Promise<Preview> {
+export async function startPreview(deviceScaleFactor: number): Promise<Preview> {
   const bundleDirectory = exportBundle('dev', ['--platform', 'web']);
   const browser = await launchBrowser();
 
   async function openPage(appPath: string, answerRequest?: AnswerRequest): Promise<Page> {
     const page = await browser.newPage({
       viewport: { width: 390, height: 844 },
-      deviceScaleFactor: 2,
+      deviceScaleFactor,
     });
     page.setDefaultTimeout(20_000);
     page.on('pageerror', (error) => {

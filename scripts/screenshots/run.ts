@@ -43,7 +43,7 @@ async function captureScenes(): Promise<void> {
   });
   const queue = Object.entries(SCENES).filter(([name]) => new RegExp(values.only).test(name));
   const sceneCount = queue.length;
-  const preview = await startPreview();
+  const preview = await startPreview(2);
 
   async function drainQueue(): Promise<void> {
     for (let entry = queue.shift(); entry; entry = queue.shift()) {
