@@ -72,7 +72,6 @@ module.exports = defineConfig([
       'no-restricted-imports': [
         'error',
         { name: '@expo/vector-icons', message: 'Import @expo/vector-icons/Ionicons.' },
-        { name: 'date-fns', message: 'Import each function from its own path.' },
       ],
     },
   },

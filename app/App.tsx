@@ -3,7 +3,6 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { useFonts } from 'expo-font';
 import { hide as hideSplashScreen, preventAutoHideAsync } from 'expo-splash-screen';
 import { type ReactNode, useEffect, useState } from 'react';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { ErrorBoundary } from './components/ErrorBoundary';
@@ -42,14 +41,12 @@ export function App({ services }: { services: Services }): ReactNode {
 
   if (!runtime || (!areFontsLoaded && !fontError)) return null;
   return (
-    <GestureHandlerRootView>
-      <SafeAreaProvider>
-        <RuntimeContext value={runtime}>
-          <QueryClientProvider client={runtime.queryClient}>
-            <Screens />
-          </QueryClientProvider>
-        </RuntimeContext>
-      </SafeAreaProvider>
-    </GestureHandlerRootView>
+    <SafeAreaProvider>
+      <RuntimeContext value={runtime}>
+        <QueryClientProvider client={runtime.queryClient}>
+          <Screens />
+        </QueryClientProvider>
+      </RuntimeContext>
+    </SafeAreaProvider>
   );
 }

@@ -6,7 +6,7 @@ import { Note } from '../app/components/Note';
 import { ScrollScreen } from '../app/components/ScrollScreen';
 import { SectionHeading } from '../app/components/SectionHeading';
 import type { Condition } from '../test/fakes/parliament/createFakeParliament';
-import { type DataSource, simulateReinstall, testStore } from './standIns';
+import { applySampleEvent, type DataSource, simulateReinstall, testStore } from './standIns';
 
 export interface ControlSheetProps {
   dataSource: DataSource;
@@ -55,18 +55,29 @@ export function ControlSheet(props: ControlSheetProps): ReactNode {
       {dataSource === 'live' ? (
         <Note text="Live data needs a phone: a browser blocks Hansard’s responses." />
       ) : (
-        <ControlGroup
-          title="Responses"
-          options={[
-            { value: 'normal', label: 'Normal' },
-            { value: 'slow', label: 'Slow' },
-            { value: 'offline', label: 'Offline' },
-            { value: 'rateLimited', label: '429' },
-            { value: 'error', label: 'Error' },
-          ]}
-          selectedValue={condition}
-          onSelect={onSelectCondition}
-        />
+        <>
+          <ControlGroup
+            title="Responses"
+            options={[
+              { value: 'normal', label: 'Normal' },
+              { value: 'slow', label: 'Slow' },
+              { value: 'offline', label: 'Offline' },
+              { value: 'rateLimited', label: '429' },
+              { value: 'error', label: 'Error' },
+            ]}
+            selectedValue={condition}
+            onSelect={onSelectCondition}
+          />
+          <ControlGroup
+            title="Sample events"
+            options={[
+              { value: 'publish', label: 'Publish new items' },
+              { value: 'recess', label: 'Start a recess' },
+            ]}
+            selectedValue={null}
+            onSelect={(event) => applySampleEvent(event).then(() => onRelaunch(dataSource))}
+          />
+        </>
       )}
       <ControlGroup
         title="Test store account"

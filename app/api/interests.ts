@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 
-import type { CalendarDate } from '../model/calendarDate';
+import { type CalendarDate, isCalendarDate } from '../model/calendarDate';
 import { NOT_RECORDED } from '../model/messages';
 import type { Interest, InterestCategory } from '../model/profile';
 import { type Client, HOSTS } from './client';
@@ -8,7 +8,6 @@ import {
   createEnvelopeSchema,
   createOptionalRowsSchema,
   createRowsSchema,
-  isCalendarDate,
   optionalMultilineText,
   optionalText,
 } from './schemas';

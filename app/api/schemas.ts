@@ -1,8 +1,6 @@
-import { isValid } from 'date-fns/isValid';
-import { parseISO } from 'date-fns/parseISO';
 import * as v from 'valibot';
 
-import type { CalendarDate } from '../model/calendarDate';
+import { type CalendarDate, isCalendarDate } from '../model/calendarDate';
 import { collapseWhitespace } from '../model/whitespace';
 
 // The APIs write a missing value as null, "" or an absent key. These schemas map all three to null.
@@ -61,10 +59,6 @@ export const optionalDate = v.pipe(
 
 export function getDatePart(timestampText: string): CalendarDate {
   return timestampText.slice(0, 10);
-}
-
-export function isCalendarDate(text: string): boolean {
-  return /^\d{4}-\d{2}-\d{2}$/.test(text) && isValid(parseISO(text));
 }
 
 export interface RowList<Row> {

@@ -5,6 +5,9 @@ import { layoutStyles } from '../theme/layoutStyles';
 import { useScrollProps } from './ScrollScreen';
 import { Stack } from './Stack';
 
+// FlashList otherwise keeps every row that it has ever had on screen at once.
+const MAX_RECYCLED_ROW_COUNT = 20;
+
 export interface ListScreenProps<Item> extends FlashListProps<Item> {
   header?: ReactNode;
   footer?: ReactNode;
@@ -20,6 +23,7 @@ export function ListScreen<Item>({
   return (
     <FlashList
       testID="list"
+      maxItemsInRecyclePool={MAX_RECYCLED_ROW_COUNT}
       maintainVisibleContentPosition={{ disabled: true }}
       {...useScrollProps()}
       {...listProps}

@@ -38,6 +38,7 @@ function MyMpSwitch({ member }: { member: Member }): ReactNode {
         Set as my MP
       </AppText>
       <Switch
+        accessible
         accessibilityLabel="Set as my MP"
         value={myMp?.member.id === member.id}
         onValueChange={changeMyMp}

@@ -1,9 +1,3 @@
-import { addDays } from 'date-fns/addDays';
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
-import { endOfMonth } from 'date-fns/endOfMonth';
-import { formatISO } from 'date-fns/formatISO';
-import { parseISO } from 'date-fns/parseISO';
-
 /** A UK calendar date as `YYYY-MM-DD`. String order is date order. */
 export type CalendarDate = string;
 
@@ -11,6 +5,8 @@ export type CalendarDate = string;
 export type CalendarMonth = string;
 
 export const BEFORE_ALL_DATES: CalendarDate = '1000-01-01';
+
+const DAY_MS = 86_400_000;
 
 const ukDateFormat = new Intl.DateTimeFormat('en-GB', {
   timeZone: 'Europe/London',
@@ -28,16 +24,22 @@ export function getToday(): CalendarDate {
   return getUkDate(Date.now());
 }
 
-function toCalendarDate(localDate: Date): CalendarDate {
-  return formatISO(localDate, { representation: 'date' });
+// A date without a time parses as midnight UTC, where every day has 24 hours.
+function toCalendarDate(utcTimestamp: number): CalendarDate {
+  return new Date(utcTimestamp).toISOString().slice(0, 10);
+}
+
+export function isCalendarDate(text: string): boolean {
+  const timestamp = Date.parse(text);
+  return !Number.isNaN(timestamp) && toCalendarDate(timestamp) === text;
 }
 
 export function addCalendarDays(date: CalendarDate, dayCount: number): CalendarDate {
-  return toCalendarDate(addDays(parseISO(date), dayCount));
+  return toCalendarDate(Date.parse(date) + dayCount * DAY_MS);
 }
 
 export function countDaysBetween(startDate: CalendarDate, endDate: CalendarDate): number {
-  return differenceInCalendarDays(parseISO(endDate), parseISO(startDate));
+  return (Date.parse(endDate) - Date.parse(startDate)) / DAY_MS;
 }
 
 export function getMonth(date: CalendarDate): CalendarMonth {
@@ -49,7 +51,8 @@ export function getMonthStart(month: CalendarMonth): CalendarDate {
 }
 
 export function getMonthEnd(month: CalendarMonth): CalendarDate {
-  return toCalendarDate(endOfMonth(parseISO(getMonthStart(month))));
+  const nextMonth = getMonth(addCalendarDays(getMonthStart(month), 31));
+  return addCalendarDays(getMonthStart(nextMonth), -1);
 }
 
 export function getEarlierDate(first: CalendarDate, second: CalendarDate): CalendarDate {

@@ -1,7 +1,10 @@
-import { format } from 'date-fns/format';
-import { parseISO } from 'date-fns/parseISO';
-
 import { type CalendarDate, getUkDate } from './calendarDate';
+
+function createDateFormatter(options: Intl.DateTimeFormatOptions): (date: CalendarDate) => string {
+  // A date without a time parses as midnight UTC.
+  const format = new Intl.DateTimeFormat('en-GB', { ...options, timeZone: 'UTC' });
+  return (date) => format.format(Date.parse(date));
+}
 
 const ukTimeFormat = new Intl.DateTimeFormat('en-GB', {
   timeZone: 'Europe/London',
@@ -10,29 +13,31 @@ const ukTimeFormat = new Intl.DateTimeFormat('en-GB', {
 });
 
 /** "7 January 2027" */
-export function formatLongDate(date: CalendarDate): string {
-  return format(parseISO(date), 'd MMMM yyyy');
-}
+export const formatLongDate = createDateFormatter({
+  day: 'numeric',
+  month: 'long',
+  year: 'numeric',
+});
 
 /** "7 Jan 2027" */
-export function formatShortDate(date: CalendarDate): string {
-  return format(parseISO(date), 'd MMM yyyy');
-}
+export const formatShortDate = createDateFormatter({
+  day: 'numeric',
+  month: 'short',
+  year: 'numeric',
+});
 
 /** "Thu 7 Jan", for rows below a month heading. */
-export function formatWeekdayDate(date: CalendarDate): string {
-  return format(parseISO(date), 'EEE d MMM');
-}
+export const formatWeekdayDate = createDateFormatter({
+  weekday: 'short',
+  day: 'numeric',
+  month: 'short',
+});
 
 /** "7 January" */
-export function formatDayAndMonth(date: CalendarDate): string {
-  return format(parseISO(date), 'd MMMM');
-}
+export const formatDayAndMonth = createDateFormatter({ day: 'numeric', month: 'long' });
 
 /** "January 2027" */
-export function formatMonth(date: CalendarDate): string {
-  return format(parseISO(date), 'MMMM yyyy');
-}
+export const formatMonth = createDateFormatter({ month: 'long', year: 'numeric' });
 
 /** "7 January 2027 at 14:05", in UK time. */
 export function formatTimestamp(timestamp: number): string {

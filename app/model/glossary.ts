@@ -60,7 +60,7 @@ const GLOSSARY: GlossaryTerm[] = [
   },
   {
     name: 'Closure',
-    pattern: /\bclosure( motion)?$|^closure\b/i,
+    pattern: /\bclosure motion\b|(^|: )closure$/i,
     explanation:
       'A motion to end a debate and move to the decision. It needs a majority that includes at least 100 Ayes.',
   },

@@ -5,6 +5,7 @@ import type { Page } from 'playwright-core';
 
 import { REPOSITORY_ROOT } from '../exportBundle';
 import { type Preview, startPreview } from '../preview/startPreview';
+import { createRecordedScenes } from './recordedScenes';
 import { SCENES } from './scenes';
 import type { Scene } from './steps';
 import { applyVariant, VARIANTS } from './variants';
@@ -37,11 +38,12 @@ async function captureScene(preview: Preview, name: string, scene: Scene): Promi
 }
 
 async function captureScenes(): Promise<void> {
-  const { values } = parseArgs({
+  const { values, positionals } = parseArgs({
     options: { only: { type: 'string', default: '' } },
     allowPositionals: true,
   });
-  const queue = Object.entries(SCENES).filter(([name]) => new RegExp(values.only).test(name));
+  const scenes = { ...SCENES, ...(positionals[0] && createRecordedScenes(positionals[0])) };
+  const queue = Object.entries(scenes).filter(([name]) => new RegExp(values.only).test(name));
   const sceneCount = queue.length;
   const preview = await startPreview(2);
 

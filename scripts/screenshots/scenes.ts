@@ -7,6 +7,11 @@ const { main, veteran, ...members } = SAMPLE_MEMBER_IDS;
 const lookUpMain = submit('Postcode', 'NW9 4ZZ');
 const searchSmith = [press('Name'), submit('Name', 'Smith')];
 const waitForPrefetch: Step = (page) => page.waitForTimeout(1000);
+const corruptSavedVotes: Step = (page) =>
+  page.evaluate((key) => {
+    const entry = { key, json: '{"items":0}', fetchedAt: Date.now(), ttlHours: 6 };
+    localStorage.setItem(`sample/cache/v1/${key}`, JSON.stringify(entry));
+  }, `activity/${main}/vote/newest`);
 const unlock = setSheet('One-off');
 const openVote = press(/^Vote.*New Clause 4/);
 const openSpeech = press(/^Speech.*Rural Bus Services/);
@@ -68,6 +73,10 @@ export const SCENES: Record<string, Scene> = {
   results: { steps: searchSmith },
   'results-postcode': { steps: [submit('Postcode', SAMPLE_POSTCODES.outwardCode)] },
   'results-empty': { steps: [submit('Postcode', SAMPLE_POSTCODES.unknown)] },
+  recovery: { memberId: main, steps: [waitForPrefetch, corruptSavedVotes, setSheet('Relaunch')] },
+  'development-controls': {
+    steps: [(page) => page.getByTestId('control-bar').dispatchEvent('click')],
+  },
   'link-not-found': { memberId: 'abc', steps: [] },
 
   activity: { memberId: main, steps: [] },
@@ -89,6 +98,8 @@ export const SCENES: Record<string, Scene> = {
   },
   'activity-bills': { memberId: main, steps: [press('Bills')] },
   'activity-empty': { memberId: members.quiet, steps: [press('Speeches')] },
+  'activity-new-items': { memberId: main, steps: [waitForPrefetch, setSheet('Publish new items')] },
+  'activity-quiet-period': { memberId: main, steps: [waitForPrefetch, setSheet('Start a recess')] },
   'activity-offline': { memberId: main, steps: [waitForPrefetch, setSheet('Offline')] },
   'activity-long-name': { memberId: members.longName, steps: [] },
   'activity-no-photo': { memberId: members.noPhoto, steps: [] },

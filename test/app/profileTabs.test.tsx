@@ -45,7 +45,7 @@ describe('Roles & Committees', () => {
   it('opens a chaired committee’s own page', async () => {
     await openTab('Roles & Committees');
 
-    await pressControl('Transport Committee. Chair. Since 11 Sep 2024.');
+    await pressControl(/^Transport Committee\. Chair\. Since 11 Sept? 2024/);
 
     expect(openBrowserAsync).toHaveBeenCalledWith(
       expect.stringMatching(/^https:\/\/committees\.parliament\.uk\//),

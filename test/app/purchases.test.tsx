@@ -105,8 +105,11 @@ it.each([
     expected: /^Search Priya Ashworth’s speeches/,
   },
   { input: ['Summary', /^Get the Summary/], expected: 'Generated on this device from the record' },
-  { input: ['Questions', /Dentistry: Northwold/, /^Read the whole answer/], expected: '31,204' },
-  { input: ['Speeches', /^See every year/], expected: 'That is everything in Parliament’s data.' },
+  {
+    input: ['Questions', /Dentistry: Northwold/, /^Read the whole answer/],
+    expected: /counted once/,
+  },
+  { input: ['Speeches', /^See every year/], expected: 'Load older' },
 ])('returns from a purchase to $input.0, unlocked', async ({ input, expected }) => {
   await device.launchProfile();
   await pressControl(...input.slice(0, -1));

@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 
 import { useActivitySources } from '../../hooks/useActivitySources';
+import { useResource } from '../../hooks/useResource';
 import { useToday } from '../../hooks/useToday';
 import { FREE_WINDOW_DAYS } from '../../model/access';
 import { addCalendarDays } from '../../model/calendarDate';
@@ -20,6 +21,7 @@ export function useRecentActivity(
   const cutoffDate = addCalendarDays(useToday(), -FREE_WINDOW_DAYS);
   const fetchPolicy = canFetchOlderPages ? 'allPages' : 'newestPage';
   const sources = useActivitySources(member, () => ({ cutoffDate, fetchPolicy }));
+  const lastSitting = useResource((resources) => resources.lastSittingDate(), false);
   const [previousVisit] = useState(() => visits.getState().getVisit(member.id));
 
   useEffect(() => {
@@ -28,6 +30,7 @@ export function useRecentActivity(
 
   return {
     previousVisit,
-    refreshActivity: () => Promise.all(sources.map((source) => source.refresh())),
+    refreshActivity: () =>
+      Promise.all([...sources.map((source) => source.refresh()), lastSitting.refetch()]),
   };
 }

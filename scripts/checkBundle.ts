@@ -1,0 +1,62 @@
+// Usage: npm run check:bundle
+import assert from 'node:assert/strict';
+import { readFileSync, rmSync, statSync } from 'node:fs';
+import path from 'node:path';
+import * as v from 'valibot';
+
+import { exportBundle } from './exportBundle';
+
+const MAX_BYTECODE_BYTES = 3_300_000;
+const MAX_ASSET_BYTES = 2_800_000;
+const PLATFORMS = ['ios', 'android'] as const;
+const PLATFORM_ARGUMENTS = PLATFORMS.flatMap((platform) => ['--platform', platform]);
+
+const platformFilesSchema = v.object({
+  bundle: v.string(),
+  assets: v.array(v.object({ path: v.string() })),
+});
+const metadataSchema = v.object({
+  fileMetadata: v.object({ ios: platformFilesSchema, android: platformFilesSchema }),
+});
+
+function readJson<Body>(filePath: string, schema: v.GenericSchema<unknown, Body>): Body {
+  return v.parse(schema, JSON.parse(readFileSync(filePath, 'utf8')));
+}
+
+/** Exports the production entry, and calls `check` with each platform's bundle and asset paths. */
+function checkExport(
+  extraArguments: string[],
+  check: (platform: string, bundlePath: string, assetPaths: string[]) => void,
+): void {
+  const outputDirectory = exportBundle('.', [...PLATFORM_ARGUMENTS, ...extraArguments]);
+  const { fileMetadata } = readJson(path.join(outputDirectory, 'metadata.json'), metadataSchema);
+  for (const platform of PLATFORMS) {
+    const { bundle, assets } = fileMetadata[platform];
+    const assetPaths = new Set(assets.map((asset) => path.join(outputDirectory, asset.path)));
+    check(platform, path.join(outputDirectory, bundle), [...assetPaths]);
+  }
+  rmSync(outputDirectory, { recursive: true });
+}
+
+function checkSize(name: string, filePaths: string[], maxBytes: number): void {
+  const byteCount = filePaths.reduce((total, filePath) => total + statSync(filePath).size, 0);
+  console.log(`${name}: ${byteCount} bytes (limit ${maxBytes})`);
+  assert.ok(byteCount <= maxBytes, `${name} exceeds ${maxBytes} bytes`);
+}
+
+checkExport([], (platform, bundlePath, assetPaths) => {
+  checkSize(`${platform} bytecode`, [bundlePath], MAX_BYTECODE_BYTES);
+  checkSize(`${platform} assets`, assetPaths, MAX_ASSET_BYTES);
+});
+
+// A second export, because a source map moves debug information out of the bytecode.
+checkExport(['--source-maps', '--no-bytecode'], (platform, bundlePath) => {
+  const { sources } = readJson(`${bundlePath}.map`, v.object({ sources: v.array(v.string()) }));
+  assert.ok(
+    sources.includes('/app/App.tsx'),
+    `The ${platform} source map does not list /app/App.tsx`,
+  );
+  const standIns = sources.filter((source) => /^\/(dev|test|scripts)\//.test(source));
+  assert.deepEqual(standIns, [], `The ${platform} bundle holds development files`);
+  console.log(`${platform} bundle: ${sources.length} modules, none from dev/, test/ or scripts/`);
+});
