@@ -6,6 +6,8 @@ export interface ItemDetailProps<Item extends ActivityItem> {
   item: Item;
   member: Member;
   isUnlocked: boolean;
+  /** When the feed that holds `item` was fetched. */
+  fetchedAt: number;
   /** The search terms to highlight. */
   patterns: SearchPatterns;
 }

@@ -1,4 +1,4 @@
-import type { ReactNode, Ref } from 'react';
+import { type ReactNode, useState } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
 import { useAnnouncement } from '../hooks/useAnnouncement';
@@ -18,7 +18,6 @@ interface Props extends TextInputProps {
   errorMessage?: string | null;
   /** Gives the field a background that stands out from a card. */
   isInsideCard?: boolean;
-  ref?: Ref<TextInput>;
 }
 
 export function TextField({
@@ -30,11 +29,19 @@ export function TextField({
 }: Props): ReactNode {
   const styles = useStyles();
   const { colors } = useTheme();
+  const [isFocused, setIsFocused] = useState(false);
   useAnnouncement(errorMessage);
 
   return (
     <Stack gap="sm">
-      <Row style={[styles.field, isInsideCard && styles.inset, !!errorMessage && styles.invalid]}>
+      <Row
+        style={[
+          styles.field,
+          isInsideCard && styles.inset,
+          isFocused && styles.focused,
+          !!errorMessage && styles.invalid,
+        ]}
+      >
         <Icon name={icon} color="textSecondary" />
         <TextInput
           aria-label={label}
@@ -44,6 +51,11 @@ export function TextField({
           placeholderTextColor={colors.textSecondary}
           style={styles.input}
           {...inputProps}
+          onBlur={() => setIsFocused(false)}
+          onFocus={(event) => {
+            setIsFocused(true);
+            inputProps.onFocus?.(event);
+          }}
         />
         {inputProps.value !== '' && (
           <IconButton
@@ -77,6 +89,7 @@ const useStyles = createStyleHook((colors) =>
       backgroundColor: colors.surface,
     },
     inset: { backgroundColor: colors.screenBackground },
+    focused: { borderColor: colors.brand },
     invalid: { borderColor: colors.negative },
     input: {
       flex: 1,

@@ -7,10 +7,13 @@ const SPEAKER_NOTE = 'The Speaker does not vote, except to break a tie.';
 const DEPUTY_SPEAKER_NOTE = 'Deputy Speakers do not vote, except to break a tie.';
 const SINN_FEIN_NOTE = 'Sinn Féin MPs do not take their seats, so they do not vote.';
 
+export const NON_VOTING_MEMBERS_NOTE =
+  'This list includes the Speaker and the Deputy Speakers, who do not vote, and any Sinn Féin MPs, who do not take their seats.';
+
 /** Explains "No vote recorded" where the member's office or party on that date accounts for it. */
 export function getNonVotingNote(
   item: ActivityItem,
-  member: Member,
+  member: Pick<Member, 'party'>,
   roles: Role[] | undefined,
 ): string | null {
   if (!isUnrecordedVote(item)) return null;

@@ -11,7 +11,7 @@ export const LINKING: LinkingOptions<RootStackParams> = {
   },
   // A link chooses an MP and nothing else: its query string must not become screen parameters.
   getStateFromPath: (path) => {
-    const match = /^\/?mp(?:\/([^?#]*?))?\/?(?:[?#]|$)/i.exec(path);
+    const match = /^\/?mp(?:\/([^/?#]*)|[?#]|$)/i.exec(path);
     if (!match) return undefined;
     return { routes: [{ name: 'Home' }, { name: 'Profile', params: { memberId: match[1] } }] };
   },

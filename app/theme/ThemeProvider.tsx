@@ -1,3 +1,4 @@
+import { NavigationBar } from 'expo-navigation-bar';
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { type PropsWithChildren, type ReactNode, useLayoutEffect } from 'react';
@@ -25,6 +26,7 @@ export function ThemeProvider({ children }: PropsWithChildren): ReactNode {
   return (
     <ThemeContext value={theme}>
       <StatusBar style={theme.isDark ? 'light' : 'dark'} />
+      <NavigationBar style="auto" />
       {children}
     </ThemeContext>
   );

@@ -1,5 +1,5 @@
 import { createRecordingServer, SPEAKER_ID } from './recordingServer';
-import { press, type Scene, scroll, setSheet, type Step } from './steps';
+import { press, type Scene, scroll, scrollToText, setSheet, type Step } from './steps';
 
 // Just after the newest recorded division and speech.
 const RECORDING_TIME = '2026-07-16T12:00:00Z';
@@ -31,8 +31,8 @@ export function createRecordedScenes(directory: string): Record<string, Scene> {
     'recorded-speeches': createScene(185, press('Speeches'), scroll(300)),
     'recorded-speech': createScene(185, press('Speeches', /^Speech, /)),
     'recorded-summary': createScene(185, press('Speeches', 'Summary'), scroll(400)),
-    'recorded-question-table': createScene(4592, openQuestion, scroll(600)),
-    'recorded-question-list': createScene(4934, openQuestion, scroll(500)),
+    'recorded-question-table': createScene(4592, openQuestion, scrollToText(/^Infant Life/)),
+    'recorded-question-list': createScene(4934, openQuestion, scrollToText('•')),
     'recorded-bill': createScene(4923, press('Bills', /^Bill, /), scroll(400)),
     'recorded-roles': createScene(1442, press('Roles & Committees'), scroll(300)),
     'recorded-interests': createScene(4514, press('Interests'), scroll(200)),

@@ -73,6 +73,13 @@ describe('an offline relaunch on the following day', () => {
     expect(screen.getByText(OFFLINE_BANNER)).toBeOnTheScreen();
   });
 
+  it('shows a saved speech under the banner', async () => {
+    await pressControl(/^Speech.*Rural Bus Services/);
+
+    expect(screen.getByText(/^The last bus from Eastmere/)).toBeOnTheScreen();
+    expect(screen.getByText(OFFLINE_BANNER)).toBeOnTheScreen();
+  });
+
   it('refreshes on reconnecting', async () => {
     device.parliament.dataset.speeches.push(buildSpeech({ title: 'Village Halls' }));
 

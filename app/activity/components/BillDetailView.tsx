@@ -26,7 +26,8 @@ import { GlossaryCard } from './GlossaryCard';
 import { ItemHeading } from './ItemHeading';
 import { StatusLabel } from './StatusLabel';
 
-export function BillDetailView({ item, member, isUnlocked }: ItemDetailProps<BillItem>): ReactNode {
+export function BillDetailView(props: ItemDetailProps<BillItem>): ReactNode {
+  const { item, member, isUnlocked, fetchedAt } = props;
   const today = useToday();
   const detail = useResource((resources) => resources.billDetail(item.billId));
   const stages = useResource((resources) => resources.billStages(item.billId));
@@ -36,7 +37,7 @@ export function BillDetailView({ item, member, isUnlocked }: ItemDetailProps<Bil
 
   return (
     <ScrollScreen>
-      <OfflineBanner fetchedAt={stages.fetchedAt} />
+      <OfflineBanner fetchedAt={stages.fetchedAt ?? fetchedAt} />
       <ItemHeading item={item} details={labelItemDate(item, formatLongDate(item.date))} />
       <Card gap="md">
         <Byline

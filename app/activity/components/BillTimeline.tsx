@@ -16,6 +16,13 @@ interface StageProps {
   isLast: boolean;
 }
 
+const MAX_LISTED_DATE_COUNT = 3;
+
+function describeSittings(dates: string[]): string {
+  if (dates.length <= MAX_LISTED_DATE_COUNT) return joinWords(dates);
+  return `${dates.length} sittings from ${dates[0]} to ${dates.at(-1)}`;
+}
+
 function StageRow({ stage: { name, house, sittingDates }, today, isLast }: StageProps): ReactNode {
   const styles = useStyles();
   const pastDates = sittingDates.filter((date) => date < today).map(formatShortDate);
@@ -23,9 +30,9 @@ function StageRow({ stage: { name, house, sittingDates }, today, isLast }: Stage
   const hasBegun = pastDates.length > 0;
   const details = joinDetails([
     house,
-    sittingDates.length > 0 ? joinWords(pastDates) : 'No date recorded',
+    sittingDates.length > 0 ? describeSittings(pastDates) : 'No date recorded',
   ]);
-  const schedule = futureDates.length > 0 && `Scheduled for ${joinWords(futureDates)}`;
+  const schedule = futureDates.length > 0 && `Scheduled for ${describeSittings(futureDates)}`;
 
   return (
     <Row

@@ -59,7 +59,7 @@ function describeAnswerDates(item: QuestionItem, answer: Answer | null | undefin
 }
 
 export function QuestionDetailView(props: ItemDetailProps<QuestionItem>): ReactNode {
-  const { item, member, isUnlocked, patterns } = props;
+  const { item, member, isUnlocked, fetchedAt, patterns } = props;
   const { colors } = useTheme();
   const detailState = useResource((resources) => resources.questionDetail(item));
   const detail = detailState.data;
@@ -75,7 +75,7 @@ export function QuestionDetailView(props: ItemDetailProps<QuestionItem>): ReactN
 
   return (
     <ScrollScreen>
-      <OfflineBanner fetchedAt={detailState.fetchedAt} />
+      <OfflineBanner fetchedAt={detailState.fetchedAt ?? fetchedAt} />
       <ItemHeading item={item} details={item.uin ? `No. ${item.uin}` : ''}>
         <StatusLabel status={state} />
       </ItemHeading>

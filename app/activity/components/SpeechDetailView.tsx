@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { CardSegment } from '../../components/CardSegment';
 import { ListScreen } from '../../components/ListScreen';
+import { OfflineBanner } from '../../components/OfflineBanner';
 import { Stack } from '../../components/Stack';
 import { UnlockBanner } from '../../components/UnlockBanner';
 import type { SpeechItem } from '../../model/activity';
@@ -17,12 +18,8 @@ import { ItemHeading } from './ItemHeading';
 import { RichTextBlock } from './RichTextBlock';
 
 /** Virtualised, because a speech can run to hundreds of paragraphs. */
-export function SpeechDetailView({
-  item,
-  member,
-  isUnlocked,
-  patterns,
-}: ItemDetailProps<SpeechItem>): ReactNode {
+export function SpeechDetailView(props: ItemDetailProps<SpeechItem>): ReactNode {
+  const { item, member, isUnlocked, fetchedAt, patterns } = props;
   const { blocks, isExcerpt } = getReadableText(item.fullText, item.excerpt, isUnlocked);
   const caption = isExcerpt ? 'Excerpt, in their own words' : 'In their own words';
 
@@ -41,7 +38,10 @@ export function SpeechDetailView({
         </CardSegment>
       )}
       header={
-        <ItemHeading item={item} details={joinDetails([formatLongDate(item.date), item.venue])} />
+        <>
+          <OfflineBanner fetchedAt={fetchedAt} />
+          <ItemHeading item={item} details={joinDetails([formatLongDate(item.date), item.venue])} />
+        </>
       }
       footer={
         <>

@@ -14,14 +14,12 @@ interface Props {
 /** Decorative: the counts always stand beside it as text. */
 export function TallyBar({ ayeCount, noCount, scaleCount = ayeCount + noCount }: Props): ReactNode {
   const styles = useStyles();
-  if (ayeCount + noCount === 0) return null;
+  const unusedCount = scaleCount - ayeCount - noCount;
   return (
-    <View
-      aria-hidden
-      style={[styles.bar, { width: `${(100 * (ayeCount + noCount)) / scaleCount}%` }]}
-    >
+    <View aria-hidden style={styles.bar}>
       {ayeCount > 0 && <View style={[styles.ayes, { flex: ayeCount }]} />}
       {noCount > 0 && <View style={[styles.noes, { flex: noCount }]} />}
+      {unusedCount > 0 && <View style={{ flex: unusedCount }} />}
     </View>
   );
 }
@@ -32,9 +30,9 @@ const useStyles = createStyleHook((colors) =>
       flexDirection: 'row',
       gap: 2,
       height: 8,
-      minWidth: 8,
       overflow: 'hidden',
       borderRadius: RADIUS.pill,
+      backgroundColor: colors.surfaceMuted,
     },
     ayes: { minWidth: 2, backgroundColor: colors.positive },
     noes: { minWidth: 2, backgroundColor: colors.negative },

@@ -18,6 +18,7 @@ import { useResource } from '../../hooks/useResource';
 import type { VoteItem } from '../../model/activity';
 import type { Voter } from '../../model/activityDetail';
 import { MEMBER_VOTE_LABELS, OUTCOME_LABELS } from '../../model/activityLabels';
+import { getNonVotingNote } from '../../model/nonVoting';
 import { MAX_SEARCH_LENGTH } from '../../model/searchText';
 import { useRuntime } from '../../services/runtime';
 import { SPACING } from '../../theme/metrics';
@@ -29,14 +30,15 @@ import { PartyBreakdown } from './PartyBreakdown';
 import { VoteResultCard } from './VoteResultCard';
 import { VoterRow } from './VoterRow';
 
-export function VoteDetailView({ item, member, isUnlocked }: ItemDetailProps<VoteItem>): ReactNode {
+export function VoteDetailView(props: ItemDetailProps<VoteItem>): ReactNode {
+  const { item, member, isUnlocked, fetchedAt } = props;
   const listRef = useRef<FlashListRef<Voter>>(null);
   const filterHeight = useRef(0);
   const myMpId = useStore(useRuntime().stores.myMp, (state) => state.myMp?.member.id);
   const votersState = useResource((resources) => resources.voters(item.divisionId));
   const voters = votersState.data ?? [];
   const filter = useVoterFilter(item, voters);
-  const getNonVotingNote = useNonVotingNotes(member);
+  const getMemberNote = useNonVotingNotes(member);
   useAnnouncement(filter.group ? null : filter.note);
 
   // The division's own list has the member's party and seat on that day, and is the better source.
@@ -47,6 +49,11 @@ export function VoteDetailView({ item, member, isUnlocked }: ItemDetailProps<Vot
   };
   const myMpVoter = voters.find(({ memberId }) => memberId === myMpId);
   const hasBothLobbyVoter = voters.some(({ vote }) => vote === 'both');
+
+  function renderVoter(voter: Voter): ReactNode {
+    const note = getNonVotingNote({ ...item, memberVote: voter.vote }, voter, undefined);
+    return <VoterRow voter={voter} isMyMp={voter.memberId === myMpId} note={note} />;
+  }
 
   /** Leaves room for the matches between the field and the keyboard. */
   function scrollFilterToTop(): void {
@@ -60,18 +67,14 @@ export function VoteDetailView({ item, member, isUnlocked }: ItemDetailProps<Vot
       ref={listRef}
       data={filter.matchingVoters}
       keyExtractor={(voter) => String(voter.memberId)}
-      renderItem={({ item: voter }) => (
-        <View style={styles.voter}>
-          <VoterRow voter={voter} isMyMp={voter.memberId === myMpId} />
-        </View>
-      )}
+      renderItem={({ item: voter }) => <View style={styles.voter}>{renderVoter(voter)}</View>}
       header={
         <>
-          <OfflineBanner fetchedAt={votersState.fetchedAt} />
+          <OfflineBanner fetchedAt={votersState.fetchedAt ?? fetchedAt} />
           <VoteResultCard item={item} />
           <VoterRow
             voter={memberVoter}
-            note={getNonVotingNote({ ...item, memberVote: memberVoter.vote })}
+            note={getMemberNote({ ...item, memberVote: memberVoter.vote })}
           />
           <PartyBreakdown voters={voters} />
           <GlossaryCard
@@ -89,7 +92,7 @@ export function VoteDetailView({ item, member, isUnlocked }: ItemDetailProps<Vot
             subject="The list of MPs"
             skeleton={<Skeleton label="Loading how every MP voted" squareSize={44} />}
           />
-          {myMpVoter && <VoterRow isMyMp voter={myMpVoter} />}
+          {myMpVoter && renderVoter(myMpVoter)}
           {votersState.data && (
             <Stack
               gap="sm"

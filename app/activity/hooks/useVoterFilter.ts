@@ -4,6 +4,7 @@ import type { VoteItem } from '../../model/activity';
 import type { Voter } from '../../model/activityDetail';
 import { formatCount } from '../../model/formatText';
 import { createNameMatcher } from '../../model/nameMatching';
+import { NON_VOTING_MEMBERS_NOTE } from '../../model/nonVoting';
 import { selectVoters, type VoterGroup } from '../../model/voters';
 
 export interface VoterFilter {
@@ -36,6 +37,7 @@ export function useVoterFilter(item: VoteItem, voters: Voter[]): VoterFilter {
   function describeList(): string | null {
     const nameCount = matchingVoters.length;
     if (!group) return `${formatCount(nameCount, 'MP matches', 'MPs match')} that name.`;
+    if (group === 'notRecorded' && nameCount > 0) return NON_VOTING_MEMBERS_NOTE;
     if (nameCount === counts[group]) return nameCount === 0 ? 'No MPs are listed here.' : null;
     return `Parliament lists ${formatCount(nameCount, 'name')} here. The official count is ${counts[group]}.`;
   }

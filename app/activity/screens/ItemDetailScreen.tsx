@@ -7,6 +7,7 @@ import { ScrollScreen } from '../../components/ScrollScreen';
 import { UnlockBanner } from '../../components/UnlockBanner';
 import { useAccess } from '../../hooks/useAccess';
 import type { ScreenProps } from '../../hooks/useAppNavigation';
+import { useResource } from '../../hooks/useResource';
 import { FREE_WINDOW_DAYS } from '../../model/access';
 import type { ActivityItem } from '../../model/activity';
 import { createShareText } from '../../model/shareText';
@@ -51,6 +52,10 @@ function LockedItem(): ReactNode {
 export function ItemDetailScreen({ navigation, route }: ScreenProps<'ItemDetail'>): ReactNode {
   const { item, member, searchText = '' } = route.params;
   const { isUnlocked, cutoffDate } = useAccess();
+  const { fetchedAt } = useResource(
+    (resources) => resources.activityPage({ member, type: item.type, month: null }),
+    false,
+  );
   const isVisible = item.date > cutoffDate;
   const sharedText = createShareText(item, member, useNonVotingNotes(member)(item));
 
@@ -70,6 +75,7 @@ export function ItemDetailScreen({ navigation, route }: ScreenProps<'ItemDetail'
           item={item}
           member={member}
           isUnlocked={isUnlocked}
+          fetchedAt={fetchedAt ?? member.lastFetched}
           patterns={createSearchPatterns(searchText, item.type)}
         />
       ) : (
