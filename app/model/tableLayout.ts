@@ -3,7 +3,7 @@ import type { TableCell } from './richText';
 const CHARACTER_WIDTH = 8.5;
 const CELL_PADDING = 24;
 const MIN_COLUMN_WIDTH = 64;
-const MAX_COLUMN_WIDTH = 220;
+const MAX_COLUMN_WIDTH = 180;
 
 export interface PositionedCell extends TableCell {
   width: number;
@@ -26,7 +26,8 @@ export function layOutTable(rows: TableCell[][]): PositionedCell[][] {
     row.forEach((cell, cellIndex) => {
       const text = getCellText(cell);
       const width = (text.length * CHARACTER_WIDTH) / cell.columnSpan + CELL_PADDING;
-      const isWords = rowIndex > 0 && !cell.isHeader && /\p{L}{3}/u.test(text);
+      const isWords =
+        rowIndex > 0 && !cell.isHeader && cell.columnSpan === 1 && /\p{L}{3}/u.test(text);
       for (const index of getColumnIndexes(row, cellIndex)) {
         const column = columns[index] ?? { width: MIN_COLUMN_WIDTH, isNumeric: index > 0 };
         columns[index] = {

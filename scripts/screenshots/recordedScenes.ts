@@ -31,7 +31,7 @@ export function createRecordedScenes(directory: string): Record<string, Scene> {
     'recorded-speeches': createScene(185, press('Speeches'), scroll(300)),
     'recorded-speech': createScene(185, press('Speeches', /^Speech, /)),
     'recorded-summary': createScene(185, press('Speeches', 'Summary'), scroll(400)),
-    'recorded-question-table': createScene(4592, openQuestion, scrollToText(/^Infant Life/)),
+    'recorded-question-table': createScene(4592, openQuestion, scrollToText(/^Scroll sideways/)),
     'recorded-question-list': createScene(4934, openQuestion, scrollToText('•')),
     'recorded-bill': createScene(4923, press('Bills', /^Bill, /), scroll(400)),
     'recorded-roles': createScene(1442, press('Roles & Committees'), scroll(300)),

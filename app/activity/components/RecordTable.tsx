@@ -1,7 +1,9 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
+import { Note } from '../../components/Note';
+import { Stack } from '../../components/Stack';
 import type { TableCell } from '../../model/richText';
 import { layOutTable } from '../../model/tableLayout';
 import type { SearchPatterns } from '../../model/textSearch';
@@ -18,37 +20,46 @@ interface Props {
 export function RecordTable({ rows, patterns }: Props): ReactNode {
   const styles = useStyles();
   const { fontScale } = useWindowDimensions();
+  const [frameWidth, setFrameWidth] = useState(Infinity);
+  const cellRows = layOutTable(rows);
+  const tableWidth = (cellRows[0] ?? []).reduce((total, { width }) => total + width * fontScale, 0);
+
   return (
-    <ScrollView
-      horizontal
-      persistentScrollbar
-      style={styles.frame}
-      contentContainerStyle={styles.content}
-    >
-      <View role="table" style={styles.content}>
-        {layOutTable(rows).map((row, rowIndex) => (
-          <View key={rowIndex} role="row" style={[styles.row, rowIndex > 0 && styles.ruledRow]}>
-            {row.map(({ spans, isHeader, isNumeric, width }, cellIndex) => (
-              <View
-                key={cellIndex}
-                style={[
-                  isHeader && styles.headerCell,
-                  { width: width * fontScale, flexGrow: width },
-                ]}
-              >
-                <AppText
-                  selectable
-                  variant={isHeader ? 'strong' : 'body'}
-                  style={[styles.cellText, isNumeric && styles.numeric]}
+    <Stack gap="sm" onLayout={({ nativeEvent }) => setFrameWidth(nativeEvent.layout.width)}>
+      {tableWidth > frameWidth && (
+        <Note icon="swap-horizontal" text="Scroll sideways to see the whole table." />
+      )}
+      <ScrollView
+        horizontal
+        persistentScrollbar
+        style={styles.frame}
+        contentContainerStyle={styles.content}
+      >
+        <View role="table" style={styles.content}>
+          {cellRows.map((row, rowIndex) => (
+            <View key={rowIndex} role="row" style={[styles.row, rowIndex > 0 && styles.ruledRow]}>
+              {row.map(({ spans, isHeader, isNumeric, width }, cellIndex) => (
+                <View
+                  key={cellIndex}
+                  style={[
+                    isHeader && styles.headerCell,
+                    { width: width * fontScale, flexGrow: width },
+                  ]}
                 >
-                  <TextSpans isSerif={false} spans={spans} patterns={patterns} />
-                </AppText>
-              </View>
-            ))}
-          </View>
-        ))}
-      </View>
-    </ScrollView>
+                  <AppText
+                    selectable
+                    variant={isHeader ? 'strong' : 'body'}
+                    style={[styles.cellText, isNumeric && styles.numeric]}
+                  >
+                    <TextSpans isSerif={false} spans={spans} patterns={patterns} />
+                  </AppText>
+                </View>
+              ))}
+            </View>
+          ))}
+        </View>
+      </ScrollView>
+    </Stack>
   );
 }
 
