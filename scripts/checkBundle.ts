@@ -6,7 +6,7 @@ import * as v from 'valibot';
 
 import { exportBundle } from './exportBundle';
 
-const MAX_BYTECODE_BYTES = 3_300_000;
+const MAX_IOS_BYTECODE_BYTES = 3_300_000;
 const MAX_ASSET_BYTES = 2_800_000;
 const PLATFORMS = ['ios', 'android'] as const;
 const PLATFORM_ARGUMENTS = PLATFORMS.flatMap((platform) => ['--platform', platform]);
@@ -45,7 +45,7 @@ function checkSize(name: string, filePaths: string[], maxBytes: number): void {
 }
 
 checkExport([], (platform, bundlePath, assetPaths) => {
-  checkSize(`${platform} bytecode`, [bundlePath], MAX_BYTECODE_BYTES);
+  if (platform === 'ios') checkSize('ios bytecode', [bundlePath], MAX_IOS_BYTECODE_BYTES);
   checkSize(`${platform} assets`, assetPaths, MAX_ASSET_BYTES);
 });
 

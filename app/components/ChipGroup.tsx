@@ -1,11 +1,14 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { playSelectionHaptic } from '../services/deviceActions';
 import { RADIUS, SPACING } from '../theme/metrics';
 import { createStyleHook } from '../theme/theme';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
+
+const CHIP_GAP = 5;
+const MIN_CHIP_PADDING = 6;
 
 export interface ChoiceProps<Value> {
   options: { value: Value; label: string }[];
@@ -20,6 +23,7 @@ function Chips<Value extends string>({
   isStretched,
 }: ChoiceProps<Value> & { isStretched: boolean }): ReactNode {
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
   return options.map(({ value, label }) => {
     const isSelected = value === selectedValue;
     return (
@@ -35,7 +39,7 @@ function Chips<Value extends string>({
         <View
           style={[
             styles.chip,
-            isStretched && styles.stretchedChip,
+            isStretched && { paddingHorizontal: MIN_CHIP_PADDING * fontScale },
             isSelected && styles.selectedChip,
           ]}
         >
@@ -73,8 +77,6 @@ export function ChipBar<Value extends string>(props: ChoiceProps<Value>): ReactN
   );
 }
 
-const CHIP_GAP = 5;
-
 const useStyles = createStyleHook((colors) =>
   StyleSheet.create({
     group: { flexDirection: 'row', flexWrap: 'wrap', columnGap: CHIP_GAP },
@@ -91,7 +93,6 @@ const useStyles = createStyleHook((colors) =>
       borderRadius: RADIUS.pill,
       backgroundColor: colors.surface,
     },
-    stretchedChip: { paddingHorizontal: 6 },
     selectedChip: { borderColor: colors.brand, backgroundColor: colors.brand },
   }),
 );

@@ -1,5 +1,12 @@
 import { createRecordingServer, SPEAKER_ID } from './recordingServer';
-import { press, type Scene, scroll, scrollToText, setSheet, type Step } from './steps';
+import {
+  pressControls,
+  type Scene,
+  scrollDown,
+  scrollToText,
+  setControlSheet,
+  type Step,
+} from './steps';
 
 // Just after the newest recorded division and speech.
 const RECORDING_TIME = '2026-07-16T12:00:00Z';
@@ -17,26 +24,26 @@ export function createRecordedScenes(directory: string): Record<string, Scene> {
   const createScene = (memberId: number, ...steps: Step[]): Scene => ({
     memberId,
     answerRequest,
-    steps: [useRecordingTime, setSheet('One-off', 'Live data'), ...steps],
+    steps: [useRecordingTime, setControlSheet('One-off', 'Live data'), ...steps],
   });
-  const openQuestion = press('Questions', /^Question, /);
+  const openQuestion = pressControls('Questions', /^Question, /);
 
   return {
-    'recorded-votes': createScene(SPEAKER_ID, press('Votes'), scroll(400)),
+    'recorded-votes': createScene(SPEAKER_ID, pressControls('Votes'), scrollDown(400)),
     'recorded-vote': createScene(
       SPEAKER_ID,
-      press('Votes', /^Vote, .*Reasoned Amendment/),
-      scroll(380),
+      pressControls('Votes', /^Vote, .*Reasoned Amendment/),
+      scrollDown(380),
     ),
-    'recorded-speeches': createScene(185, press('Speeches'), scroll(300)),
-    'recorded-speech': createScene(185, press('Speeches', /^Speech, /)),
-    'recorded-summary': createScene(185, press('Speeches', 'Summary'), scroll(400)),
+    'recorded-speeches': createScene(185, pressControls('Speeches'), scrollDown(300)),
+    'recorded-speech': createScene(185, pressControls('Speeches', /^Speech, /)),
+    'recorded-summary': createScene(185, pressControls('Speeches', 'Summary'), scrollDown(400)),
     'recorded-question-table': createScene(4592, openQuestion, scrollToText(/^Scroll sideways/)),
     'recorded-question-list': createScene(4934, openQuestion, scrollToText('•')),
-    'recorded-bill': createScene(4923, press('Bills', /^Bill, /), scroll(400)),
-    'recorded-roles': createScene(1442, press('Roles & Committees'), scroll(300)),
-    'recorded-interests': createScene(4514, press('Interests'), scroll(200)),
-    'recorded-contact': createScene(5120, press('Contact'), scroll(400)),
-    'recorded-contact-islands': createScene(1442, press('Contact'), scroll(400)),
+    'recorded-bill': createScene(4923, pressControls('Bills', /^Bill, /), scrollDown(400)),
+    'recorded-roles': createScene(1442, pressControls('Roles & Committees'), scrollDown(300)),
+    'recorded-interests': createScene(4514, pressControls('Interests'), scrollDown(200)),
+    'recorded-contact': createScene(5120, pressControls('Contact'), scrollDown(400)),
+    'recorded-contact-islands': createScene(1442, pressControls('Contact'), scrollDown(400)),
   };
 }

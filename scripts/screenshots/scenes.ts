@@ -1,30 +1,38 @@
 import { SAMPLE_MEMBER_IDS } from '../../test/fakes/parliament/sampleMemberIds';
 import { SAMPLE_POSTCODES } from '../../test/fakes/parliament/samplePostcodes';
 import { goBack } from '../preview/actions';
-import { press, type Scene, scroll, scrollToText, setSheet, type Step, submit } from './steps';
+import {
+  pressControls,
+  type Scene,
+  scrollDown,
+  scrollToText,
+  setControlSheet,
+  type Step,
+  submitField,
+} from './steps';
 
 const { main, veteran, ...members } = SAMPLE_MEMBER_IDS;
-const lookUpMain = submit('Postcode', 'NW9 4ZZ');
-const searchSmith = [press('Name'), submit('Name', 'Smith')];
+const lookUpMain = submitField('Postcode', 'NW9 4ZZ');
+const searchSmith = [pressControls('Name'), submitField('Name', 'Smith')];
 const waitForPrefetch: Step = (page) => page.waitForTimeout(1000);
 const corruptSavedVotes: Step = (page) =>
   page.evaluate((key) => {
     const entry = { key, json: '{"items":0}', fetchedAt: Date.now(), ttlHours: 6 };
     localStorage.setItem(`sample/cache/v1/${key}`, JSON.stringify(entry));
   }, `activity/${main}/vote/newest`);
-const unlock = setSheet('One-off');
-const openVote = press(/^Vote.*New Clause 4/);
-const openSpeech = press(/^Speech.*Rural Bus Services/);
-const openQuestion = press('Questions', /^Question.*Dentistry: Northwold/);
-const openBill = press('Bills', /^Bill.*Community Transport/);
-const openUpgrade = press('Settings', /^The complete record/);
-const openSearch = press('Search speeches and answers');
-const searchBuses = submit('Search speeches and answers', 'bus services');
+const grantOneOff = setControlSheet('One-off');
+const openVote = pressControls(/^Vote.*New Clause 4/);
+const openSpeech = pressControls(/^Speech.*Rural Bus Services/);
+const openQuestion = pressControls('Questions', /^Question.*Dentistry: Northwold/);
+const openBill = pressControls('Bills', /^Bill.*Community Transport/);
+const openUpgrade = pressControls('Settings', /^The complete record/);
+const openSearch = pressControls('Search speeches and answers');
+const searchBuses = submitField('Search speeches and answers', 'bus services');
 const openUnsavedProfile = (condition: string): Step[] => [
-  press('Name'),
-  submit('Name', 'Smith'),
-  setSheet(condition),
-  press(/^Marguerite Smith/),
+  pressControls('Name'),
+  submitField('Name', 'Smith'),
+  setControlSheet(condition),
+  pressControls(/^Marguerite Smith/),
 ];
 
 const FAILURE_CONDITIONS = { loading: 'Slow', error: 'Error', 'offline-unsaved': 'Offline' };
@@ -32,138 +40,189 @@ const FAILURE_CONDITIONS = { loading: 'Slow', error: 'Error', 'offline-unsaved':
 /** The loading, error and offline states of each screen that fetches something of its own. */
 const FAILURE_SCENES = Object.entries(FAILURE_CONDITIONS).flatMap(([state, condition]) =>
   Object.entries<Scene>({
-    home: { steps: [setSheet(condition), lookUpMain] },
+    home: { steps: [setControlSheet(condition), lookUpMain] },
     activity: { steps: openUnsavedProfile(condition) },
-    roles: { steps: [...openUnsavedProfile(condition), press('Roles & Committees')] },
-    interests: { steps: [...openUnsavedProfile(condition), press('Interests')] },
-    contact: { steps: [...openUnsavedProfile(condition), press('Contact')] },
-    vote: { memberId: main, steps: [waitForPrefetch, setSheet(condition), openVote, scroll(400)] },
-    question: { memberId: main, steps: [waitForPrefetch, setSheet(condition), openQuestion] },
-    bill: { memberId: main, steps: [waitForPrefetch, setSheet(condition), openBill] },
+    roles: { steps: [...openUnsavedProfile(condition), pressControls('Roles & Committees')] },
+    interests: { steps: [...openUnsavedProfile(condition), pressControls('Interests')] },
+    contact: { steps: [...openUnsavedProfile(condition), pressControls('Contact')] },
+    vote: {
+      memberId: main,
+      steps: [waitForPrefetch, setControlSheet(condition), openVote, scrollDown(400)],
+    },
+    question: {
+      memberId: main,
+      steps: [waitForPrefetch, setControlSheet(condition), openQuestion],
+    },
+    bill: { memberId: main, steps: [waitForPrefetch, setControlSheet(condition), openBill] },
     search: {
       memberId: main,
-      steps: [waitForPrefetch, setSheet('One-off', condition), openSearch, searchBuses],
+      steps: [waitForPrefetch, setControlSheet('One-off', condition), openSearch, searchBuses],
     },
-    summary: { steps: [unlock, ...openUnsavedProfile(condition), press('Summary')] },
+    summary: { steps: [grantOneOff, ...openUnsavedProfile(condition), pressControls('Summary')] },
     link: {
       memberId: main,
-      steps: [openVote, waitForPrefetch, setSheet(condition), press(/^(?!Priya).*Voted Aye\.$/)],
+      steps: [
+        openVote,
+        waitForPrefetch,
+        setControlSheet(condition),
+        pressControls(/^(?!Priya).*Voted Aye\.$/),
+      ],
     },
   }).map(([screen, scene]) => [`${screen}-${state}`, scene] as const),
 );
 
 export const SCENES: Record<string, Scene> = {
   'home-empty': { steps: [] },
-  'home-format-error': { steps: [submit('Postcode', 'ZZ')] },
+  'home-format-error': { steps: [submitField('Postcode', 'ZZ')] },
   home: {
     steps: [
       ...searchSmith,
-      press(/^Marguerite Smith/, 'Bookmark this MP'),
+      pressControls(/^Marguerite Smith/, 'Bookmark this MP'),
       goBack,
       goBack,
-      press('Postcode'),
+      pressControls('Postcode'),
       lookUpMain,
-      press('Set as my MP'),
+      pressControls('Set as my MP'),
       goBack,
       (page) => page.getByText('Bookmarked on').waitFor({ state: 'hidden' }),
     ],
   },
-  'home-former-mp': { memberId: members.lastOfVacantSeat, steps: [press('Set as my MP'), goBack] },
-  'home-offline': { memberId: main, steps: [press('Set as my MP'), goBack, setSheet('Offline')] },
+  'home-former-mp': {
+    memberId: members.lastOfVacantSeat,
+    steps: [pressControls('Set as my MP'), goBack],
+  },
+  'home-offline': {
+    memberId: main,
+    steps: [pressControls('Set as my MP'), goBack, setControlSheet('Offline')],
+  },
   results: { steps: searchSmith },
-  'results-postcode': { steps: [submit('Postcode', SAMPLE_POSTCODES.outwardCode)] },
-  'results-empty': { steps: [submit('Postcode', SAMPLE_POSTCODES.unknown)] },
-  recovery: { memberId: main, steps: [waitForPrefetch, corruptSavedVotes, setSheet('Relaunch')] },
+  'results-postcode': { steps: [submitField('Postcode', SAMPLE_POSTCODES.outwardCode)] },
+  'results-empty': { steps: [submitField('Postcode', SAMPLE_POSTCODES.unknown)] },
+  recovery: {
+    memberId: main,
+    steps: [waitForPrefetch, corruptSavedVotes, setControlSheet('Relaunch')],
+  },
   'development-controls': {
     steps: [(page) => page.getByTestId('control-bar').dispatchEvent('click')],
   },
   'link-not-found': { memberId: 'abc', steps: [] },
 
   activity: { memberId: main, steps: [] },
-  'activity-scrolled': { memberId: main, steps: [waitForPrefetch, scroll(800)] },
-  'activity-votes': { memberId: main, steps: [press('Votes')] },
-  'activity-long-title': { memberId: main, steps: [press('Votes'), scrollToText(/^.{240,}$/)] },
+  'activity-scrolled': { memberId: main, steps: [waitForPrefetch, scrollDown(800)] },
+  'activity-votes': { memberId: main, steps: [pressControls('Votes')] },
+  'activity-long-title': {
+    memberId: main,
+    steps: [pressControls('Votes'), scrollToText(/^.{240,}$/)],
+  },
   'activity-vote-search': {
     memberId: main,
-    steps: [press('Votes'), submit('Find a vote by its title', 'bus services'), scroll(220)],
+    steps: [
+      pressControls('Votes'),
+      submitField('Find a vote by its title', 'bus services'),
+      scrollDown(220),
+    ],
   },
   'activity-vote-search-empty': {
     memberId: main,
-    steps: [press('Votes'), submit('Find a vote by its title', 'zebra'), scroll(220)],
+    steps: [
+      pressControls('Votes'),
+      submitField('Find a vote by its title', 'zebra'),
+      scrollDown(220),
+    ],
   },
-  'activity-questions': { memberId: main, steps: [press('Questions'), scroll(200)] },
+  'activity-questions': { memberId: main, steps: [pressControls('Questions'), scrollDown(200)] },
   'activity-free-window': {
     memberId: main,
-    steps: [press('Speeches'), scrollToText('The free version shows')],
+    steps: [pressControls('Speeches'), scrollToText('The free version shows')],
   },
-  'activity-bills': { memberId: main, steps: [press('Bills')] },
-  'activity-empty': { memberId: members.quiet, steps: [press('Speeches')] },
-  'activity-new-items': { memberId: main, steps: [waitForPrefetch, setSheet('Publish new items')] },
-  'activity-quiet-period': { memberId: main, steps: [waitForPrefetch, setSheet('Start a recess')] },
-  'activity-offline': { memberId: main, steps: [waitForPrefetch, setSheet('Offline')] },
+  'activity-bills': { memberId: main, steps: [pressControls('Bills')] },
+  'activity-empty': { memberId: members.quiet, steps: [pressControls('Speeches')] },
+  'activity-new-items': {
+    memberId: main,
+    steps: [waitForPrefetch, setControlSheet('Publish new items')],
+  },
+  'activity-quiet-period': {
+    memberId: main,
+    steps: [waitForPrefetch, setControlSheet('Start a recess')],
+  },
+  'activity-offline': { memberId: main, steps: [waitForPrefetch, setControlSheet('Offline')] },
   'activity-long-name': { memberId: members.longName, steps: [] },
   'activity-no-photo': { memberId: members.noPhoto, steps: [] },
   'activity-speaker': { memberId: members.speaker, steps: [] },
-  'activity-vacant-seat': { steps: [submit('Postcode', SAMPLE_POSTCODES.vacantSeat)] },
+  'activity-vacant-seat': { steps: [submitField('Postcode', SAMPLE_POSTCODES.vacantSeat)] },
   'activity-former-mp': { memberId: members.former, steps: [] },
 
-  roles: { memberId: main, steps: [press('Roles & Committees')] },
-  'roles-long-career': { memberId: veteran, steps: [press('Roles & Committees'), scroll(700)] },
-  'roles-empty': { memberId: members.quiet, steps: [press('Roles & Committees')] },
-  interests: { memberId: main, steps: [press('Interests'), scroll(180)] },
-  'interests-empty': { memberId: members.noInterests, steps: [press('Interests')] },
-  'interests-peer': { memberId: members.peerFormerMp, steps: [press('Interests')] },
-  contact: { memberId: main, steps: [press('Contact'), scroll(180)] },
+  roles: { memberId: main, steps: [pressControls('Roles & Committees')] },
+  'roles-long-career': {
+    memberId: veteran,
+    steps: [pressControls('Roles & Committees'), scrollDown(700)],
+  },
+  'roles-empty': { memberId: members.quiet, steps: [pressControls('Roles & Committees')] },
+  interests: { memberId: main, steps: [pressControls('Interests'), scrollDown(180)] },
+  'interests-empty': { memberId: members.noInterests, steps: [pressControls('Interests')] },
+  'interests-peer': { memberId: members.peerFormerMp, steps: [pressControls('Interests')] },
+  contact: { memberId: main, steps: [pressControls('Contact'), scrollDown(180)] },
   'contact-offline': {
     memberId: members.noPhoto,
-    steps: [waitForPrefetch, setSheet('Offline'), press('Contact')],
+    steps: [waitForPrefetch, setControlSheet('Offline'), pressControls('Contact')],
   },
-  'contact-former-mp': { memberId: members.former, steps: [press('Contact')] },
+  'contact-former-mp': { memberId: members.former, steps: [pressControls('Contact')] },
 
   vote: { memberId: main, steps: [openVote] },
   'vote-every-mp': {
     memberId: main,
-    steps: [press('Set as my MP'), openVote, press('Teller'), scrollToText('Tellers 4')],
+    steps: [
+      pressControls('Set as my MP'),
+      openVote,
+      pressControls('Teller'),
+      scrollToText('Tellers 4'),
+    ],
   },
   'vote-name-filter': {
     memberId: main,
-    steps: [openVote, submit('Find an MP in this vote', 'smith')],
+    steps: [openVote, submitField('Find an MP in this vote', 'smith')],
   },
   'speech-locked': { memberId: main, steps: [openSpeech] },
-  speech: { memberId: main, steps: [unlock, openSpeech] },
+  speech: { memberId: main, steps: [grantOneOff, openSpeech] },
   'question-locked': { memberId: main, steps: [openQuestion] },
-  question: { memberId: main, steps: [unlock, openQuestion] },
-  'question-holding': { memberId: main, steps: [press('Questions', /Holding answer\.$/)] },
+  question: { memberId: main, steps: [grantOneOff, openQuestion] },
+  'question-holding': { memberId: main, steps: [pressControls('Questions', /Holding answer\.$/)] },
   bill: { memberId: main, steps: [openBill] },
-  'bill-stages': { memberId: main, steps: [openBill, scroll(500)] },
+  'bill-stages': { memberId: main, steps: [openBill, scrollDown(500)] },
 
   'search-locked': { memberId: main, steps: [openSearch] },
-  'search-start': { memberId: main, steps: [unlock, openSearch] },
-  search: { memberId: main, steps: [unlock, openSearch, searchBuses] },
+  'search-start': { memberId: main, steps: [grantOneOff, openSearch] },
+  search: { memberId: main, steps: [grantOneOff, openSearch, searchBuses] },
   'search-highlight': {
     memberId: main,
-    steps: [unlock, openSearch, searchBuses, press(/^Speech/)],
+    steps: [grantOneOff, openSearch, searchBuses, pressControls(/^Speech/)],
   },
   'search-empty': {
     memberId: main,
-    steps: [unlock, openSearch, submit('Search speeches and answers', 'zebra')],
+    steps: [grantOneOff, openSearch, submitField('Search speeches and answers', 'zebra')],
   },
-  'summary-locked': { memberId: main, steps: [press('Summary')] },
-  summary: { memberId: main, steps: [unlock, press('Summary')] },
-  'summary-empty': { memberId: members.former, steps: [unlock, press('Summary')] },
+  'summary-locked': { memberId: main, steps: [pressControls('Summary')] },
+  summary: { memberId: main, steps: [grantOneOff, pressControls('Summary')] },
+  'summary-empty': { memberId: members.former, steps: [grantOneOff, pressControls('Summary')] },
 
   upgrade: { steps: [openUpgrade] },
-  'upgrade-loading': { steps: [setSheet('Answers slowly'), openUpgrade] },
-  'upgrade-unavailable': { steps: [setSheet('Fails'), openUpgrade] },
-  'upgrade-pending': { steps: [setSheet('Stays pending'), openUpgrade, press('Buy once')] },
-  'upgrade-cancelled': { steps: [setSheet('Cancels'), openUpgrade, press('Buy once')] },
-  'upgrade-failed': { steps: [openUpgrade, setSheet('Fails'), press('Buy once')] },
-  'upgrade-member': { steps: [setSheet('Annual'), openUpgrade] },
-  'upgrade-owner': { steps: [unlock, openUpgrade] },
-  settings: { steps: [press('Settings')] },
-  'settings-about': { steps: [press('Settings', /^Clear saved postcode/), scroll(900)] },
-  'privacy-policy': { steps: [press('Settings', 'Privacy policy')] },
-  'terms-of-use': { steps: [press('Settings', 'Terms of use')] },
+  'upgrade-loading': { steps: [setControlSheet('Answers slowly'), openUpgrade] },
+  'upgrade-unavailable': { steps: [setControlSheet('Fails'), openUpgrade] },
+  'upgrade-pending': {
+    steps: [setControlSheet('Stays pending'), openUpgrade, pressControls('Buy once')],
+  },
+  'upgrade-cancelled': {
+    steps: [setControlSheet('Cancels'), openUpgrade, pressControls('Buy once')],
+  },
+  'upgrade-failed': { steps: [openUpgrade, setControlSheet('Fails'), pressControls('Buy once')] },
+  'upgrade-member': { steps: [setControlSheet('Annual'), openUpgrade] },
+  'upgrade-owner': { steps: [grantOneOff, openUpgrade] },
+  settings: { steps: [pressControls('Settings')] },
+  'settings-about': {
+    steps: [pressControls('Settings', /^Clear saved postcode/), scrollDown(900)],
+  },
+  'privacy-policy': { steps: [pressControls('Settings', 'Privacy policy')] },
+  'terms-of-use': { steps: [pressControls('Settings', 'Terms of use')] },
 
   ...Object.fromEntries(FAILURE_SCENES),
 };

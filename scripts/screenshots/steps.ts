@@ -18,19 +18,19 @@ export interface Scene {
   answerRequest?: AnswerRequest;
 }
 
-export const press =
+export const pressControls =
   (...names: (string | RegExp)[]): Step =>
   (page) =>
     pressControl(page, ...names);
-export const setSheet =
+export const setControlSheet =
   (...names: string[]): Step =>
   (page) =>
     setControls(page, ...names);
-export const scroll =
+export const scrollDown =
   (distance: number): Step =>
   (page) =>
     scrollBy(page, distance);
-export const submit =
+export const submitField =
   (fieldName: string, text: string): Step =>
   (page) =>
     submitText(page, fieldName, text);

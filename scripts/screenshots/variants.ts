@@ -27,12 +27,12 @@ export const VARIANTS: Variant[] = [
 /** A browser has no system text size, so this doubles each text as a phone would, caps included. */
 async function doubleTextSize(page: Page): Promise<void> {
   await page.evaluate(() => {
-    const texts = [...document.querySelectorAll<HTMLElement>('[dir="auto"], input')].map(
-      (element) => {
-        const { fontSize, lineHeight, fontFamily } = getComputedStyle(element);
-        return { element, fontSize, lineHeight, fontFamily };
-      },
-    );
+    const texts = [
+      ...document.querySelectorAll<HTMLElement>('[dir="auto"], [dir="auto"] span, input'),
+    ].map((element) => {
+      const { fontSize, lineHeight, fontFamily } = getComputedStyle(element);
+      return { element, fontSize, lineHeight, fontFamily };
+    });
     for (const { element, fontSize, lineHeight, fontFamily } of texts) {
       const isFixed =
         fontFamily.includes('ionicons') || element.parentElement?.ariaHidden === 'true';

@@ -68,7 +68,7 @@ describe('a failed source', () => {
   });
 });
 
-it('recovers from a 429 without troubling the user', async () => {
+it('loads a source after two 429 responses', async () => {
   device.parliament.addRule({
     match: REQUESTS.speeches,
     count: 2,
@@ -115,7 +115,7 @@ describe('a rendering error', () => {
     expect(screen.getByText('Find your MP')).toBeOnTheScreen();
   });
 
-  it('is cured by clearing the cache', async () => {
+  it('does not recur after the cache is cleared', async () => {
     await pressControl('Clear cache and start again');
 
     await device.openLink('app://mp/900001');
