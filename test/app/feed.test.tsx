@@ -8,6 +8,7 @@ import {
   pressControl,
   pullToRefresh,
   readWholeList,
+  scrollTo,
   searchFor,
 } from '../support/actions';
 import { REQUESTS } from '../support/requests';
@@ -153,6 +154,16 @@ describe('while older votes are loading', () => {
     await advanceTime(1000);
 
     expect((await readWholeList()).join()).toContain('Older speech');
+  });
+
+  it('marks where votes are missing from items that were already shown', async () => {
+    device.parliament.addRule({ match: /commonsvotes.*endDate=2027-01-11/, delayMs: 1000 });
+    await device.launchProfile();
+    await advanceTime(1000);
+
+    await scrollTo(1000);
+
+    expect(screen.getByText('Votes from here down have not loaded yet.')).toBeOnTheScreen();
   });
 
   it('renders no existing row again when they arrive', async () => {

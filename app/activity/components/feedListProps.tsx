@@ -2,9 +2,11 @@ import type { FlashListProps } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { Banner } from '../../components/Note';
 import { SectionHeading } from '../../components/SectionHeading';
 import type { ActivityItem } from '../../model/activity';
-import { insertMonthHeadings, type MonthHeading } from '../../model/feed';
+import { TYPE_LABELS } from '../../model/activityLabels';
+import { insertMonthHeadings, type MonthHeading, type SourceData } from '../../model/feed';
 import { formatMonth } from '../../model/formatDate';
 import { layoutStyles } from '../../theme/layoutStyles';
 
@@ -12,30 +14,54 @@ import { layoutStyles } from '../../theme/layoutStyles';
 // row is this one, so that late rows appear below the header instead of pushing it off screen.
 const TOP_ANCHOR = { type: 'anchor', id: 'anchor' } as const;
 
-type FeedRow = ActivityItem | MonthHeading | typeof TOP_ANCHOR;
+interface FeedContent {
+  items: ActivityItem[];
+  sources?: SourceData[];
+}
 
-/** The list properties that show `items` under month headings. */
+interface GapRow {
+  type: 'gap';
+  id: string;
+  text: string;
+}
+
+type FeedRow = ActivityItem | MonthHeading | GapRow | typeof TOP_ANCHOR;
+
+/** Marks the point below which a late source is missing from rows that were already on screen. */
+function createRows({ items, sources = [] }: FeedContent): FeedRow[] {
+  const rows: FeedRow[] = [TOP_ANCHOR, ...insertMonthHeadings(items)];
+  for (const { type, coverage } of sources) {
+    const nextDate = coverage?.nextDate;
+    const index = nextDate ? rows.findIndex((row) => 'date' in row && row.date <= nextDate) : -1;
+    const text = `${TYPE_LABELS[type].plural} from here down have not loaded yet.`;
+    if (index !== -1) rows.splice(index, 0, { type: 'gap', id: `gap-${type}`, text });
+  }
+  return rows;
+}
+
+/** The list properties that show the items under month headings. */
 export function createFeedListProps(
-  items: ActivityItem[],
+  content: FeedContent,
   renderCard: (item: ActivityItem) => ReactNode,
 ): FlashListProps<FeedRow> {
+  function renderRow(row: ActivityItem | MonthHeading | GapRow): ReactNode {
+    if (row.type === 'month') return <SectionHeading title={formatMonth(row.date)} />;
+    return row.type === 'gap' ? (
+      <Banner icon="hourglass-outline" text={row.text} />
+    ) : (
+      renderCard(row)
+    );
+  }
+
   return {
-    data: [TOP_ANCHOR, ...insertMonthHeadings(items)],
+    data: createRows(content),
     keyExtractor: (row) => row.id,
     getItemType: (row) => row.type,
     maintainVisibleContentPosition: { disabled: false },
     onEndReachedThreshold: 2,
     renderItem: ({ item: row }) => {
       if (row.type === 'anchor') return <View style={styles.anchor} />;
-      return (
-        <View style={layoutStyles.listItem}>
-          {row.type === 'month' ? (
-            <SectionHeading title={formatMonth(row.date)} />
-          ) : (
-            renderCard(row)
-          )}
-        </View>
-      );
+      return <View style={layoutStyles.listItem}>{renderRow(row)}</View>;
     },
   };
 }

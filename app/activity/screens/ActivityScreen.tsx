@@ -61,7 +61,7 @@ export function ActivityScreen(): ReactNode {
 
   return (
     <ProfileList
-      {...createFeedListProps((savedMatches ?? feed).items, (item) => (
+      {...createFeedListProps(savedMatches ?? feed, (item) => (
         <ActivityCard
           item={item}
           member={member}

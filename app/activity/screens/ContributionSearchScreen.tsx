@@ -40,7 +40,7 @@ function ContributionSearch({
   return (
     <ListScreen
       {...createFeedListProps(
-        (savedMatches ?? feed).items,
+        savedMatches ?? feed,
         (item) =>
           (item.type === 'speech' || item.type === 'question') && (
             <SearchResultCard item={item} member={member} searchText={searchText ?? ''} />
