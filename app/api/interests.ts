@@ -47,7 +47,6 @@ export async function getInterests(client: Client, memberId: number): Promise<In
   }
   return [...interestsByName]
     .map(([name, interests]) => ({ name, interests }))
-    .filter((category) => category.interests.length > 0)
     .sort(compareCategories);
 }
 

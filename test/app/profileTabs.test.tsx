@@ -3,6 +3,7 @@ import { setStringAsync } from 'expo-clipboard';
 import { openBrowserAsync } from 'expo-web-browser';
 import { Linking } from 'react-native';
 
+import { getMemberRecord } from '../fakes/parliament/membership';
 import { SAMPLE_MEMBER_IDS } from '../fakes/parliament/sampleMemberIds';
 import { getCardLabels, pressControl, queryControls, scrollTo } from '../support/actions';
 import { REQUESTS, SERVER_ERROR } from '../support/requests';
@@ -76,6 +77,21 @@ describe('Interests', () => {
       expect.stringContaining('Payer: Fenside Pharmacy Ltd'),
       'Payment: £240. Received on: 7 December 2026. Hours: 8 hrs. Registered 7 December 2026.',
     ]);
+  });
+
+  it('says that nothing is recorded under an empty category', async () => {
+    getMemberRecord(device.parliament.dataset, SAMPLE_MEMBER_IDS.main).interestCategories = [
+      {
+        name: '1. Employment and earnings',
+        interests: [{ lines: ['Payer: Fenside Pharmacy Ltd'] }],
+      },
+      { name: '4. Visits outside the UK', interests: [] },
+    ];
+
+    await openTab('Interests');
+
+    expect(screen.getByRole('heading', { name: '4. Visits outside the UK' })).toBeOnTheScreen();
+    expect(screen.getByText('Nothing recorded in the parliamentary data.')).toBeOnTheScreen();
   });
 
   it('opens the register from an entry', async () => {
