@@ -46,7 +46,6 @@ export function fetchBiography(client: Client, memberId: number): Promise<Biogra
   return client.fetchJson({ host: HOSTS.members, path, schema: biographySchema });
 }
 
-/** Returns the roles by start date, newest first. */
 export async function getRoles(client: Client, memberId: number): Promise<Role[]> {
   const biography = await fetchBiography(client, memberId);
   const toRoles = (entries: BiographyEntry[], kind: Role['kind']): Role[] =>

@@ -39,6 +39,7 @@ export interface ParliamentApi {
   getMember(memberId: number, signal?: AbortSignal): Promise<Member | null>;
   /** Returns the member's periods in the Commons, newest first. */
   getServicePeriods(memberId: number, signal?: AbortSignal): Promise<ServicePeriod[]>;
+  /** Returns the roles by start date, newest first. */
   getRoles(memberId: number, signal?: AbortSignal): Promise<Role[]>;
   getInterests(memberId: number, signal?: AbortSignal): Promise<InterestCategory[]>;
   getContactDetails(memberId: number, signal?: AbortSignal): Promise<ContactDetails>;

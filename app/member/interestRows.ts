@@ -8,12 +8,8 @@ export interface InterestEntryRow {
 
 export type InterestRow = InterestEntryRow | { type: 'heading'; title: string } | { type: 'empty' };
 
-function listPayments({ payments }: Interest): Interest[] {
-  return payments.flatMap((payment) => [payment, ...listPayments(payment)]);
-}
-
 function createEntryRows(interest: Interest): InterestRow[] {
-  return [interest, ...listPayments(interest)].map((entry, index, entries) => ({
+  return [interest, ...interest.payments].map((entry, index, entries) => ({
     type: index === 0 ? 'entry' : 'payment',
     interest: entry,
     isLastInCard: index === entries.length - 1,

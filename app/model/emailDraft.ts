@@ -3,6 +3,7 @@ import { labelItemDate, TYPE_LABELS } from './activityLabels';
 import { formatLongDate } from './formatDate';
 import type { Member } from './member';
 import type { ContactDetails } from './profile';
+import { collapseWhitespace } from './whitespace';
 
 export function getPreferredEmail({ offices }: ContactDetails): string | null {
   const parliamentaryOffices = offices.filter(({ kind }) => kind === 'parliamentary');
@@ -21,7 +22,7 @@ function describeReference(item: ActivityItem): string[] {
 
 /** A draft that suggests no opinion. Offices reply only to people who give a name and address. */
 export function createDraftUrl(address: string, member: Member, item?: ActivityItem): string {
-  const subject = item?.title.replace(/\s+/g, ' ') ?? `Message for ${member.displayName}`;
+  const subject = item ? collapseWhitespace(item.title) : `Message for ${member.displayName}`;
   const body = [
     `Dear ${member.displayName},`,
     '',

@@ -24,14 +24,11 @@ export function getRolePeriod(role: Role, member: Member, today: CalendarDate): 
   return role.kind === 'billCommittee' || member.status === 'former' ? 'noEndDate' : 'current';
 }
 
-/** Groups by kind, with the latest start first. */
+/** Groups by kind, and keeps the order of `roles` within each group. */
 export function groupRoles(roles: Role[]): RoleGroup[] {
-  const sortedRoles = [...roles].sort((first, second) =>
-    (second.start ?? '').localeCompare(first.start ?? ''),
-  );
   return KIND_ORDER.map((kind) => ({
     kind,
-    roles: sortedRoles.filter((role) => role.kind === kind),
+    roles: roles.filter((role) => role.kind === kind),
   })).filter((group) => group.roles.length > 0);
 }
 

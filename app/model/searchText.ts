@@ -1,3 +1,5 @@
+import { collapseWhitespace } from './whitespace';
+
 const MIN_SEARCH_LENGTH = 2;
 export const MAX_SEARCH_LENGTH = 100;
 
@@ -6,12 +8,12 @@ export type ParsedSearchText =
 
 /** Cleans typed or pasted text into the form that Parliament's searches match. */
 export function parseSearchText(input: string): ParsedSearchText {
-  const text = input
-    .normalize('NFC')
-    .replace(/\p{Cf}/gu, '')
-    .replace(/[‘’ʼ`]/g, "'")
-    .replace(/\s+/g, ' ')
-    .trim();
+  const text = collapseWhitespace(
+    input
+      .normalize('NFC')
+      .replace(/\p{Cf}/gu, '')
+      .replace(/[‘’ʼ`]/g, "'"),
+  );
   if (text.length > MAX_SEARCH_LENGTH) {
     return { status: 'invalid', message: `Use ${MAX_SEARCH_LENGTH} characters or fewer.` };
   }
