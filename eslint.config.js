@@ -2,18 +2,28 @@ const expoConfig = require('eslint-config-expo/flat');
 const { defineConfig, globalIgnores } = require('eslint/config');
 const typescriptEslint = require('typescript-eslint');
 
-const FEATURES = ['search', 'member', 'activity', 'summary', 'upgrade', 'settings'];
+const FEATURES = [
+  'home',
+  'activity',
+  'itemDetail',
+  'debate',
+  'recordSearch',
+  'member',
+  'summary',
+  'upgrade',
+  'settings',
+];
 
 // A layer imports only the layers after it. Features share one rank and never import each other.
 const LAYERS = [
   ['navigation'],
+  ['profile'],
   FEATURES,
   ['components'],
-  ['hooks'],
   ['theme'],
-  ['services'],
-  ['cache'],
+  ['queries'],
   ['store'],
+  ['services'],
   ['api'],
   ['billing'],
   ['model'],
@@ -35,6 +45,7 @@ const HERMES_MESSAGE = 'Hermes does not implement this API.';
 module.exports = defineConfig([
   globalIgnores(['**/dist/', '**/.expo/', 'ios/', 'android/', 'screenshots/']),
   expoConfig,
+  { settings: { 'import/internal-regex': '^@/' } },
   {
     files: ['**/*.ts', '**/*.tsx'],
     rules: {
@@ -43,7 +54,7 @@ module.exports = defineConfig([
       'import/order': [
         'error',
         {
-          groups: ['builtin', 'external', 'parent', 'sibling'],
+          groups: ['builtin', 'external', 'internal', 'parent', 'sibling'],
           alphabetize: { order: 'asc', caseInsensitive: true },
         },
       ],

@@ -2,11 +2,11 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
 
-import { createParliamentApi } from './app/api/createParliamentApi';
-import { App } from './app/App';
-import { createStoreBilling } from './app/billing/createStoreBilling';
-import { deviceConnectivity } from './app/services/deviceConnectivity';
-import type { Services } from './app/services/services';
+import { createParliamentApi } from '@/api/createParliamentApi';
+import { App } from '@/App';
+import { createStoreBilling } from '@/billing/createStoreBilling';
+import { deviceConnectivity } from '@/services/deviceConnectivity';
+import type { Services } from '@/services/services';
 import { storeBillingModule } from './modules/store-billing';
 
 const services: Services = {

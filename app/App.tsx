@@ -5,15 +5,15 @@ import { hide as hideSplashScreen, preventAutoHideAsync } from 'expo-splash-scre
 import { type ReactNode, useEffect, useState } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
-import { ErrorBoundary } from './components/ErrorBoundary';
-import { ToastHost } from './components/ToastHost';
-import { useDeviceStateSync } from './hooks/useDeviceStateSync';
-import { useEntitlementSync } from './hooks/useEntitlementSync';
+import { ToastHost } from './components/primitives/ToastHost';
+import { ErrorBoundary } from './components/states/ErrorBoundary';
 import { RootNavigator } from './navigation/RootNavigator';
+import { useDeviceStateSync } from './queries/useDeviceStateSync';
 import { loadRuntime, type Runtime, RuntimeContext } from './services/runtime';
 import type { Services } from './services/services';
 import { ThemeProvider } from './theme/ThemeProvider';
 import { FONT_ASSETS } from './theme/typography';
+import { useEntitlementSync } from './upgrade/hooks/useEntitlementSync';
 
 void preventAutoHideAsync();
 

@@ -2,12 +2,12 @@ import { type ReactNode, useState } from 'react';
 import { Modal, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { AppText } from '../app/components/AppText';
-import { LIGHT_COLORS } from '../app/theme/colors';
-import { SPACING } from '../app/theme/metrics';
+import { AppText } from '@/components/primitives/AppText';
+import { LIGHT_COLORS } from '@/theme/colors';
+import { SPACING } from '@/theme/metrics';
 import type { Condition } from '../test/fakes/parliament/createFakeParliament';
 import { ControlSheet, type ControlSheetProps } from './ControlSheet';
-import { setSampleCondition } from './standIns';
+import { setSampleCondition } from './devServices';
 
 /** Marks the data as sample or live, and opens the control sheet. */
 export function ControlBar(props: Pick<ControlSheetProps, 'dataSource' | 'onRelaunch'>): ReactNode {

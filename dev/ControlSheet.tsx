@@ -1,12 +1,12 @@
 import { type ReactNode, useReducer } from 'react';
 
-import { Button } from '../app/components/Button';
-import { ChipGroup, type ChoiceProps } from '../app/components/ChipGroup';
-import { Note } from '../app/components/Note';
-import { ScrollScreen } from '../app/components/ScrollScreen';
-import { SectionHeading } from '../app/components/SectionHeading';
+import { Button } from '@/components/primitives/Button';
+import { ChipGroup, type ChoiceProps } from '@/components/primitives/ChipGroup';
+import { Note } from '@/components/primitives/Note';
+import { ScrollScreen } from '@/components/primitives/ScrollScreen';
+import { SectionHeading } from '@/components/primitives/SectionHeading';
 import type { Condition } from '../test/fakes/parliament/createFakeParliament';
-import { applySampleEvent, type DataSource, simulateReinstall, testStore } from './standIns';
+import { applySampleEvent, type DataSource, simulateReinstall, testStore } from './devServices';
 
 export interface ControlSheetProps {
   dataSource: DataSource;

@@ -3,11 +3,11 @@ import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
-import { App } from '../app/App';
-import type { Services } from '../app/services/services';
-import { layoutStyles } from '../app/theme/layoutStyles';
+import { App } from '@/App';
+import type { Services } from '@/services/services';
+import { layoutStyles } from '@/theme/layoutStyles';
 import { ControlBar } from './ControlBar';
-import { createDevServices, type DataSource } from './standIns';
+import { createDevServices, type DataSource } from './devServices';
 
 interface Launch {
   /** Changing it remounts the app. */

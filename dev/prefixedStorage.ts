@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
-import type { KeyValueStorage } from '../app/model/keyValueStorage';
+import type { KeyValueStorage } from '@/services/keyValueStorage';
 
 /** A part of AsyncStorage that no other prefix can read. */
 export function createPrefixedStorage(prefix: string): KeyValueStorage {

@@ -1,5 +1,5 @@
 // Usage: npm run check:live -- [postcode of a backbench MP who votes, speaks and tables questions]
-import { createParliamentApi } from '../app/api/createParliamentApi';
+import { createParliamentApi } from '@/api/createParliamentApi';
 import { runLiveChecks } from './liveChecks';
 
 const DEFAULT_POSTCODE = 'BA1 1AA';

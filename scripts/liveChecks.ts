@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
 
-import type { ActivityPageRequest, ParliamentApi } from '../app/api/parliamentApi';
-import type { ActivityItem, ActivityType } from '../app/model/activity';
-import { getToday } from '../app/model/calendarDate';
-import type { Member } from '../app/model/member';
+import type { ActivityPageRequest, ParliamentApi } from '@/api/parliamentApi';
+import type { ActivityItem, ActivityType } from '@/model/activity/activity';
+import { getToday } from '@/model/dates/calendarDate';
+import type { Member } from '@/model/member/member';
 
 interface CheckResult {
   name: string;

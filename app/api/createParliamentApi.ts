@@ -1,20 +1,20 @@
-import type { ActivityPage } from '../model/activity';
-import { getBillDetail, getBillPage, getBillStages, getBillTypes } from './bills';
-import { getRoles } from './biography';
-import { type Client, HOSTS } from './client';
-import { getContactDetails } from './contact';
-import { createFetchJson, type Fetch } from './fetchJson';
-import { getInterests } from './interests';
-import { getMember, getServicePeriods, searchMembers } from './members';
+import type { ActivityPage } from '@/model/activity/activity';
+import { getBillDetail, getBillPage, getBillStages, getBillTypes } from './bills/bills';
+import { getDivisionResultText, getLastSittingDate } from './hansard/sittings';
+import { getSpeechPage } from './hansard/speeches';
+import { type Client, HOSTS } from './http/client';
+import { createFetchJson, type Fetch } from './http/fetchJson';
+import { getInterests } from './interests/interests';
+import { getRoles } from './members/biography';
+import { getContactDetails } from './members/contact';
+import { getMember, getServicePeriods, searchMembers } from './members/members';
+import { getAllSeats, getLastMemberOfSeat, searchSeats } from './members/seats';
 import { createPage, getPageRange } from './pageRange';
 import type { ActivityPageRequest, ParliamentApi } from './parliamentApi';
-import { getQuestionDetail } from './questionDetail';
-import { getQuestionPage } from './questions';
-import { getAllSeats, getLastMemberOfSeat, searchSeats } from './seats';
-import { getDivisionResultText, getLastSittingDate } from './sittings';
-import { getSpeechPage } from './speeches';
-import { getVoters } from './voters';
-import { getVotePage } from './votes';
+import { getQuestionDetail } from './questions/questionDetail';
+import { getQuestionPage } from './questions/questions';
+import { getVoters } from './votes/voters';
+import { getVotePage } from './votes/votes';
 
 interface ParliamentApiOptions {
   fetch: Fetch;

@@ -1,5 +1,5 @@
-import { createExcerpt, createTruncatedExcerpt, MAX_EXCERPT_LENGTH } from '../model/excerpt';
-import { getPlainText } from '../model/markup';
+import { createExcerpt, createTruncatedExcerpt, MAX_EXCERPT_LENGTH } from '@/model/text/excerpt';
+import { getPlainText } from '@/model/text/markup';
 
 /** List responses cut their text fields at this length, usually inside a word. */
 const LIST_TEXT_LENGTH = 255;

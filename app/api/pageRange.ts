@@ -1,4 +1,4 @@
-import type { ActivityItem, ActivityPage } from '../model/activity';
+import type { ActivityItem, ActivityPage } from '@/model/activity/activity';
 import {
   addCalendarDays,
   type CalendarDate,
@@ -7,7 +7,7 @@ import {
   getMonthEnd,
   getMonthStart,
   getToday,
-} from '../model/calendarDate';
+} from '@/model/dates/calendarDate';
 import { removeDuplicates } from './collections';
 import type { ActivityPageRequest } from './parliamentApi';
 

@@ -1,14 +1,14 @@
-import type { ActivityPage, ActivityType } from '../model/activity';
+import type { ActivityPage, ActivityType } from '@/model/activity/activity';
 import type {
   BillDetail,
   BillStage,
   BillType,
   QuestionDetail,
   Voter,
-} from '../model/activityDetail';
-import type { CalendarDate, CalendarMonth } from '../model/calendarDate';
-import type { Member, Seat, ServicePeriod } from '../model/member';
-import type { ContactDetails, InterestCategory, Role } from '../model/profile';
+} from '@/model/activity/activityDetail';
+import type { CalendarDate, CalendarMonth } from '@/model/dates/calendarDate';
+import type { Member, Seat, ServicePeriod } from '@/model/member/member';
+import type { ContactDetails, InterestCategory, Role } from '@/model/member/profile';
 
 export interface ActivityPageRequest {
   member: Member;

@@ -1,4 +1,4 @@
-import type { Entitlement } from '../model/entitlement';
+import type { Entitlement } from '@/model/entitlement';
 
 export type ProductId = 'oneOff' | 'annual';
 

@@ -1,5 +1,5 @@
+import type { Entitlement } from '@/model/entitlement';
 import type { StoreBillingModule, StorePurchase } from '../../modules/store-billing';
-import type { Entitlement } from '../model/entitlement';
 import type { Billing, ProductId, PurchaseResult } from './billing';
 import { resolveEntitlement } from './resolveEntitlement';
 import { RestoreCancelledError } from './restoreCancelledError';

@@ -1,5 +1,5 @@
+import { type Entitlement, FREE_ENTITLEMENT } from '@/model/entitlement';
 import type { StorePurchase } from '../../modules/store-billing';
-import { type Entitlement, FREE_ENTITLEMENT } from '../model/entitlement';
 import { STORE_PRODUCTS } from './storeProducts';
 
 function getAccessExpiry(purchase: StorePurchase): number {

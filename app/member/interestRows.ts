@@ -1,4 +1,4 @@
-import type { Interest, InterestCategory } from '../model/profile';
+import type { Interest, InterestCategory } from '@/model/member/profile';
 
 export interface InterestEntryRow {
   type: 'entry' | 'payment';

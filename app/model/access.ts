@@ -1,4 +1,4 @@
-import { addCalendarDays, BEFORE_ALL_DATES, type CalendarDate } from './calendarDate';
+import { addCalendarDays, BEFORE_ALL_DATES, type CalendarDate } from './dates/calendarDate';
 import type { Entitlement } from './entitlement';
 
 export const FREE_WINDOW_DAYS = 90;

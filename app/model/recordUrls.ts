@@ -1,4 +1,4 @@
-import type { CalendarDate } from './calendarDate';
+import type { CalendarDate } from './dates/calendarDate';
 
 type MemberPage =
   | 'career'

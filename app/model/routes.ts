@@ -1,6 +1,6 @@
-import type { ActivityItem } from './activity';
-import type { Lookup, LookupMatch } from './lookup';
-import type { Member } from './member';
+import type { ActivityItem } from './activity/activity';
+import type { Lookup, LookupMatch } from './member/lookup';
+import type { Member } from './member/member';
 
 export type RootStackParams = {
   Home: { searchKind: Lookup['kind'] } | undefined;

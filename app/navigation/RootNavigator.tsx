@@ -2,22 +2,22 @@ import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
 
-import { ContributionSearchScreen } from '../activity/screens/ContributionSearchScreen';
-import { ItemDetailScreen } from '../activity/screens/ItemDetailScreen';
-import { useIsMotionReduced } from '../hooks/useIsMotionReduced';
-import { TYPE_LABELS } from '../model/activityLabels';
-import type { RootStackParams } from '../model/routes';
-import { HomeScreen } from '../search/screens/HomeScreen';
-import { ResultsScreen } from '../search/screens/ResultsScreen';
-import { LEGAL_DOCUMENTS } from '../settings/legalDocuments';
-import { LegalScreen } from '../settings/screens/LegalScreen';
-import { SettingsScreen } from '../settings/screens/SettingsScreen';
-import { SummaryScreen } from '../summary/screens/SummaryScreen';
-import { useTheme } from '../theme/theme';
-import { UpgradeScreen } from '../upgrade/screens/UpgradeScreen';
+import { HomeScreen } from '@/home/screens/HomeScreen';
+import { ResultsScreen } from '@/home/screens/ResultsScreen';
+import { ItemDetailScreen } from '@/itemDetail/ItemDetailScreen';
+import { TYPE_LABELS } from '@/model/activity/activityLabels';
+import type { RootStackParams } from '@/model/routes';
+import { ProfileScreen } from '@/profile/ProfileScreen';
+import { ContributionSearchScreen } from '@/recordSearch/ContributionSearchScreen';
+import { useIsMotionReduced } from '@/services/useIsMotionReduced';
+import { LEGAL_DOCUMENTS } from '@/settings/legalDocuments';
+import { LegalScreen } from '@/settings/screens/LegalScreen';
+import { SettingsScreen } from '@/settings/screens/SettingsScreen';
+import { SummaryScreen } from '@/summary/screens/SummaryScreen';
+import { useTheme } from '@/theme/theme';
+import { UpgradeScreen } from '@/upgrade/screens/UpgradeScreen';
 import { KeyboardAvoidingScreen } from './KeyboardAvoidingScreen';
 import { LINKING } from './linking';
-import { ProfileScreen } from './ProfileScreen';
 
 const Root = createNativeStackNavigator<RootStackParams>();
 

@@ -1,7 +1,7 @@
 import type { LinkingOptions } from '@react-navigation/native';
 import { createURL } from 'expo-linking';
 
-import type { RootStackParams } from '../model/routes';
+import type { RootStackParams } from '@/model/routes';
 
 export const LINKING: LinkingOptions<RootStackParams> = {
   prefixes: ['app://', 'backbench://', createURL('/')],

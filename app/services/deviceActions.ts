@@ -3,7 +3,7 @@ import { selectionAsync } from 'expo-haptics';
 import { openBrowserAsync } from 'expo-web-browser';
 import { Linking, Share } from 'react-native';
 
-import { isWebUrl } from '../model/recordUrls';
+import { isWebUrl } from '@/model/recordUrls';
 import { showToast } from './toast';
 
 export function openWebPage(url: string): void {

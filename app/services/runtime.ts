@@ -2,10 +2,10 @@ import { onlineManager, type QueryClient } from '@tanstack/react-query';
 import { Image } from 'expo-image';
 import { createContext, use } from 'react';
 
-import { createQueryClient } from '../cache/cachedQuery';
-import { ResourceCache } from '../cache/resourceCache';
-import { createResources, isRecentActivityKey, type Resources } from '../cache/resources';
-import { loadStores, type Stores } from '../store/stores';
+import { createQueryClient } from '@/queries/cache/cachedQuery';
+import { ResourceCache } from '@/queries/cache/resourceCache';
+import { createResources, isRecentActivityKey, type Resources } from '@/queries/resources';
+import { loadStores, type Stores } from '@/store/stores';
 import type { Services } from './services';
 import { showToast } from './toast';
 

@@ -1,6 +1,6 @@
-import type { ParliamentApi } from '../api/parliamentApi';
-import type { Billing } from '../billing/billing';
-import type { KeyValueStorage } from '../model/keyValueStorage';
+import type { ParliamentApi } from '@/api/parliamentApi';
+import type { Billing } from '@/billing/billing';
+import type { KeyValueStorage } from './keyValueStorage';
 
 export interface Connectivity {
   getIsOnline(): Promise<boolean>;

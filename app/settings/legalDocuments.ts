@@ -1,4 +1,4 @@
-import type { RootStackParams } from '../model/routes';
+import type { RootStackParams } from '@/model/routes';
 
 interface LegalDocument {
   title: string;

@@ -1,6 +1,6 @@
 import type { StateStorage } from 'zustand/middleware';
 
-import { isNewerRecord, type Member } from '../model/member';
+import { isNewerRecord, type Member } from '@/model/member/member';
 import { createPersistedStore, type PersistedStore } from './createPersistedStore';
 
 export interface BookmarkState {

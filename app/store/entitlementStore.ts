@@ -1,6 +1,6 @@
 import type { StateStorage } from 'zustand/middleware';
 
-import { type Entitlement, FREE_ENTITLEMENT, hasExpired } from '../model/entitlement';
+import { type Entitlement, FREE_ENTITLEMENT, hasExpired } from '@/model/entitlement';
 import { createPersistedStore, type PersistedStore } from './createPersistedStore';
 
 export interface EntitlementState {

@@ -1,7 +1,7 @@
 import type { StateStorage } from 'zustand/middleware';
 
-import { getLookupId, type Lookup, type SavedLookup } from '../model/lookup';
-import type { Member } from '../model/member';
+import { getLookupId, type Lookup, type SavedLookup } from '@/model/member/lookup';
+import type { Member } from '@/model/member/member';
 import { createPersistedStore, type PersistedStore } from './createPersistedStore';
 
 const MAX_LOOKUP_COUNT = 10;

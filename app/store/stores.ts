@@ -1,6 +1,6 @@
 import type { StateStorage } from 'zustand/middleware';
 
-import type { KeyValueStorage } from '../model/keyValueStorage';
+import type { KeyValueStorage } from '@/services/keyValueStorage';
 import { type BookmarkState, createBookmarkStore } from './bookmarkStore';
 import type { PersistedStore } from './createPersistedStore';
 import { createEntitlementStore, type EntitlementState } from './entitlementStore';

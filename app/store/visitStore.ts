@@ -1,6 +1,6 @@
 import type { StateStorage } from 'zustand/middleware';
 
-import type { Visit } from '../model/visit';
+import type { Visit } from '@/model/activity/visit';
 import { createPersistedStore, type PersistedStore } from './createPersistedStore';
 
 const MAX_VISIT_COUNT = 50;

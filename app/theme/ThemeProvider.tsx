@@ -5,7 +5,7 @@ import { type PropsWithChildren, type ReactNode, useLayoutEffect } from 'react';
 import { Appearance, useColorScheme } from 'react-native';
 import { useStore } from 'zustand';
 
-import { useRuntime } from '../services/runtime';
+import { useRuntime } from '@/services/runtime';
 import { DARK_THEME, LIGHT_THEME, ThemeContext } from './theme';
 
 export function ThemeProvider({ children }: PropsWithChildren): ReactNode {

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { openBrowserAsync } from 'expo-web-browser';
 
-import { DARK_COLORS } from '../../app/theme/colors';
+import { DARK_COLORS } from '@/theme/colors';
 import { goBack, pressControl, queryControls, searchFor, setMyMp } from '../support/actions';
 import { device } from '../support/testDevice';
 

@@ -1,11 +1,10 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-
 import * as v from 'valibot';
 
-import { removeDuplicates } from '../../app/api/collections';
-import type { QuestionItem } from '../../app/model/activity';
-import { getPlainText } from '../../app/model/markup';
+import { removeDuplicates } from '@/api/collections';
+import type { QuestionItem } from '@/model/activity/activity';
+import { getPlainText } from '@/model/text/markup';
 import { getParameter, sliceRows } from '../unit/api/stubApi';
 import { readRecordings, readSingleAndBulk } from './recordings';
 import { assertExcerptOf, createReplayApi, extractWords, getAllItems, splitWords } from './replay';

@@ -1,7 +1,6 @@
 import assert from 'node:assert/strict';
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
-
 import * as v from 'valibot';
 
 const [, , inputDirectory = ''] = process.argv;

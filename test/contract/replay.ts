@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 
-import type { ParliamentApi } from '../../app/api/parliamentApi';
-import type { ActivityItem, ActivityType } from '../../app/model/activity';
-import { MAX_EXCERPT_LENGTH } from '../../app/model/excerpt';
+import type { ParliamentApi } from '@/api/parliamentApi';
+import type { ActivityItem, ActivityType } from '@/model/activity/activity';
+import { MAX_EXCERPT_LENGTH } from '@/model/text/excerpt';
 import { readHistory } from '../unit/api/readHistory';
 import { createStubApi, MEMBER } from '../unit/api/stubApi';
 

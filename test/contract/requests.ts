@@ -1,9 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-
 import * as v from 'valibot';
 
-import { HOSTS } from '../../app/api/client';
+import { HOSTS } from '@/api/http/client';
 import { MEMBER } from '../unit/api/stubApi';
 import { readJson } from './recordings';
 import { createReplayApi, replayedUrls } from './replay';

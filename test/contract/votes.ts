@@ -1,10 +1,9 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-
 import * as v from 'valibot';
 
-import type { VoteItem } from '../../app/model/activity';
-import { getVoteKind } from '../../app/model/voteNote';
+import type { VoteItem } from '@/model/activity/activity';
+import { getVoteKind } from '@/model/activity/voteNote';
 import { getParameter, sliceRows } from '../unit/api/stubApi';
 import { readRecordings } from './recordings';
 import { createReplayApi, getAllItems } from './replay';

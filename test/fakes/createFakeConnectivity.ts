@@ -1,4 +1,4 @@
-import type { Connectivity } from '../../app/services/services';
+import type { Connectivity } from '@/services/services';
 
 export interface FakeConnectivity extends Connectivity {
   setIsOnline(isOnline: boolean): void;

@@ -1,4 +1,4 @@
-import type { KeyValueStorage } from '../../app/model/keyValueStorage';
+import type { KeyValueStorage } from '@/services/keyValueStorage';
 
 export interface FakeStorage extends KeyValueStorage {
   rows: Map<string, string>;

@@ -1,7 +1,7 @@
 import { act, render, screen } from '@testing-library/react-native';
 import { AppState, type AppStateStatus, Linking } from 'react-native';
 
-import { App } from '../../app/App';
+import { App } from '@/App';
 import { createFakeBilling, type FakeBilling } from '../fakes/billing/createFakeBilling';
 import { createFakeConnectivity } from '../fakes/createFakeConnectivity';
 import { createFakeStorage, type FakeStorage } from '../fakes/createFakeStorage';

@@ -1,13 +1,13 @@
 import { useEffect, useState } from 'react';
 
-import { useActivitySources } from '../../hooks/useActivitySources';
-import { useResource } from '../../hooks/useResource';
-import { useToday } from '../../hooks/useToday';
-import { FREE_WINDOW_DAYS } from '../../model/access';
-import { addCalendarDays } from '../../model/calendarDate';
-import type { Member } from '../../model/member';
-import { createVisit, type Visit } from '../../model/visit';
-import { useRuntime } from '../../services/runtime';
+import { FREE_WINDOW_DAYS } from '@/model/access';
+import { createVisit, type Visit } from '@/model/activity/visit';
+import { addCalendarDays } from '@/model/dates/calendarDate';
+import type { Member } from '@/model/member/member';
+import { useActivitySources } from '@/queries/feed/useActivitySources';
+import { useResource } from '@/queries/useResource';
+import { useRuntime } from '@/services/runtime';
+import { useToday } from '@/services/useToday';
 
 /**
  * Loads the last 90 days of every source, whichever chip is selected, so that chips, the Summary

@@ -1,26 +1,26 @@
 import { type ReactNode, useState } from 'react';
 
-import { ChipBar } from '../../components/ChipGroup';
-import { Note } from '../../components/Note';
-import { ProfileList } from '../../components/ProfileList';
-import { Stack } from '../../components/Stack';
-import { SubmittedSearchField } from '../../components/SubmittedSearchField';
-import { useProfile } from '../../hooks/useProfile';
-import { ACTIVITY_TYPES, type ActivityType } from '../../model/activity';
-import { TYPE_LABELS } from '../../model/activityLabels';
-import { getOldestFetchTime } from '../../model/feed';
-import { isNewSinceVisit } from '../../model/visit';
-import { ActivityCard } from '../components/ActivityCard';
-import { FeedFooter } from '../components/FeedFooter';
-import { createFeedListProps } from '../components/feedListProps';
-import { QuietPeriodNote } from '../components/QuietPeriodNote';
-import { SavedSearchNote } from '../components/SavedSearchNote';
-import { SearchResultCount } from '../components/SearchResultCount';
-import { SourceFailures, SourceProgress } from '../components/SourceStatus';
-import { type FeedOptions, useActivityFeed } from '../hooks/useActivityFeed';
-import { useNonVotingNotes } from '../hooks/useNonVotingNotes';
-import { useRecentActivity } from '../hooks/useRecentActivity';
-import { useSavedMatches } from '../hooks/useSavedMatches';
+import { QuietPeriodNote } from '@/activity/components/RecessNote';
+import { useRecentActivity } from '@/activity/hooks/useRecentActivity';
+import { ActivityCard } from '@/components/feed/ActivityCard';
+import { FeedFooter } from '@/components/feed/FeedFooter';
+import { createFeedListProps } from '@/components/feed/feedListProps';
+import { SavedSearchNote } from '@/components/feed/SavedSearchNote';
+import { SearchResultCount } from '@/components/feed/SearchResultCount';
+import { SourceFailures, SourceProgress } from '@/components/feed/SourceStatus';
+import { ChipBar } from '@/components/primitives/ChipGroup';
+import { Note } from '@/components/primitives/Note';
+import { Stack } from '@/components/primitives/Stack';
+import { SubmittedSearchField } from '@/components/primitives/SubmittedSearchField';
+import { ProfileList } from '@/components/profile/ProfileList';
+import { useProfile } from '@/components/profile/useProfile';
+import { ACTIVITY_TYPES, type ActivityType } from '@/model/activity/activity';
+import { TYPE_LABELS } from '@/model/activity/activityLabels';
+import { getOldestFetchTime } from '@/model/activity/feed';
+import { isNewSinceVisit } from '@/model/activity/visit';
+import { type FeedOptions, useActivityFeed } from '@/queries/feed/useActivityFeed';
+import { useSavedMatches } from '@/queries/feed/useSavedMatches';
+import { useNonVotingNotes } from '@/queries/useNonVotingNotes';
 
 type Filter = ActivityType | 'all';
 

@@ -1,14 +1,14 @@
 import { Fragment, type ReactNode } from 'react';
 
-import { Button } from '../../components/Button';
-import { ListCard } from '../../components/Card';
-import { ListRow } from '../../components/ListRow';
-import { SectionHeading } from '../../components/SectionHeading';
-import { useWriteToMember } from '../../hooks/useWriteToMember';
-import { getPreferredEmail } from '../../model/emailDraft';
-import type { Member } from '../../model/member';
-import type { ContactDetails } from '../../model/profile';
-import { openWebPage } from '../../services/deviceActions';
+import { Button } from '@/components/primitives/Button';
+import { ListCard } from '@/components/primitives/Card';
+import { ListRow } from '@/components/primitives/ListRow';
+import { SectionHeading } from '@/components/primitives/SectionHeading';
+import { useWriteToMember } from '@/components/profile/useWriteToMember';
+import { getPreferredEmail } from '@/model/member/emailDraft';
+import type { Member } from '@/model/member/member';
+import type { ContactDetails } from '@/model/member/profile';
+import { openWebPage } from '@/services/deviceActions';
 import { EmptyGroupCard } from './EmptyGroupCard';
 import { OfficeCard } from './OfficeCard';
 

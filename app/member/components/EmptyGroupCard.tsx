@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 
-import { Card } from '../../components/Card';
-import { Note } from '../../components/Note';
-import { NOTHING_RECORDED } from '../../model/messages';
+import { Card } from '@/components/primitives/Card';
+import { Note } from '@/components/primitives/Note';
+import { NOTHING_RECORDED } from '@/model/text/messages';
 
 export function EmptyGroupCard(): ReactNode {
   return (

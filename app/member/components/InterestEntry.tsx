@@ -1,20 +1,20 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { AppText } from '../../components/AppText';
-import { CardSegment } from '../../components/CardSegment';
-import { Icon } from '../../components/Icon';
-import { Row, Stack } from '../../components/Stack';
-import { Touchable } from '../../components/Touchable';
-import { formatLongDate } from '../../model/formatDate';
-import { joinSentences } from '../../model/formatText';
-import { NOT_RECORDED } from '../../model/messages';
-import type { Interest } from '../../model/profile';
-import { openWebPage } from '../../services/deviceActions';
-import { layoutStyles } from '../../theme/layoutStyles';
-import { SPACING } from '../../theme/metrics';
-import { createStyleHook } from '../../theme/theme';
-import type { InterestEntryRow } from '../interestRows';
+import { AppText } from '@/components/primitives/AppText';
+import { CardSegment } from '@/components/primitives/CardSegment';
+import { Icon } from '@/components/primitives/Icon';
+import { Row, Stack } from '@/components/primitives/Stack';
+import { Touchable } from '@/components/primitives/Touchable';
+import type { InterestEntryRow } from '@/member/interestRows';
+import { formatLongDate } from '@/model/dates/formatDate';
+import type { Interest } from '@/model/member/profile';
+import { joinSentences } from '@/model/text/formatText';
+import { NOT_RECORDED } from '@/model/text/messages';
+import { openWebPage } from '@/services/deviceActions';
+import { layoutStyles } from '@/theme/layoutStyles';
+import { SPACING } from '@/theme/metrics';
+import { createStyleHook } from '@/theme/theme';
 
 function describeRegistration({ registeredDate, payments }: Interest): string | null {
   if (registeredDate) return `Registered ${formatLongDate(registeredDate)}`;

@@ -1,14 +1,14 @@
 import type { ComponentProps, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { ListCard } from '../../components/Card';
-import { ListRow } from '../../components/ListRow';
-import { Note } from '../../components/Note';
-import { createMailtoUrl } from '../../model/emailDraft';
-import { NOT_RECORDED } from '../../model/messages';
-import type { ContactPoint, PhoneNumber } from '../../model/profile';
-import { copyText, openEmailApp, openPhoneApp } from '../../services/deviceActions';
-import { SPACING } from '../../theme/metrics';
+import { ListCard } from '@/components/primitives/Card';
+import { ListRow } from '@/components/primitives/ListRow';
+import { Note } from '@/components/primitives/Note';
+import { createMailtoUrl } from '@/model/member/emailDraft';
+import type { ContactPoint, PhoneNumber } from '@/model/member/profile';
+import { NOT_RECORDED } from '@/model/text/messages';
+import { copyText, openEmailApp, openPhoneApp } from '@/services/deviceActions';
+import { SPACING } from '@/theme/metrics';
 
 type RowProps = ComponentProps<typeof ListRow>;
 

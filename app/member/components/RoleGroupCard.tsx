@@ -1,19 +1,19 @@
 import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { AppText } from '../../components/AppText';
-import { Badge } from '../../components/Badge';
-import { Button } from '../../components/Button';
-import { ListCard } from '../../components/Card';
-import { Icon, type IconName } from '../../components/Icon';
-import { Row, Stack } from '../../components/Stack';
-import { Touchable } from '../../components/Touchable';
-import { joinSentences } from '../../model/formatText';
-import type { Role } from '../../model/profile';
-import { describeRoleDates, type RoleGroup, type RolePeriod } from '../../model/roleGroups';
-import { openWebPage } from '../../services/deviceActions';
-import { layoutStyles } from '../../theme/layoutStyles';
-import { SPACING } from '../../theme/metrics';
+import { AppText } from '@/components/primitives/AppText';
+import { Badge } from '@/components/primitives/Badge';
+import { Button } from '@/components/primitives/Button';
+import { ListCard } from '@/components/primitives/Card';
+import { Icon, type IconName } from '@/components/primitives/Icon';
+import { Row, Stack } from '@/components/primitives/Stack';
+import { Touchable } from '@/components/primitives/Touchable';
+import { describeRoleDates, type RoleGroup, type RolePeriod } from '@/member/roleGroups';
+import type { Role } from '@/model/member/profile';
+import { joinSentences } from '@/model/text/formatText';
+import { openWebPage } from '@/services/deviceActions';
+import { layoutStyles } from '@/theme/layoutStyles';
+import { SPACING } from '@/theme/metrics';
 
 const COLLAPSED_ROLE_COUNT = 5;
 

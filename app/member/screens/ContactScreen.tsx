@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
 
-import { ExternalLink } from '../../components/ExternalLink';
-import { MessageCard } from '../../components/MessageCard';
-import { ProfileList } from '../../components/ProfileList';
-import { ResourceStatus } from '../../components/ResourceStatus';
-import { Skeleton } from '../../components/Skeleton';
-import { useProfile } from '../../hooks/useProfile';
-import { useResource } from '../../hooks/useResource';
-import { getMemberPageUrl } from '../../model/recordUrls';
-import { ContactSections } from '../components/ContactSections';
+import { ExternalLink } from '@/components/primitives/ExternalLink';
+import { ProfileList } from '@/components/profile/ProfileList';
+import { useProfile } from '@/components/profile/useProfile';
+import { MessageCard } from '@/components/states/MessageCard';
+import { ResourceStatus } from '@/components/states/ResourceStatus';
+import { Skeleton } from '@/components/states/Skeleton';
+import { ContactSections } from '@/member/components/ContactSections';
+import { getMemberPageUrl } from '@/model/recordUrls';
+import { useResource } from '@/queries/useResource';
 
 export function ContactScreen(): ReactNode {
   const { member } = useProfile();

@@ -1,21 +1,21 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { ExternalLink } from '../../components/ExternalLink';
-import { MessageCard } from '../../components/MessageCard';
-import { Note } from '../../components/Note';
-import { ProfileList } from '../../components/ProfileList';
-import { ResourceStatus } from '../../components/ResourceStatus';
-import { SectionHeading } from '../../components/SectionHeading';
-import { Skeleton } from '../../components/Skeleton';
-import { useProfile } from '../../hooks/useProfile';
-import { useResource } from '../../hooks/useResource';
-import { NOTHING_RECORDED } from '../../model/messages';
-import { getMemberPageUrl } from '../../model/recordUrls';
-import { layoutStyles } from '../../theme/layoutStyles';
-import { EmptyGroupCard } from '../components/EmptyGroupCard';
-import { InterestEntry } from '../components/InterestEntry';
-import { createInterestRows } from '../interestRows';
+import { ExternalLink } from '@/components/primitives/ExternalLink';
+import { Note } from '@/components/primitives/Note';
+import { SectionHeading } from '@/components/primitives/SectionHeading';
+import { ProfileList } from '@/components/profile/ProfileList';
+import { useProfile } from '@/components/profile/useProfile';
+import { MessageCard } from '@/components/states/MessageCard';
+import { ResourceStatus } from '@/components/states/ResourceStatus';
+import { Skeleton } from '@/components/states/Skeleton';
+import { EmptyGroupCard } from '@/member/components/EmptyGroupCard';
+import { InterestEntry } from '@/member/components/InterestEntry';
+import { createInterestRows } from '@/member/interestRows';
+import { getMemberPageUrl } from '@/model/recordUrls';
+import { NOTHING_RECORDED } from '@/model/text/messages';
+import { useResource } from '@/queries/useResource';
+import { layoutStyles } from '@/theme/layoutStyles';
 
 const REGISTER_NOTE = 'In the register’s own words. Past entries leave it after about a year.';
 

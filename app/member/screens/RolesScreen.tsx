@@ -1,18 +1,18 @@
 import type { ReactNode } from 'react';
 
-import { Note } from '../../components/Note';
-import { ProfileList } from '../../components/ProfileList';
-import { ResourceStatus } from '../../components/ResourceStatus';
-import { SectionHeading } from '../../components/SectionHeading';
-import { Skeleton } from '../../components/Skeleton';
-import { Stack } from '../../components/Stack';
-import { useProfile } from '../../hooks/useProfile';
-import { useResource } from '../../hooks/useResource';
-import { useToday } from '../../hooks/useToday';
-import { getRolePeriod, groupRoles, type RoleGroup, type RolePeriod } from '../../model/roleGroups';
-import { layoutStyles } from '../../theme/layoutStyles';
-import { EmptyGroupCard } from '../components/EmptyGroupCard';
-import { RoleGroupCard } from '../components/RoleGroupCard';
+import { Note } from '@/components/primitives/Note';
+import { SectionHeading } from '@/components/primitives/SectionHeading';
+import { Stack } from '@/components/primitives/Stack';
+import { ProfileList } from '@/components/profile/ProfileList';
+import { useProfile } from '@/components/profile/useProfile';
+import { ResourceStatus } from '@/components/states/ResourceStatus';
+import { Skeleton } from '@/components/states/Skeleton';
+import { EmptyGroupCard } from '@/member/components/EmptyGroupCard';
+import { RoleGroupCard } from '@/member/components/RoleGroupCard';
+import { getRolePeriod, groupRoles, type RoleGroup, type RolePeriod } from '@/member/roleGroups';
+import { useResource } from '@/queries/useResource';
+import { useToday } from '@/services/useToday';
+import { layoutStyles } from '@/theme/layoutStyles';
 
 const PERIODS: { period: RolePeriod; title: string }[] = [
   { period: 'current', title: 'Current' },

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 
-import { ListCard } from '../../components/Card';
-import type { IconName } from '../../components/Icon';
-import { ListRow } from '../../components/ListRow';
-import { openWebPage } from '../../services/deviceActions';
-import { LICENCE_STATEMENT } from '../legalDocuments';
+import { ListCard } from '@/components/primitives/Card';
+import type { IconName } from '@/components/primitives/Icon';
+import { ListRow } from '@/components/primitives/ListRow';
+import { openWebPage } from '@/services/deviceActions';
+import { LICENCE_STATEMENT } from '@/settings/legalDocuments';
 
 const CREDITS: { icon: IconName; title: string; subtitle: string; url: string }[] = [
   {

@@ -1,12 +1,12 @@
 import { useRoute } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 
-import { ListCard } from '../../components/Card';
-import { ListRow } from '../../components/ListRow';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { formatByteCount } from '../../model/formatText';
-import { clearSavedData, useRuntime } from '../../services/runtime';
-import { showToast } from '../../services/toast';
+import { ListCard } from '@/components/primitives/Card';
+import { ListRow } from '@/components/primitives/ListRow';
+import { formatByteCount } from '@/model/text/formatText';
+import { clearSavedData, useRuntime } from '@/services/runtime';
+import { showToast } from '@/services/toast';
+import { useAppNavigation } from '@/services/useAppNavigation';
 
 export function StorageSettings(): ReactNode {
   const runtime = useRuntime();

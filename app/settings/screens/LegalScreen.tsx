@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 
-import { AppText } from '../../components/AppText';
-import { Card } from '../../components/Card';
-import { ScrollScreen } from '../../components/ScrollScreen';
-import type { ScreenProps } from '../../hooks/useAppNavigation';
-import { LEGAL_DOCUMENTS } from '../legalDocuments';
+import { AppText } from '@/components/primitives/AppText';
+import { Card } from '@/components/primitives/Card';
+import { ScrollScreen } from '@/components/primitives/ScrollScreen';
+import type { ScreenProps } from '@/services/useAppNavigation';
+import { LEGAL_DOCUMENTS } from '@/settings/legalDocuments';
 
 export function LegalScreen({ route }: ScreenProps<'Legal'>): ReactNode {
   return (

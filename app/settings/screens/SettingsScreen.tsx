@@ -2,24 +2,24 @@ import { nativeApplicationVersion } from 'expo-application';
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 
-import { AppText } from '../../components/AppText';
-import { ListCard } from '../../components/Card';
-import { ListRow } from '../../components/ListRow';
-import { Note } from '../../components/Note';
-import { ScrollScreen } from '../../components/ScrollScreen';
-import { SectionHeading } from '../../components/SectionHeading';
-import { SegmentedControl } from '../../components/SegmentedControl';
-import { useEntitlement } from '../../hooks/useAccess';
-import type { ScreenProps } from '../../hooks/useAppNavigation';
-import { useRestorePurchases } from '../../hooks/useRestorePurchases';
-import { ENTITLEMENT_LABELS } from '../../model/entitlement';
-import { joinDetails } from '../../model/formatText';
-import { useRuntime } from '../../services/runtime';
-import type { AppearancePreference } from '../../store/preferenceStore';
-import { layoutStyles } from '../../theme/layoutStyles';
-import { Attribution } from '../components/Attribution';
-import { StorageSettings } from '../components/StorageSettings';
-import { INDEPENDENCE_STATEMENT } from '../legalDocuments';
+import { AppText } from '@/components/primitives/AppText';
+import { ListCard } from '@/components/primitives/Card';
+import { ListRow } from '@/components/primitives/ListRow';
+import { Note } from '@/components/primitives/Note';
+import { ScrollScreen } from '@/components/primitives/ScrollScreen';
+import { SectionHeading } from '@/components/primitives/SectionHeading';
+import { SegmentedControl } from '@/components/primitives/SegmentedControl';
+import { ENTITLEMENT_LABELS } from '@/model/entitlement';
+import { joinDetails } from '@/model/text/formatText';
+import { useRuntime } from '@/services/runtime';
+import type { ScreenProps } from '@/services/useAppNavigation';
+import { Attribution } from '@/settings/components/Attribution';
+import { StorageSettings } from '@/settings/components/StorageSettings';
+import { INDEPENDENCE_STATEMENT } from '@/settings/legalDocuments';
+import type { AppearancePreference } from '@/store/preferenceStore';
+import { useEntitlement } from '@/store/useAccess';
+import { useRestorePurchases } from '@/store/useRestorePurchases';
+import { layoutStyles } from '@/theme/layoutStyles';
 
 const APPEARANCE_OPTIONS: { value: AppearancePreference; label: string }[] = [
   { value: 'system', label: 'System' },

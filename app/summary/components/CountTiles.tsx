@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 
-import { ACTIVITY_STYLES } from '../../components/activityStyles';
-import { Card } from '../../components/Card';
-import { Note } from '../../components/Note';
-import { Row } from '../../components/Stack';
-import { StatTile } from '../../components/StatTile';
-import { TYPE_LABELS } from '../../model/activityLabels';
-import { formatDayAndMonth } from '../../model/formatDate';
-import type { TypeCount } from '../../model/summary';
+import { ACTIVITY_STYLES } from '@/components/activity/activityStyles';
+import { Card } from '@/components/primitives/Card';
+import { Note } from '@/components/primitives/Note';
+import { Row } from '@/components/primitives/Stack';
+import { StatTile } from '@/components/primitives/StatTile';
+import { TYPE_LABELS } from '@/model/activity/activityLabels';
+import { formatDayAndMonth } from '@/model/dates/formatDate';
+import type { TypeCount } from '@/summary/summary';
 
 function describeCoverage(typeCount: TypeCount): string | null {
   switch (typeCount.coverage) {

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '../../components/AppText';
-import { Row, Stack } from '../../components/Stack';
-import { formatDayAndMonth } from '../../model/formatDate';
-import { formatCount, joinSentences } from '../../model/formatText';
-import type { DayCount } from '../../model/summary';
-import { createStyleHook } from '../../theme/theme';
+import { AppText } from '@/components/primitives/AppText';
+import { Row, Stack } from '@/components/primitives/Stack';
+import { formatDayAndMonth } from '@/model/dates/formatDate';
+import { formatCount, joinSentences } from '@/model/text/formatText';
+import type { DayCount } from '@/summary/summary';
+import { createStyleHook } from '@/theme/theme';
 
 const CHART_HEIGHT = 80;
 

@@ -1,15 +1,15 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '../../components/AppText';
-import { Icon } from '../../components/Icon';
-import { Note } from '../../components/Note';
-import { Row } from '../../components/Stack';
-import { Touchable } from '../../components/Touchable';
-import type { Topic } from '../../model/topics';
-import { layoutStyles } from '../../theme/layoutStyles';
-import { RADIUS } from '../../theme/metrics';
-import { createStyleHook } from '../../theme/theme';
+import { AppText } from '@/components/primitives/AppText';
+import { Icon } from '@/components/primitives/Icon';
+import { Note } from '@/components/primitives/Note';
+import { Row } from '@/components/primitives/Stack';
+import { Touchable } from '@/components/primitives/Touchable';
+import type { Topic } from '@/summary/topics';
+import { layoutStyles } from '@/theme/layoutStyles';
+import { RADIUS } from '@/theme/metrics';
+import { createStyleHook } from '@/theme/theme';
 
 interface Props {
   topics: Topic[];

@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
 
-import { AppText } from '../../components/AppText';
-import { Button } from '../../components/Button';
-import { Card } from '../../components/Card';
-import { getUkDate } from '../../model/calendarDate';
-import type { Entitlement } from '../../model/entitlement';
-import { formatLongDate } from '../../model/formatDate';
-import { useRuntime } from '../../services/runtime';
-import { showToast } from '../../services/toast';
-import { useTheme } from '../../theme/theme';
+import { AppText } from '@/components/primitives/AppText';
+import { Button } from '@/components/primitives/Button';
+import { Card } from '@/components/primitives/Card';
+import { getUkDate } from '@/model/dates/calendarDate';
+import { formatLongDate } from '@/model/dates/formatDate';
+import type { Entitlement } from '@/model/entitlement';
+import { useRuntime } from '@/services/runtime';
+import { showToast } from '@/services/toast';
+import { useTheme } from '@/theme/theme';
 
 function describeOwnership({ level, expiresAt }: Entitlement): string {
   if (level === 'oneOff') return 'Everything is unlocked for good, with nothing more to pay.';

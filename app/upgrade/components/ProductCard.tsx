@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import type { Product, ProductId } from '../../billing/billing';
-import { AppText } from '../../components/AppText';
-import { Button } from '../../components/Button';
-import { Card } from '../../components/Card';
-import { Row, Stack } from '../../components/Stack';
-import { layoutStyles } from '../../theme/layoutStyles';
-import { SPACING } from '../../theme/metrics';
-import { createStyleHook } from '../../theme/theme';
+import type { Product, ProductId } from '@/billing/billing';
+import { AppText } from '@/components/primitives/AppText';
+import { Button } from '@/components/primitives/Button';
+import { Card } from '@/components/primitives/Card';
+import { Row, Stack } from '@/components/primitives/Stack';
+import { layoutStyles } from '@/theme/layoutStyles';
+import { SPACING } from '@/theme/metrics';
+import { createStyleHook } from '@/theme/theme';
 
 const PRODUCT_TEXTS: Record<ProductId, Record<'name' | 'terms' | 'action', string>> = {
   oneOff: { name: 'One-off purchase', terms: 'Pay once. Not a subscription.', action: 'Buy once' },

@@ -1,13 +1,13 @@
 import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 
-import { Button } from '../../components/Button';
-import { MessageCard } from '../../components/MessageCard';
-import { Banner } from '../../components/Note';
-import { Skeleton } from '../../components/Skeleton';
-import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { useRuntime } from '../../services/runtime';
-import { type PurchaseNotice, usePurchase } from '../hooks/usePurchase';
+import { Button } from '@/components/primitives/Button';
+import { Banner } from '@/components/primitives/Note';
+import { MessageCard } from '@/components/states/MessageCard';
+import { Skeleton } from '@/components/states/Skeleton';
+import { useRuntime } from '@/services/runtime';
+import { useAnnouncement } from '@/services/useAnnouncement';
+import { type PurchaseNotice, usePurchase } from '@/upgrade/hooks/usePurchase';
 import { ProductCard } from './ProductCard';
 
 const NOTICES: Record<PurchaseNotice, string> = {

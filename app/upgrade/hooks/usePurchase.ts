@@ -1,8 +1,8 @@
 import { useMutation } from '@tanstack/react-query';
 
-import type { ProductId } from '../../billing/billing';
-import { useRuntime } from '../../services/runtime';
-import { showToast } from '../../services/toast';
+import type { ProductId } from '@/billing/billing';
+import { useRuntime } from '@/services/runtime';
+import { showToast } from '@/services/toast';
 
 export type PurchaseNotice = 'pending' | 'cancelled' | 'failed';
 

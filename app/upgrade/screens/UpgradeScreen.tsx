@@ -1,21 +1,21 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { AppText } from '../../components/AppText';
-import { Button } from '../../components/Button';
-import { Card } from '../../components/Card';
-import { Icon } from '../../components/Icon';
-import { Logo } from '../../components/Logo';
-import { ScrollScreen } from '../../components/ScrollScreen';
-import { Row, Stack } from '../../components/Stack';
-import { useEntitlement } from '../../hooks/useAccess';
-import type { ScreenProps } from '../../hooks/useAppNavigation';
-import { useRestorePurchases } from '../../hooks/useRestorePurchases';
-import { FREE_WINDOW_DAYS } from '../../model/access';
-import { ENTITLEMENT_LABELS } from '../../model/entitlement';
-import { layoutStyles } from '../../theme/layoutStyles';
-import { OwnershipCard } from '../components/OwnershipCard';
-import { ProductOffers } from '../components/ProductOffers';
+import { AppText } from '@/components/primitives/AppText';
+import { Button } from '@/components/primitives/Button';
+import { Card } from '@/components/primitives/Card';
+import { Icon } from '@/components/primitives/Icon';
+import { Logo } from '@/components/primitives/Logo';
+import { ScrollScreen } from '@/components/primitives/ScrollScreen';
+import { Row, Stack } from '@/components/primitives/Stack';
+import { FREE_WINDOW_DAYS } from '@/model/access';
+import { ENTITLEMENT_LABELS } from '@/model/entitlement';
+import type { ScreenProps } from '@/services/useAppNavigation';
+import { useEntitlement } from '@/store/useAccess';
+import { useRestorePurchases } from '@/store/useRestorePurchases';
+import { layoutStyles } from '@/theme/layoutStyles';
+import { OwnershipCard } from '@/upgrade/components/OwnershipCard';
+import { ProductOffers } from '@/upgrade/components/ProductOffers';
 
 const BENEFITS = [
   'Speeches and written answers in full',

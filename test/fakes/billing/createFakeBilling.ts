@@ -1,8 +1,8 @@
-import type { Billing } from '../../../app/billing/billing';
-import { createStoreBilling } from '../../../app/billing/createStoreBilling';
-import { resolveEntitlement } from '../../../app/billing/resolveEntitlement';
-import { STORE_PRODUCTS } from '../../../app/billing/storeProducts';
-import type { Entitlement } from '../../../app/model/entitlement';
+import type { Billing } from '@/billing/billing';
+import { createStoreBilling } from '@/billing/createStoreBilling';
+import { resolveEntitlement } from '@/billing/resolveEntitlement';
+import { STORE_PRODUCTS } from '@/billing/storeProducts';
+import type { Entitlement } from '@/model/entitlement';
 import type {
   PublishedEntitlement,
   StoreBillingModule,

@@ -1,4 +1,4 @@
-import { getToday } from '../../../app/model/calendarDate';
+import { getToday } from '@/model/dates/calendarDate';
 import { BILL_TYPES } from './billTypes';
 import type { BillRecord, DivisionRecord, QuestionRecord, SpeechRecord } from './dataset';
 import { PARTIES } from './sample/parties';

@@ -1,5 +1,5 @@
-import { createParliamentApi } from '../../../app/api/createParliamentApi';
-import type { ParliamentApi } from '../../../app/api/parliamentApi';
+import { createParliamentApi } from '@/api/createParliamentApi';
+import type { ParliamentApi } from '@/api/parliamentApi';
 import { createSampleDataset } from './createSampleDataset';
 import type { Dataset } from './dataset';
 import { handleRequest } from './handlers/handleRequest';

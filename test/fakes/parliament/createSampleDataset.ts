@@ -1,4 +1,4 @@
-import { addCalendarDays, type CalendarDate, getToday } from '../../../app/model/calendarDate';
+import { addCalendarDays, type CalendarDate, getToday } from '@/model/dates/calendarDate';
 import type { Dataset } from './dataset';
 import { createCalendar } from './sample/calendar';
 import { createBills } from './sample/createBills';

@@ -1,5 +1,5 @@
-import type { House } from '../../../app/model/activity';
-import type { CalendarDate } from '../../../app/model/calendarDate';
+import type { House } from '@/model/activity/activity';
+import type { CalendarDate } from '@/model/dates/calendarDate';
 
 /** Shared between datasets. To change a party, assign a new record to `MemberRecord.party`. */
 export interface PartyRecord {

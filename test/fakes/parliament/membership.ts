@@ -1,4 +1,4 @@
-import type { CalendarDate } from '../../../app/model/calendarDate';
+import type { CalendarDate } from '@/model/dates/calendarDate';
 import type { Dataset, MemberRecord, MembershipRecord, SeatRecord } from './dataset';
 
 export function findMember(dataset: Dataset, memberId: number): MemberRecord | undefined {

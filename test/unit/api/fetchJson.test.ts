@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 
-import { createFetchJson } from '../../../app/api/fetchJson';
+import { createFetchJson } from '@/api/http/fetchJson';
 import { installFixedClock } from './fixedClock';
 
 const REQUEST = {

@@ -1,5 +1,5 @@
-import { ACTIVITY_TYPES } from '../../../app/model/activity';
-import { addCalendarDays } from '../../../app/model/calendarDate';
+import { ACTIVITY_TYPES } from '@/model/activity/activity';
+import { addCalendarDays } from '@/model/dates/calendarDate';
 import { buildSpeech } from '../../fakes/parliament/builders';
 import { createFakeParliament } from '../../fakes/parliament/createFakeParliament';
 import { SAMPLE_MEMBER_IDS } from '../../fakes/parliament/sampleMemberIds';

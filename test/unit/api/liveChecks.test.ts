@@ -1,4 +1,4 @@
-import { createParliamentApi } from '../../../app/api/createParliamentApi';
+import { createParliamentApi } from '@/api/createParliamentApi';
 import { runLiveChecks } from '../../../scripts/liveChecks';
 import { createFakeParliament } from '../../fakes/parliament/createFakeParliament';
 import { SAMPLE_POSTCODES } from '../../fakes/parliament/samplePostcodes';

@@ -1,5 +1,5 @@
-import { createParliamentApi } from '../../../app/api/createParliamentApi';
-import { MAX_MATCH_COUNT } from '../../../app/api/parliamentApi';
+import { createParliamentApi } from '@/api/createParliamentApi';
+import { MAX_MATCH_COUNT } from '@/api/parliamentApi';
 import { installFixedClock } from './fixedClock';
 import { createStubApi, sliceRows } from './stubApi';
 

@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 
-import type { ActivityPageRequest, ParliamentApi } from '../../../app/api/parliamentApi';
-import type { ActivityItem } from '../../../app/model/activity';
-import { addCalendarDays, getMonth } from '../../../app/model/calendarDate';
+import type { ActivityPageRequest, ParliamentApi } from '@/api/parliamentApi';
+import type { ActivityItem } from '@/model/activity/activity';
+import { addCalendarDays, getMonth } from '@/model/dates/calendarDate';
 
 /** Returns the items of every page of one source, and asserts the paging contract on each page. */
 export async function readHistory(

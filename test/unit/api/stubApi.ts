@@ -1,6 +1,6 @@
-import { createParliamentApi } from '../../../app/api/createParliamentApi';
-import type { ParliamentApi } from '../../../app/api/parliamentApi';
-import type { Member } from '../../../app/model/member';
+import { createParliamentApi } from '@/api/createParliamentApi';
+import type { ParliamentApi } from '@/api/parliamentApi';
+import type { Member } from '@/model/member/member';
 
 export const MEMBER: Member = {
   id: 7,

@@ -1,4 +1,4 @@
-import { addCalendarDays } from '../../../app/model/calendarDate';
+import { addCalendarDays } from '@/model/dates/calendarDate';
 import { installFixedClock } from './fixedClock';
 import { createStubApi, getParameter, MEMBER, sliceRows } from './stubApi';
 

@@ -1,7 +1,7 @@
-import { createStoreBilling } from '../../../app/billing/createStoreBilling';
-import { RestoreCancelledError } from '../../../app/billing/restoreCancelledError';
-import { STORE_PRODUCTS } from '../../../app/billing/storeProducts';
-import { FREE_ENTITLEMENT } from '../../../app/model/entitlement';
+import { createStoreBilling } from '@/billing/createStoreBilling';
+import { RestoreCancelledError } from '@/billing/restoreCancelledError';
+import { STORE_PRODUCTS } from '@/billing/storeProducts';
+import { FREE_ENTITLEMENT } from '@/model/entitlement';
 import { createFakeBilling } from '../../fakes/billing/createFakeBilling';
 
 const NOW = Date.UTC(2027, 0, 10);

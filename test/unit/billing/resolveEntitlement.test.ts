@@ -1,5 +1,5 @@
-import { resolveEntitlement } from '../../../app/billing/resolveEntitlement';
-import { STORE_PRODUCTS } from '../../../app/billing/storeProducts';
+import { resolveEntitlement } from '@/billing/resolveEntitlement';
+import { STORE_PRODUCTS } from '@/billing/storeProducts';
 
 const NOW = Date.UTC(2027, 0, 10);
 const DAY_MS = 86_400_000;

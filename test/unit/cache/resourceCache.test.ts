@@ -1,5 +1,5 @@
-import { ResourceCache } from '../../../app/cache/resourceCache';
-import { isRecentActivityKey } from '../../../app/cache/resources';
+import { ResourceCache } from '@/queries/cache/resourceCache';
+import { isRecentActivityKey } from '@/queries/resources';
 import { createFakeStorage } from '../../fakes/createFakeStorage';
 
 const LARGE_TEXT = 'x'.repeat(900_000);

@@ -1,4 +1,4 @@
-import { addCalendarDays, getMonthEnd, getUkDate } from '../../../app/model/calendarDate';
+import { addCalendarDays, getMonthEnd, getUkDate } from '@/model/dates/calendarDate';
 
 it.each([
   { input: '2026-06-30T23:30:00Z', expected: '2026-07-01' },

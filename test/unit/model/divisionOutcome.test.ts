@@ -1,4 +1,4 @@
-import { getDivisionOutcome } from '../../../app/model/divisionOutcome';
+import { getDivisionOutcome } from '@/model/activity/divisionOutcome';
 
 const BILL = 'Footpaths Bill: Third Reading';
 

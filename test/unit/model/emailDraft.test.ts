@@ -1,4 +1,4 @@
-import { createDraftUrl, createMailtoUrl } from '../../../app/model/emailDraft';
+import { createDraftUrl, createMailtoUrl } from '@/model/member/emailDraft';
 
 const MEMBER = { displayName: 'Priya Ashworth' };
 const ITEM = {

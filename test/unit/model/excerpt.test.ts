@@ -1,10 +1,6 @@
 import * as fc from 'fast-check';
 
-import {
-  createExcerpt,
-  createTruncatedExcerpt,
-  MAX_EXCERPT_LENGTH,
-} from '../../../app/model/excerpt';
+import { createExcerpt, createTruncatedExcerpt, MAX_EXCERPT_LENGTH } from '@/model/text/excerpt';
 
 const SEED = 20270107;
 const words = fc.array(fc.stringMatching(/^[a-z£.,é]{1,20}$/), { maxLength: 120, size: 'max' });

@@ -1,8 +1,8 @@
 import * as fc from 'fast-check';
 
-import { addCalendarDays, getMonthEnd, getMonthStart } from '../../../app/model/calendarDate';
-import { getGapFreeCutoff, insertMonthHeadings, mergeSources } from '../../../app/model/feed';
-import { joinPages, resolvePageChain } from '../../../app/model/pageChain';
+import { getGapFreeCutoff, insertMonthHeadings, mergeSources } from '@/model/activity/feed';
+import { addCalendarDays, getMonthEnd, getMonthStart } from '@/model/dates/calendarDate';
+import { joinPages, resolvePageChain } from '@/queries/feed/pageChain';
 
 const TODAY = '2027-01-10';
 const SEEDED = { seed: 20270110, numRuns: 300 };

@@ -1,4 +1,4 @@
-import { findGlossaryTerms } from '../../../app/model/glossary';
+import { findGlossaryTerms } from '@/model/activity/glossary';
 
 it.each([
   {

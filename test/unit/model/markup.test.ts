@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 
-import { getPlainText, parseMarkup } from '../../../app/model/markup';
+import { getPlainText, parseMarkup } from '@/model/text/markup';
 
 const SEED = 20270107;
 

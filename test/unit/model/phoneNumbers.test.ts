@@ -1,4 +1,4 @@
-import { parsePhoneNumbers } from '../../../app/model/phoneNumbers';
+import { parsePhoneNumbers } from '@/model/member/phoneNumbers';
 
 it.each([
   { input: '01632 960 001 ', expected: '01632960001' },

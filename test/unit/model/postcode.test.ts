@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 
-import { parseLookup } from '../../../app/model/lookup';
-import { parsePostcode } from '../../../app/model/postcode';
+import { parseLookup } from '@/model/member/lookup';
+import { parsePostcode } from '@/model/member/postcode';
 
 const SEEDED = { seed: 20270110, numRuns: 500 };
 

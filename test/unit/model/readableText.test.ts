@@ -1,6 +1,6 @@
-import { getBlockText, parseMarkup } from '../../../app/model/markup';
-import { getReadableText } from '../../../app/model/readableText';
-import { layOutTable } from '../../../app/model/tableLayout';
+import { layOutTable } from '@/components/recordText/tableLayout';
+import { getBlockText, parseMarkup } from '@/model/text/markup';
+import { getReadableText } from '@/model/text/readableText';
 
 const TABLE =
   '<table><tr><td>Year</td><td>Adults</td></tr><tr><td>2025</td><td>31,204</td></tr></table>';

@@ -1,4 +1,4 @@
-import { getMemberPageUrl, getSpeechUrl, isWebUrl } from '../../../app/model/recordUrls';
+import { getMemberPageUrl, getSpeechUrl, isWebUrl } from '@/model/recordUrls';
 
 it.each([
   { input: 'https://example.org/a?b=c', expected: true },

@@ -1,6 +1,6 @@
-import { getNonVotingNote } from '../../../app/model/nonVoting';
-import { getRolePeriod } from '../../../app/model/roleGroups';
-import { removeDivisionsOutsideService } from '../../../app/model/service';
+import { getRolePeriod } from '@/member/roleGroups';
+import { getNonVotingNote } from '@/model/activity/nonVoting';
+import { removeDivisionsOutsideService } from '@/model/member/service';
 
 const MEMBER = {
   party: 'Civic Party',

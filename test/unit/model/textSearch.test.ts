@@ -1,4 +1,4 @@
-import { createSearchPatterns, createSnippet, splitAtMatches } from '../../../app/model/textSearch';
+import { createSearchPatterns, createSnippet, splitAtMatches } from '@/model/text/textSearch';
 
 function findMatches(text, searchText, type) {
   return splitAtMatches(text, createSearchPatterns(searchText, type))

@@ -1,5 +1,5 @@
-import { createSummary } from '../../../app/model/summary';
-import { findTopics } from '../../../app/model/topics';
+import { createSummary } from '@/summary/summary';
+import { findTopics } from '@/summary/topics';
 
 function findTerms(text, title = 'Topical Questions') {
   return findTopics(

@@ -1,4 +1,4 @@
-import { getVoteKind, VOTE_NOTES } from '../../../app/model/voteNote';
+import { getVoteKind, VOTE_NOTES } from '@/model/activity/voteNote';
 
 it.each([
   ['Ferries Bill: Reasoned Amendment to Second Reading', 'reasonedAmendment'],

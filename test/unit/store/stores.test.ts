@@ -1,5 +1,5 @@
-import { createPersistedStore } from '../../../app/store/createPersistedStore';
-import { loadStores } from '../../../app/store/stores';
+import { createPersistedStore } from '@/store/createPersistedStore';
+import { loadStores } from '@/store/stores';
 import { createFakeStorage } from '../../fakes/createFakeStorage';
 
 const MEMBER = {

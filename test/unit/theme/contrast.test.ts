@@ -1,4 +1,4 @@
-import { DARK_COLORS, LIGHT_COLORS } from '../../../app/theme/colors';
+import { DARK_COLORS, LIGHT_COLORS } from '@/theme/colors';
 
 const TEXT_TOKENS = [
   'textPrimary',

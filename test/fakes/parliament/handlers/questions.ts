@@ -1,4 +1,4 @@
-import { addCalendarDays } from '../../../../app/model/calendarDate';
+import { addCalendarDays } from '@/model/dates/calendarDate';
 import type { AnswerRecord, QuestionRecord } from '../dataset';
 import { getTextHash } from '../hash';
 import { findMember } from '../membership';

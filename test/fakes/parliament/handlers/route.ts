@@ -1,4 +1,4 @@
-import type { CalendarDate } from '../../../../app/model/calendarDate';
+import type { CalendarDate } from '@/model/dates/calendarDate';
 import type { Dataset } from '../dataset';
 
 export interface FakeResponse {

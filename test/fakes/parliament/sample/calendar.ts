@@ -1,4 +1,4 @@
-import { addCalendarDays, type CalendarDate } from '../../../../app/model/calendarDate';
+import { addCalendarDays, type CalendarDate } from '@/model/dates/calendarDate';
 import { getCyclicItem } from '../hash';
 
 export const FIRST_DIVISION_DATE = '2016-03-09';

@@ -1,4 +1,4 @@
-import type { CalendarDate } from '../../../../app/model/calendarDate';
+import type { CalendarDate } from '@/model/dates/calendarDate';
 import { BILL_TYPES } from '../billTypes';
 import { buildBill } from '../builders';
 import type { BillRecord, BillStageRecord } from '../dataset';

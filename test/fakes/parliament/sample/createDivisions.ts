@@ -1,4 +1,4 @@
-import { addCalendarDays, type CalendarDate } from '../../../../app/model/calendarDate';
+import { addCalendarDays, type CalendarDate } from '@/model/dates/calendarDate';
 import { buildDivision } from '../builders';
 import type { DivisionRecord } from '../dataset';
 import { getCyclicItem, getHash } from '../hash';

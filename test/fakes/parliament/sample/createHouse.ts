@@ -1,4 +1,4 @@
-import type { CalendarDate } from '../../../../app/model/calendarDate';
+import type { CalendarDate } from '@/model/dates/calendarDate';
 import type { Dataset, MemberRecord, PartyRecord, SeatRecord } from '../dataset';
 import { getCyclicItem, getHash } from '../hash';
 import { SAMPLE_MEMBER_IDS } from '../sampleMemberIds';

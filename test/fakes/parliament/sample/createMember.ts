@@ -1,5 +1,5 @@
-import type { CalendarDate } from '../../../../app/model/calendarDate';
-import { formatLongDate } from '../../../../app/model/formatDate';
+import type { CalendarDate } from '@/model/dates/calendarDate';
+import { formatLongDate } from '@/model/dates/formatDate';
 import type { MemberRecord, OfficeRecord, RoleRecord } from '../dataset';
 import { getCyclicItem, getHash } from '../hash';
 import { createOrdinaryInterests } from './interests';

@@ -1,4 +1,4 @@
-import { addCalendarDays, type CalendarDate } from '../../../../app/model/calendarDate';
+import { addCalendarDays, type CalendarDate } from '@/model/dates/calendarDate';
 import { buildQuestion } from '../builders';
 import type { MemberRecord, QuestionRecord } from '../dataset';
 import { getCyclicItem } from '../hash';

@@ -1,4 +1,4 @@
-import { addCalendarDays } from '../../../../app/model/calendarDate';
+import { addCalendarDays } from '@/model/dates/calendarDate';
 import { buildSpeech } from '../builders';
 import type { MemberRecord, SpeechRecord } from '../dataset';
 import { getCyclicItem } from '../hash';

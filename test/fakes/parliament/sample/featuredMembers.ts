@@ -1,4 +1,4 @@
-import { addCalendarDays, type CalendarDate } from '../../../../app/model/calendarDate';
+import { addCalendarDays, type CalendarDate } from '@/model/dates/calendarDate';
 import type { MemberRecord, MembershipRecord } from '../dataset';
 import { getSampleSeatId, SAMPLE_MEMBER_IDS as IDS } from '../sampleMemberIds';
 import { createParliamentaryOffice, type MemberFactory, type MemberFields } from './createMember';

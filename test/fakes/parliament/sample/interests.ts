@@ -1,5 +1,5 @@
-import { addCalendarDays, type CalendarDate } from '../../../../app/model/calendarDate';
-import { formatLongDate } from '../../../../app/model/formatDate';
+import { addCalendarDays, type CalendarDate } from '@/model/dates/calendarDate';
+import { formatLongDate } from '@/model/dates/formatDate';
 import type { InterestCategoryRecord, InterestRecord } from '../dataset';
 import { getCyclicItem, getHash } from '../hash';
 

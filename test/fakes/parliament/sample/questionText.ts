@@ -1,8 +1,4 @@
-import {
-  addCalendarDays,
-  type CalendarDate,
-  getEarlierDate,
-} from '../../../../app/model/calendarDate';
+import { addCalendarDays, type CalendarDate, getEarlierDate } from '@/model/dates/calendarDate';
 import type { AnswerRecord, AttachmentRecord, QuestionRecord } from '../dataset';
 import { MINISTER_IDS } from '../sampleMemberIds';
 import { type DepartmentKey, DEPARTMENTS } from './departments';

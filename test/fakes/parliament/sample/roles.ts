@@ -1,4 +1,4 @@
-import type { CalendarDate } from '../../../../app/model/calendarDate';
+import type { CalendarDate } from '@/model/dates/calendarDate';
 import type { RoleRecord } from '../dataset';
 
 type RoleRow = [name: string, startDate: CalendarDate, endDate?: CalendarDate, detail?: string];

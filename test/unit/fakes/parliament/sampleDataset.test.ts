@@ -1,4 +1,4 @@
-import { addCalendarDays } from '../../../../app/model/calendarDate';
+import { addCalendarDays } from '@/model/dates/calendarDate';
 import { createFakeParliament } from '../../../fakes/parliament/createFakeParliament';
 import { createSampleDataset } from '../../../fakes/parliament/createSampleDataset';
 import { vacateAllSeats } from '../../../fakes/parliament/membership';

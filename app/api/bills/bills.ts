@@ -1,0 +1,132 @@
+import * as v from 'valibot';
+
+import { removeDuplicates, sortDescending } from '@/api/collections';
+import { type Client, HOSTS } from '@/api/http/client';
+import type { Query } from '@/api/http/fetchJson';
+import { fetchRowsInSequence } from '@/api/http/paging';
+import {
+  createItemListSchema,
+  createOptionalRowsSchema,
+  getDatePart,
+  optionalDate,
+  optionalFlag,
+  optionalNumber,
+  optionalText,
+  requiredText,
+  timestamp,
+} from '@/api/http/schemas';
+import { createPage, getPageRange } from '@/api/pageRange';
+import type { ActivityPageRequest } from '@/api/parliamentApi';
+import type { ActivityPage, BillItem } from '@/model/activity/activity';
+import type { BillDetail, BillStage, BillType } from '@/model/activity/activityDetail';
+import { getBillUrl } from '@/model/recordUrls';
+import { NOT_RECORDED } from '@/model/text/messages';
+
+const BATCH_SIZE = 100;
+
+// Royal Assent has the house "Unassigned".
+const houseSchema = v.pipe(
+  optionalText,
+  v.transform((house) => (house === 'Commons' || house === 'Lords' ? house : null)),
+);
+
+const billSchema = v.object({
+  billId: v.number(),
+  shortTitle: optionalText,
+  lastUpdate: timestamp,
+  billTypeId: optionalNumber,
+  isAct: optionalFlag,
+  isDefeated: optionalFlag,
+  billWithdrawn: optionalDate,
+  currentStage: v.nullish(v.object({ description: optionalText, house: houseSchema })),
+});
+
+const billDetailSchema = v.object({ billId: v.number(), longTitle: optionalText });
+
+const stageSchema = v.object({
+  id: v.number(),
+  description: optionalText,
+  house: houseSchema,
+  sortOrder: optionalNumber,
+  stageSittings: createOptionalRowsSchema(v.object({ date: optionalDate })),
+});
+
+const billTypeSchema = v.object({ id: v.number(), name: requiredText });
+
+type Bill = v.InferOutput<typeof billSchema>;
+
+/** The source has no date filter, so one page holds all of the member's bills. */
+export async function getBillPage(
+  client: Client,
+  request: ActivityPageRequest,
+): Promise<ActivityPage> {
+  const { id: memberId, peerSince } = request.member;
+  const bills = await fetchAllRows(client, '/api/v1/Bills', billSchema, {
+    MemberId: memberId,
+    SortOrder: 'DateUpdatedDescending',
+  });
+  const items = sortDescending(bills, (bill) => [bill.lastUpdate, bill.billId])
+    .map((bill) => toBillItem(memberId, bill))
+    .filter((item) => peerSince === null || item.date < peerSince);
+  return createPage(getPageRange(request), items, null);
+}
+
+export async function getBillDetail(client: Client, billId: number): Promise<BillDetail> {
+  const path = `/api/v1/Bills/${billId}`;
+  const bill = await client.fetchJson({ host: HOSTS.bills, path, schema: billDetailSchema });
+  return { longTitle: bill.longTitle };
+}
+
+export async function getBillStages(client: Client, billId: number): Promise<BillStage[]> {
+  const stages = await fetchAllRows(client, `/api/v1/Bills/${billId}/Stages`, stageSchema);
+  return removeDuplicates(stages, (stage) => stage.id)
+    .sort((first, second) => (first.sortOrder ?? 0) - (second.sortOrder ?? 0))
+    .map((stage) => ({
+      id: stage.id,
+      name: stage.description ?? NOT_RECORDED,
+      house: stage.house,
+      sittingDates: [...new Set(stage.stageSittings.flatMap(({ date }) => date ?? []))].sort(),
+    }));
+}
+
+export function getBillTypes(client: Client): Promise<BillType[]> {
+  return fetchAllRows(client, '/api/v1/BillTypes', billTypeSchema);
+}
+
+async function fetchAllRows<Row>(
+  client: Client,
+  path: string,
+  rowSchema: v.GenericSchema<unknown, Row>,
+  query: Query = {},
+): Promise<Row[]> {
+  const host = HOSTS.bills;
+  const schema = createItemListSchema(rowSchema);
+  const { rows } = await fetchRowsInSequence({
+    host,
+    fetchBatch: (skip) =>
+      client.fetchJson({ host, path, schema, query: { ...query, Skip: skip, Take: BATCH_SIZE } }),
+  });
+  return rows;
+}
+
+function toBillItem(memberId: number, bill: Bill): BillItem {
+  return {
+    type: 'bill',
+    id: `bill-${bill.billId}`,
+    memberId,
+    date: getDatePart(bill.lastUpdate),
+    title: bill.shortTitle ?? NOT_RECORDED,
+    sourceUrl: getBillUrl(bill.billId),
+    billId: bill.billId,
+    billTypeId: bill.billTypeId,
+    status: getBillStatus(bill),
+    stageName: bill.currentStage?.description ?? null,
+    stageHouse: bill.currentStage?.house ?? null,
+  };
+}
+
+function getBillStatus(bill: Bill): BillItem['status'] {
+  if (bill.isAct) return 'act';
+  if (bill.isDefeated) return 'defeated';
+  return bill.billWithdrawn === null ? 'unfinished' : 'withdrawn';
+}

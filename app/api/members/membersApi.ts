@@ -1,0 +1,42 @@
+import type * as v from 'valibot';
+
+import { type Client, HOSTS } from '@/api/http/client';
+import type { JsonRequest } from '@/api/http/fetchJson';
+import { fetchRowsConcurrently, type PagedList } from '@/api/http/paging';
+import { createItemListSchema } from '@/api/http/schemas';
+import { MAX_MATCH_COUNT, type SearchResult } from '@/api/parliamentApi';
+
+export const COMMONS_HOUSE_ID = 1;
+export const LORDS_HOUSE_ID = 2;
+
+/** The Members API caps `take` at 20. */
+const BATCH_SIZE = 20;
+
+interface SearchRequest<Row> extends Pick<JsonRequest<Row>, 'path' | 'query' | 'headers'> {
+  rowSchema: v.GenericSchema<unknown, Row>;
+}
+
+export function createSearchList<Row>(
+  client: Client,
+  { path, query, headers, rowSchema }: SearchRequest<Row>,
+): PagedList<Row> {
+  const host = HOSTS.members;
+  const schema = createItemListSchema(rowSchema);
+  return {
+    host,
+    fetchBatch: (skip) =>
+      client.fetchJson({
+        host,
+        path,
+        headers,
+        schema,
+        query: { ...query, skip, take: BATCH_SIZE },
+      }),
+  };
+}
+
+export async function fetchMatches<Row>(list: PagedList<Row>): Promise<SearchResult<Row>> {
+  const firstBatch = await list.fetchBatch(0);
+  if (firstBatch.totalCount > MAX_MATCH_COUNT) return 'tooMany';
+  return fetchRowsConcurrently(list, firstBatch);
+}

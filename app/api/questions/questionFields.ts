@@ -1,0 +1,30 @@
+import * as v from 'valibot';
+
+import { optionalDate, optionalFlag, optionalRawText, optionalText } from '@/api/http/schemas';
+import type { QuestionState } from '@/model/activity/activity';
+
+/** The fields that a written question has both in a list and in its detail response. */
+export const questionFieldsSchema = v.object({
+  id: v.number(),
+  questionText: optionalRawText,
+  answeringBodyName: optionalText,
+  isWithdrawn: optionalFlag,
+  answerText: optionalRawText,
+  answerIsHolding: optionalFlag,
+  answerIsCorrection: optionalFlag,
+  dateAnswered: optionalDate,
+  dateAnswerCorrected: optionalDate,
+});
+
+type QuestionFields = v.InferOutput<typeof questionFieldsSchema>;
+
+export function isCorrected(question: QuestionFields): boolean {
+  return question.answerIsCorrection || question.dateAnswerCorrected !== null;
+}
+
+export function getQuestionState(question: QuestionFields): QuestionState {
+  if (question.isWithdrawn) return 'withdrawn';
+  if (question.answerIsHolding) return 'holding';
+  if (isCorrected(question)) return 'corrected';
+  return question.answerText === null && question.dateAnswered === null ? 'awaiting' : 'answered';
+}

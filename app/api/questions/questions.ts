@@ -1,0 +1,180 @@
+import * as v from 'valibot';
+
+import { sortDescending } from '@/api/collections';
+import { type Client, HOSTS } from '@/api/http/client';
+import { type DatedRows, fetchRowsConcurrently, type PagedList } from '@/api/http/paging';
+import {
+  createEnvelopeSchema,
+  createRowListSchema,
+  optionalText,
+  requiredDate,
+} from '@/api/http/schemas';
+import { createAnswerExcerpt, createListExcerpt } from '@/api/listExcerpts';
+import { createPage, getPageRange } from '@/api/pageRange';
+import type { ActivityPageRequest } from '@/api/parliamentApi';
+import type { ActivityPage, QuestionItem } from '@/model/activity/activity';
+import {
+  addCalendarDays,
+  type CalendarDate,
+  getLaterDate,
+  getMonth,
+  getMonthStart,
+} from '@/model/dates/calendarDate';
+import { getMemberPageUrl, getQuestionUrl } from '@/model/recordUrls';
+import { NOT_RECORDED } from '@/model/text/messages';
+import { collapseWhitespace } from '@/model/text/whitespace';
+import { getQuestionState, questionFieldsSchema } from './questionFields';
+
+const BATCH_SIZE = 100;
+const COVERAGE_START_DATE = '2014-01-01';
+const NEWEST_WINDOW_DAY_COUNT = 90;
+const FIRST_WINDOW_MONTH_COUNT = 3;
+/** Every row of a window is fetched, so this bounds the size of a page. */
+const MAX_WINDOW_MONTH_COUNT = 24;
+
+const questionSchema = createEnvelopeSchema(
+  v.object({
+    ...questionFieldsSchema.entries,
+    askingMemberId: v.number(),
+    house: v.string(),
+    dateTabled: requiredDate,
+    uin: optionalText,
+    heading: optionalText,
+  }),
+);
+
+const listSchema = v.object({
+  results: createRowListSchema(questionSchema),
+  totalResults: v.number(),
+});
+
+type Question = v.InferOutput<typeof questionSchema>;
+
+/** Returns the member's questions that were tabled from `startDate` to `endDate`. */
+type GetWindow = (startDate: CalendarDate, endDate: CalendarDate) => PagedList<Question>;
+
+/** The source orders by answer date, so a page is every row of a window of tabled dates. */
+export async function getQuestionPage(
+  client: Client,
+  request: ActivityPageRequest,
+): Promise<ActivityPage> {
+  const range = getPageRange(request);
+  const { anchorDate } = range;
+  if (anchorDate < COVERAGE_START_DATE) return createPage(range, [], null);
+
+  const getWindow: GetWindow = (startDate, endDate) =>
+    createList(client, request, startDate, endDate);
+  const { rows, completeFrom } = await (range.isMonthAligned
+    ? fetchOlderQuestions(getWindow, anchorDate)
+    : fetchNewestQuestions(getWindow, anchorDate));
+
+  const ownRows = rows.filter(
+    (row) => row.askingMemberId === request.member.id && row.house === 'Commons',
+  );
+  const items = sortDescending(ownRows, (row) => [row.dateTabled, row.id]).map(toQuestionItem);
+  return createPage(range, items, completeFrom);
+}
+
+function fetchNewestQuestions(
+  getWindow: GetWindow,
+  endDate: CalendarDate,
+): Promise<DatedRows<Question>> {
+  const startMonth = getMonth(addCalendarDays(endDate, 1 - NEWEST_WINDOW_DAY_COUNT));
+  return fetchWindow(getWindow, getMonthStart(startMonth), endDate);
+}
+
+async function fetchOlderQuestions(
+  getWindow: GetWindow,
+  endDate: CalendarDate,
+): Promise<DatedRows<Question>> {
+  let monthCount = FIRST_WINDOW_MONTH_COUNT;
+  let window = await fetchWindow(getWindow, getWindowStart(endDate, monthCount), endDate);
+  if (window.rows.length > 0 || window.completeFrom === null) return window;
+
+  // One request shows whether the rest of the history is empty or fits in a single response.
+  const rest = await getWindow(COVERAGE_START_DATE, endDate).fetchBatch(0);
+  if (rest.rowCount >= rest.totalCount) return { rows: rest.rows, completeFrom: null };
+
+  while (window.rows.length === 0 && window.completeFrom !== null) {
+    monthCount = Math.min(2 * monthCount, MAX_WINDOW_MONTH_COUNT);
+    const windowEnd = addCalendarDays(window.completeFrom, -1);
+    window = await fetchWindow(getWindow, getWindowStart(windowEnd, monthCount), windowEnd);
+  }
+  return window;
+}
+
+/** Returns the first day of the `monthCount` months that end with the month of `endDate`. */
+function getWindowStart(endDate: CalendarDate, monthCount: number): CalendarDate {
+  const monthStart = getMonthStart(getMonth(endDate));
+  return monthCount === 1
+    ? monthStart
+    : getWindowStart(addCalendarDays(monthStart, -1), monthCount - 1);
+}
+
+async function fetchWindow(
+  getWindow: GetWindow,
+  startDate: CalendarDate,
+  endDate: CalendarDate,
+): Promise<DatedRows<Question>> {
+  const list = getWindow(getLaterDate(startDate, COVERAGE_START_DATE), endDate);
+  return {
+    rows: await fetchRowsConcurrently(list, await list.fetchBatch(0)),
+    completeFrom: startDate > COVERAGE_START_DATE ? startDate : null,
+  };
+}
+
+function createList(
+  client: Client,
+  { member, searchText }: ActivityPageRequest,
+  startDate: CalendarDate,
+  endDate: CalendarDate,
+): PagedList<Question> {
+  const query = {
+    askingMemberId: member.id,
+    house: 'Commons',
+    sessionStatus: 'Any',
+    includeWithdrawn: true,
+    tabledWhenFrom: startDate,
+    tabledWhenTo: endDate,
+    searchTerm: searchText && toQuotedPhrase(searchText),
+  };
+  return {
+    host: HOSTS.questions,
+    async fetchBatch(skip) {
+      const { results, totalResults } = await client.fetchJson({
+        host: HOSTS.questions,
+        path: '/api/writtenquestions/questions',
+        query: { ...query, skip, take: BATCH_SIZE },
+        schema: listSchema,
+      });
+      return { ...results, totalCount: totalResults };
+    },
+  };
+}
+
+// Without the quotes, the source matches any one of the words.
+function toQuotedPhrase(searchText: string): string {
+  return `"${collapseWhitespace(searchText.replace(/["“”\\]/g, ' '))}"`;
+}
+
+function toQuestionItem(row: Question): QuestionItem {
+  const department = row.answeringBodyName;
+  return {
+    type: 'question',
+    id: `question-${row.id}`,
+    memberId: row.askingMemberId,
+    date: row.dateTabled,
+    // The source adds the heading a few days after the question is tabled.
+    title: row.heading ?? (department ? `Question to ${department}` : NOT_RECORDED),
+    sourceUrl: row.uin
+      ? getQuestionUrl(row.dateTabled, row.uin)
+      : getMemberPageUrl(row.askingMemberId, 'writtenquestions'),
+    questionId: row.id,
+    uin: row.uin,
+    state: getQuestionState(row),
+    department,
+    excerpt: createListExcerpt(row.questionText ?? '') ?? NOT_RECORDED,
+    answerDate: row.dateAnswered,
+    answerExcerpt: createAnswerExcerpt(row.answerText ?? ''),
+  };
+}

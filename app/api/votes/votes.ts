@@ -1,0 +1,190 @@
+import * as v from 'valibot';
+
+import { sortDescending } from '@/api/collections';
+import { type Client, HOSTS, prefixQuery } from '@/api/http/client';
+import { createMalformedBodyError, type Query } from '@/api/http/fetchJson';
+import { fetchRowsBackTo, type PagedList } from '@/api/http/paging';
+import {
+  createRowListSchema,
+  getDatePart,
+  optionalNumber,
+  optionalText,
+  type RowList,
+  timestamp,
+} from '@/api/http/schemas';
+import { createPage, getPageRange } from '@/api/pageRange';
+import type { ActivityPageRequest } from '@/api/parliamentApi';
+import type { ActivityPage, MemberVote, VoteItem } from '@/model/activity/activity';
+import { getDivisionOutcome } from '@/model/activity/divisionOutcome';
+import { addCalendarDays, type CalendarDate, getLaterDate } from '@/model/dates/calendarDate';
+import { getDivisionUrl } from '@/model/recordUrls';
+import { NOT_RECORDED } from '@/model/text/messages';
+import { collapseWhitespace } from '@/model/text/whitespace';
+
+// The Commons Votes API caps take at 25 and returns no total count.
+const BATCH_SIZE = 25;
+
+const tellersSchema = v.nullish(v.array(v.object({ MemberId: v.number() })), []);
+
+const divisionSchema = v.object({
+  DivisionId: v.number(),
+  Date: timestamp,
+  Number: optionalNumber,
+  Title: optionalText,
+  FriendlyDescription: optionalText,
+  AyeCount: v.number(),
+  NoCount: v.number(),
+  DoubleMajorityAyeCount: optionalNumber,
+  DoubleMajorityNoCount: optionalNumber,
+  AyeTellers: tellersSchema,
+  NoTellers: tellersSchema,
+});
+
+const votingRecordSchema = v.object({
+  MemberId: v.number(),
+  MemberVotedAye: v.boolean(),
+  MemberVotedNo: v.boolean(),
+  MemberWasTeller: v.boolean(),
+  PublishedDivision: divisionSchema,
+});
+
+const divisionListSchema = createRowListSchema(divisionSchema);
+
+type Division = v.InferOutput<typeof divisionSchema>;
+type VotingRecord = v.InferOutput<typeof votingRecordSchema>;
+
+/** The member's list omits divisions without their vote, so the page joins it to the full list. */
+export async function getVotePage(
+  client: Client,
+  request: ActivityPageRequest,
+): Promise<ActivityPage> {
+  const memberId = request.member.id;
+  const range = getPageRange(request);
+  const titleParts = splitAtApostrophes(request.searchText ?? '');
+  const query = {
+    // The source may read endDate as midnight, which would exclude that day's divisions.
+    endDate: addCalendarDays(range.anchorDate, 1),
+    searchTerm: sortDescending(titleParts, (part) => [part.length])[0],
+  };
+  const divisionList = createList(client, 'search', query, divisionListSchema);
+  const recordList = createList(
+    client,
+    'membervoting',
+    { ...query, memberId, includeWhenMemberWasTeller: true },
+    createRecordListSchema(memberId),
+  );
+  const [divisions, records] = await Promise.all([
+    fetchRowsBackTo(divisionList, range.requiredDate, getDivisionDate),
+    fetchRowsBackTo(recordList, range.requiredDate, (row) =>
+      getDivisionDate(row.PublishedDivision),
+    ),
+  ]);
+
+  const items = joinVotes(memberId, divisions.rows, records.rows).filter(
+    (item) => item.date <= range.anchorDate && includesTitleParts(item.title, titleParts),
+  );
+  const completeFrom = getLaterDate(divisions.completeFrom ?? '', records.completeFrom ?? '');
+  return createPage(range, items, completeFrom || null);
+}
+
+// Titles mix straight and curly apostrophes, so the source is sent only the longest part of the
+// search text and the device checks the other parts.
+function splitAtApostrophes(searchText: string): string[] {
+  return searchText.split(/['‘’]/).map(collapseWhitespace).filter(Boolean);
+}
+
+function includesTitleParts(title: string, parts: string[]): boolean {
+  return (
+    parts.length < 2 || parts.every((part) => title.toLowerCase().includes(part.toLowerCase()))
+  );
+}
+
+// Any bad row fails the response, because a dropped row would read as "No vote recorded".
+function createRecordListSchema(memberId: number): v.GenericSchema<unknown, RowList<VotingRecord>> {
+  return v.pipe(
+    v.array(votingRecordSchema),
+    v.check((rows) => rows.every((row) => row.MemberId === memberId)),
+    v.transform((rows) => ({ rows, rowCount: rows.length })),
+  );
+}
+
+function createList<Row>(
+  client: Client,
+  endpoint: 'search' | 'membervoting',
+  query: Query,
+  schema: v.GenericSchema<unknown, RowList<Row>>,
+): PagedList<Row> {
+  return {
+    host: HOSTS.votes,
+    async fetchBatch(skip) {
+      const list = await client.fetchJson({
+        host: HOSTS.votes,
+        path: `/data/divisions.json/${endpoint}`,
+        query: prefixQuery({ ...query, skip, take: BATCH_SIZE }),
+        schema,
+      });
+      return { ...list, totalCount: list.rowCount < BATCH_SIZE ? skip + list.rowCount : Infinity };
+    },
+  };
+}
+
+function getDivisionDate(division: Division): CalendarDate {
+  return getDatePart(division.Date);
+}
+
+function joinVotes(memberId: number, divisions: Division[], records: VotingRecord[]): VoteItem[] {
+  const recordsById = new Map(records.map((row) => [row.PublishedDivision.DivisionId, row]));
+  const divisionsById = new Map(
+    [...records.map((row) => row.PublishedDivision), ...divisions].map((division) => [
+      division.DivisionId,
+      division,
+    ]),
+  );
+  return sortDescending([...divisionsById.values()], (division) => [
+    division.Date,
+    division.Number ?? 0,
+    division.DivisionId,
+  ]).map((division) => {
+    const memberVote = getMemberVote(memberId, division, recordsById.get(division.DivisionId));
+    return toVoteItem(memberId, division, memberVote);
+  });
+}
+
+function getMemberVote(memberId: number, division: Division, record?: VotingRecord): MemberVote {
+  const isTeller = (side: 'AyeTellers' | 'NoTellers'): boolean =>
+    [...division[side], ...(record?.PublishedDivision[side] ?? [])].some(
+      (teller) => teller.MemberId === memberId,
+    );
+  if (isTeller('AyeTellers')) return 'ayeTeller';
+  if (isTeller('NoTellers')) return 'noTeller';
+  if (record?.MemberWasTeller) {
+    const problem = `MemberWasTeller has no side in division ${division.DivisionId}`;
+    throw createMalformedBodyError(HOSTS.votes, problem);
+  }
+  if (record?.MemberVotedAye) return record.MemberVotedNo ? 'both' : 'aye';
+  return record?.MemberVotedNo ? 'no' : 'notRecorded';
+}
+
+function toVoteItem(memberId: number, division: Division, memberVote: MemberVote): VoteItem {
+  const title = division.Title ?? NOT_RECORDED;
+  const counts = { ayeCount: division.AyeCount, noCount: division.NoCount };
+  return {
+    type: 'vote',
+    id: `vote-${division.DivisionId}`,
+    memberId,
+    date: getDivisionDate(division),
+    title,
+    sourceUrl: getDivisionUrl(division.DivisionId),
+    divisionId: division.DivisionId,
+    divisionNumber: division.Number,
+    ...counts,
+    outcome: getDivisionOutcome({
+      title,
+      ...counts,
+      doubleMajorityAyeCount: division.DoubleMajorityAyeCount,
+      doubleMajorityNoCount: division.DoubleMajorityNoCount,
+    }),
+    memberVote,
+    description: division.FriendlyDescription,
+  };
+}

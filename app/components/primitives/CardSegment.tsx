@@ -1,0 +1,31 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { RADIUS, SPACING } from '@/theme/metrics';
+import { createStyleHook } from '@/theme/theme';
+
+interface Props extends PropsWithChildren {
+  isFirst: boolean;
+  isLast: boolean;
+}
+
+/** One row of a card that is too long to mount at once. Consecutive segments read as one card. */
+export function CardSegment({ isFirst, isLast, children }: Props): ReactNode {
+  const styles = useStyles();
+  return (
+    <View style={isLast && styles.spacing}>
+      <View style={[styles.segment, isFirst && styles.first, isLast && styles.last]}>
+        {children}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createStyleHook((colors) =>
+  StyleSheet.create({
+    segment: { paddingHorizontal: SPACING.card, backgroundColor: colors.surface },
+    first: { borderTopLeftRadius: RADIUS.card, borderTopRightRadius: RADIUS.card },
+    last: { borderBottomLeftRadius: RADIUS.card, borderBottomRightRadius: RADIUS.card },
+    spacing: { paddingBottom: SPACING.md },
+  }),
+);

@@ -1,0 +1,38 @@
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import type { ReactNode, Ref } from 'react';
+
+import { layoutStyles } from '@/theme/layoutStyles';
+import { useScrollProps } from './ScrollScreen';
+import { Stack } from './Stack';
+
+// FlashList otherwise keeps every row that it has ever had on screen at once.
+const MAX_RECYCLED_ROW_COUNT = 20;
+
+export interface ListScreenProps<Item> extends FlashListProps<Item> {
+  header?: ReactNode;
+  footer?: ReactNode;
+  ref?: Ref<FlashListRef<Item>>;
+}
+
+/** A virtualised screen. Rows space themselves, usually with `layoutStyles.listItem`. */
+export function ListScreen<Item>({
+  header,
+  footer,
+  ...listProps
+}: ListScreenProps<Item>): ReactNode {
+  return (
+    <FlashList
+      testID="list"
+      maxItemsInRecyclePool={MAX_RECYCLED_ROW_COUNT}
+      maintainVisibleContentPosition={{ disabled: true }}
+      {...useScrollProps()}
+      {...listProps}
+      ListHeaderComponent={
+        <Stack gap="md" style={layoutStyles.listItem}>
+          {header}
+        </Stack>
+      }
+      ListFooterComponent={<Stack gap="md">{footer}</Stack>}
+    />
+  );
+}

@@ -1,0 +1,51 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, Text } from 'react-native';
+
+import type { TextSpan } from '@/model/text/richText';
+import { toScriptText } from '@/model/text/scriptText';
+import type { SearchPatterns } from '@/model/text/textSearch';
+import { openWebPage } from '@/services/deviceActions';
+import { createStyleHook } from '@/theme/theme';
+import { SERIF_FONTS } from '@/theme/typography';
+import { HighlightedText } from './HighlightedText';
+
+interface Props {
+  spans: TextSpan[];
+  patterns: SearchPatterns;
+  /** A bundled font has a file for each style, where the system font has weights. */
+  isSerif: boolean;
+}
+
+/** Inline content for a text component. */
+export function TextSpans({ spans, patterns, isSerif }: Props): ReactNode {
+  const styles = useStyles();
+  return spans.map(({ text, isItalic, isBold, script, url }, index) => {
+    const scriptText = script ? toScriptText(text, script) : text;
+    return (
+      <Text
+        key={index}
+        role={url ? 'link' : undefined}
+        onPress={url ? () => openWebPage(url) : undefined}
+        style={[
+          isItalic && (isSerif ? styles.serifItalic : styles.italic),
+          isBold && (isSerif ? styles.serifBold : styles.bold),
+          scriptText === null && styles.smallScript,
+          !!url && styles.link,
+        ]}
+      >
+        <HighlightedText text={scriptText ?? text} patterns={patterns} />
+      </Text>
+    );
+  });
+}
+
+const useStyles = createStyleHook((colors) =>
+  StyleSheet.create({
+    serifItalic: { fontFamily: SERIF_FONTS.italic },
+    serifBold: { fontFamily: SERIF_FONTS.bold },
+    italic: { fontStyle: 'italic' },
+    bold: { fontWeight: '700' },
+    smallScript: { fontSize: 13 },
+    link: { color: colors.brand, textDecorationLine: 'underline' },
+  }),
+);

@@ -1,0 +1,87 @@
+import { type ReactNode, useLayoutEffect } from 'react';
+import { Platform } from 'react-native';
+
+import { IconButton } from '@/components/primitives/Button';
+import { ScrollScreen } from '@/components/primitives/ScrollScreen';
+import { MessageCard } from '@/components/states/MessageCard';
+import { UnlockBanner } from '@/components/states/UnlockBanner';
+import { FREE_WINDOW_DAYS } from '@/model/access';
+import type { ActivityItem } from '@/model/activity/activity';
+import { createShareText } from '@/model/activity/shareText';
+import { createSearchPatterns } from '@/model/text/textSearch';
+import { useNonVotingNotes } from '@/queries/useNonVotingNotes';
+import { useResource } from '@/queries/useResource';
+import { shareText } from '@/services/deviceActions';
+import type { ScreenProps } from '@/services/useAppNavigation';
+import { useAccess } from '@/store/useAccess';
+import { BillDetailView } from './bill/BillDetailView';
+import { ItemActionBar } from './ItemActionBar';
+import type { ItemDetailProps } from './itemDetailProps';
+import { QuestionDetailView } from './question/QuestionDetailView';
+import { SpeechDetailView } from './speech/SpeechDetailView';
+import { VoteDetailView } from './vote/VoteDetailView';
+
+const SHARE_ICON = Platform.OS === 'android' ? 'share-social-outline' : 'share-outline';
+
+function ItemDetailView({ item, ...props }: ItemDetailProps<ActivityItem>): ReactNode {
+  switch (item.type) {
+    case 'vote':
+      return <VoteDetailView {...props} item={item} />;
+    case 'speech':
+      return <SpeechDetailView {...props} item={item} />;
+    case 'question':
+      return <QuestionDetailView {...props} item={item} />;
+    case 'bill':
+      return <BillDetailView {...props} item={item} />;
+  }
+}
+
+/** Seen when a membership ends while an older item is open. */
+function LockedItem(): ReactNode {
+  return (
+    <ScrollScreen>
+      <MessageCard
+        icon="lock-closed-outline"
+        title={`This item is more than ${FREE_WINDOW_DAYS} days old.`}
+      />
+      <UnlockBanner title="See every year here" />
+    </ScrollScreen>
+  );
+}
+
+export function ItemDetailScreen({ navigation, route }: ScreenProps<'ItemDetail'>): ReactNode {
+  const { item, member, searchText = '' } = route.params;
+  const { isUnlocked, cutoffDate } = useAccess();
+  const { fetchedAt } = useResource(
+    (resources) => resources.activityPage({ member, type: item.type, month: null }),
+    false,
+  );
+  const isVisible = item.date > cutoffDate;
+  const sharedText = createShareText(item, member, useNonVotingNotes(member)(item));
+
+  useLayoutEffect(() => {
+    navigation.setOptions({
+      headerRight: () =>
+        isVisible && (
+          <IconButton icon={SHARE_ICON} label="Share" onPress={() => shareText(sharedText)} />
+        ),
+    });
+  }, [isVisible, navigation, sharedText]);
+
+  return (
+    <>
+      {isVisible ? (
+        <ItemDetailView
+          item={item}
+          member={member}
+          isUnlocked={isUnlocked}
+          fetchedAt={fetchedAt ?? member.lastFetched}
+          patterns={createSearchPatterns(searchText, item.type)}
+        />
+      ) : (
+        <LockedItem />
+      )}
+      <ItemActionBar item={item} member={member} />
+    </>
+  );
+}

@@ -1,0 +1,13 @@
+import type { ActivityItem } from '@/model/activity/activity';
+import type { Member } from '@/model/member/member';
+import type { SearchPatterns } from '@/model/text/textSearch';
+
+export interface ItemDetailProps<Item extends ActivityItem> {
+  item: Item;
+  member: Member;
+  isUnlocked: boolean;
+  /** When the feed that holds `item` was fetched. */
+  fetchedAt: number;
+  /** The search terms to highlight. */
+  patterns: SearchPatterns;
+}

@@ -1,0 +1,58 @@
+import type { CalendarDate } from '@/model/dates/calendarDate';
+import { formatLongDate } from '@/model/dates/formatDate';
+
+export interface ServicePeriod {
+  startDate: CalendarDate;
+  endDate: CalendarDate | null;
+}
+
+/** A current or former member of the Commons. For a peer, the fields describe their Commons service. */
+export interface Member {
+  id: number;
+  displayName: string;
+  party: string | null;
+  /** `#rrggbb`. */
+  partyColor: string | null;
+  constituencyId: number | null;
+  constituencyName: string | null;
+  thumbnailUrl: string | null;
+  status: 'current' | 'former';
+  /** The latest unbroken period in the Commons. */
+  latestService: ServicePeriod | null;
+  /** The date on which a former MP joined the Lords. */
+  peerSince: CalendarDate | null;
+  /** When the record was fetched, in milliseconds since the epoch. */
+  lastFetched: number;
+}
+
+export interface Seat {
+  id: number;
+  name: string;
+  /** Null when the seat is vacant. */
+  member: Member | null;
+}
+
+/** Returns null unless `text` is a plain positive integer that Parliament could have issued. */
+export function parseMemberId(text: string): number | null {
+  return /^[1-9]\d{0,8}$/.test(text) ? Number(text) : null;
+}
+
+export function describeMemberStatus({ status, latestService }: Member): string {
+  if (status === 'current') {
+    return latestService
+      ? `Current MP, since ${latestService.startDate.slice(0, 4)}`
+      : 'Current MP';
+  }
+  const endDate = latestService?.endDate;
+  return endDate ? `Until ${formatLongDate(endDate)}` : 'No end date recorded';
+}
+
+/** "Civic Party · Northwold and Eastmere" */
+export function describePartyAndSeat(member: Pick<Member, 'party' | 'constituencyName'>): string {
+  const party = member.party ?? 'Party not recorded';
+  return `${party} · ${member.constituencyName ?? 'Constituency not recorded'}`;
+}
+
+export function isNewerRecord(candidate: Member, saved: Member): boolean {
+  return candidate.id === saved.id && candidate.lastFetched > saved.lastFetched;
+}

@@ -1,0 +1,45 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { IconButton } from '@/components/primitives/Button';
+import type { Member } from '@/model/member/member';
+import { playSelectionHaptic } from '@/services/deviceActions';
+import { useRuntime } from '@/services/runtime';
+import { showToast } from '@/services/toast';
+import { useAppNavigation } from '@/services/useAppNavigation';
+
+export function ProfileActions({ member }: { member: Member }): ReactNode {
+  const navigation = useAppNavigation();
+  const { members, addBookmark, removeBookmark } = useStore(useRuntime().stores.bookmarks);
+  const isBookmarked = members.some(({ id }) => id === member.id);
+
+  function toggleBookmark(): void {
+    playSelectionHaptic();
+    if (isBookmarked) removeBookmark(member.id);
+    else addBookmark(member);
+    showToast(isBookmarked ? 'Bookmark removed.' : 'Bookmarked on your Home screen.');
+  }
+
+  return (
+    <View style={styles.actions}>
+      <IconButton
+        icon="search-outline"
+        label="Search speeches and answers"
+        onPress={() => navigation.navigate('ContributionSearch', { member })}
+      />
+      <IconButton
+        icon="stats-chart-outline"
+        label="Summary"
+        onPress={() => navigation.navigate('Summary', { member })}
+      />
+      <IconButton
+        icon={isBookmarked ? 'bookmark' : 'bookmark-outline'}
+        label={isBookmarked ? 'Remove bookmark' : 'Bookmark this MP'}
+        onPress={toggleBookmark}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ actions: { flexDirection: 'row' } });
