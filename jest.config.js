@@ -1,3 +1,5 @@
+const path = require('node:path');
+
 const TRANSPILED_PACKAGES = [
   '(jest-)?react-native',
   '@react-native',
@@ -11,10 +13,13 @@ const TRANSPILED_PACKAGES = [
 ];
 
 function createProject(platform, testMatch) {
+  // The React Compiler is on, as in the bundle, so that the tests run the code that ships.
+  const caller = { name: 'metro', bundler: 'jest', platform, supportsReactCompiler: true };
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch,
+    transform: { [path.join(__dirname, 'app/')]: ['babel-jest', { caller }] },
     setupFilesAfterEnv: ['<rootDir>/test/support/setup.ts'],
     transformIgnorePatterns: [`/node_modules/(?!${TRANSPILED_PACKAGES.join('|')})`],
   };
