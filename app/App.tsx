@@ -7,10 +7,12 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { ToastHost } from './components/primitives/ToastHost';
 import { ErrorBoundary } from './components/states/ErrorBoundary';
+import { loadRuntime, type Runtime } from './loadRuntime';
 import { RootNavigator } from './navigation/RootNavigator';
+import { QueryRuntimeContext } from './queries/queryRuntime';
 import { useDeviceStateSync } from './queries/useDeviceStateSync';
-import { loadRuntime, type Runtime, RuntimeContext } from './services/runtime';
-import type { Services } from './services/services';
+import { type Services, ServicesContext } from './services/services';
+import { StoresContext } from './store/storesContext';
 import { ThemeProvider } from './theme/ThemeProvider';
 import { FONT_ASSETS } from './theme/typography';
 import { useEntitlementSync } from './upgrade/hooks/useEntitlementSync';
@@ -42,11 +44,15 @@ export function App({ services }: { services: Services }): ReactNode {
   if (!runtime || (!areFontsLoaded && !fontError)) return null;
   return (
     <SafeAreaProvider>
-      <RuntimeContext value={runtime}>
-        <QueryClientProvider client={runtime.queryClient}>
-          <Screens />
-        </QueryClientProvider>
-      </RuntimeContext>
+      <ServicesContext value={services}>
+        <StoresContext value={runtime.stores}>
+          <QueryRuntimeContext value={runtime.queryRuntime}>
+            <QueryClientProvider client={runtime.queryRuntime.queryClient}>
+              <Screens />
+            </QueryClientProvider>
+          </QueryRuntimeContext>
+        </StoresContext>
+      </ServicesContext>
     </SafeAreaProvider>
   );
 }

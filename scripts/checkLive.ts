@@ -1,6 +1,6 @@
 // Usage: npm run check:live -- [postcode of a backbench MP who votes, speaks and tables questions]
 import { createParliamentApi } from '@/api/createParliamentApi';
-import { runLiveChecks } from './liveChecks';
+import { runLiveChecks } from './liveChecks/runLiveChecks';
 
 const DEFAULT_POSTCODE = 'BA1 1AA';
 

@@ -8,8 +8,8 @@ import {
   getMonthStart,
   getToday,
 } from '@/model/dates/calendarDate';
+import type { ActivityPageRequest } from './activityApi';
 import { removeDuplicates } from './collections';
-import type { ActivityPageRequest } from './parliamentApi';
 
 export interface PageRange {
   endDate: CalendarDate;

@@ -1,4 +1,5 @@
-import type { ParliamentApi, SearchResult } from '@/api/parliamentApi';
+import type { SearchResult } from '@/api/lookupApi';
+import type { ParliamentApi } from '@/api/parliamentApi';
 import type { Lookup, LookupMatch } from '@/model/member/lookup';
 import type { Member, Seat } from '@/model/member/member';
 import { createNameMatcher, rankByName } from '@/model/member/nameMatching';

@@ -9,6 +9,7 @@ import { FREE_WINDOW_DAYS } from '@/model/access';
 import type { ActivityItem } from '@/model/activity/activity';
 import { createShareText } from '@/model/activity/shareText';
 import { createSearchPatterns } from '@/model/text/textSearch';
+import { defineActivityPage } from '@/queries/feed/activityPage';
 import { useNonVotingNotes } from '@/queries/useNonVotingNotes';
 import { useResource } from '@/queries/useResource';
 import { shareText } from '@/services/deviceActions';
@@ -52,10 +53,9 @@ function LockedItem(): ReactNode {
 export function ItemDetailScreen({ navigation, route }: ScreenProps<'ItemDetail'>): ReactNode {
   const { item, member, searchText = '' } = route.params;
   const { isUnlocked, cutoffDate } = useAccess();
-  const { fetchedAt } = useResource(
-    (resources) => resources.activityPage({ member, type: item.type, month: null }),
-    false,
-  );
+  const { fetchedAt } = useResource(defineActivityPage({ member, type: item.type, month: null }), {
+    isFetchEnabled: false,
+  });
   const isVisible = item.date > cutoffDate;
   const sharedText = createShareText(item, member, useNonVotingNotes(member)(item));
 

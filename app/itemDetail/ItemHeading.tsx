@@ -15,7 +15,7 @@ interface Props extends PropsWithChildren {
 export function ItemHeading({ item, details, children }: Props): ReactNode {
   return (
     <Stack gap="sm">
-      <Row isSpread canWrap>
+      <Row isSpaceBetween canWrap>
         <Row canWrap style={layoutStyles.shrink}>
           <TypeBadge type={item.type} />
           {children}

@@ -1,4 +1,4 @@
-import type { Interest, InterestCategory } from '@/model/member/profile';
+import type { Interest, InterestCategory } from '@/model/member/interest';
 
 export interface InterestEntryRow {
   type: 'entry' | 'payment';

@@ -9,6 +9,9 @@ export type RootStackParams = {
   Profile: { memberId?: string; vacantSeatName?: string };
   ItemDetail: { member: Member; item: ActivityItem; searchText?: string };
   ContributionSearch: { member: Member; searchText?: string };
+  /** `itemId` is Hansard's id of the contribution or division at which the debate opens. */
+  Debate: { member: Member; debateId: string; itemId?: string };
+  Bill: { member: Member; billId: number; title: string };
   Summary: { member: Member };
   Upgrade: undefined;
   Settings: undefined;

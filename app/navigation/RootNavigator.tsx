@@ -2,8 +2,10 @@ import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
 
+import { DebateScreen } from '@/debate/DebateScreen';
 import { HomeScreen } from '@/home/screens/HomeScreen';
 import { ResultsScreen } from '@/home/screens/ResultsScreen';
+import { BillScreen } from '@/itemDetail/bill/BillScreen';
 import { ItemDetailScreen } from '@/itemDetail/ItemDetailScreen';
 import { TYPE_LABELS } from '@/model/activity/activityLabels';
 import type { RootStackParams } from '@/model/routes';
@@ -72,6 +74,8 @@ export function RootNavigator({ opensLaunchLink, onReady }: Props): ReactNode {
           component={ContributionSearchScreen}
           options={{ title: 'Search' }}
         />
+        <Root.Screen name="Debate" component={DebateScreen} />
+        <Root.Screen name="Bill" component={BillScreen} />
         <Root.Screen name="Summary" component={SummaryScreen} />
         <Root.Screen name="Upgrade" component={UpgradeScreen} />
         <Root.Screen name="Settings" component={SettingsScreen} />

@@ -1,17 +1,16 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useStore } from 'zustand';
 
 import { IconButton } from '@/components/primitives/Button';
 import type { Member } from '@/model/member/member';
 import { playSelectionHaptic } from '@/services/deviceActions';
-import { useRuntime } from '@/services/runtime';
 import { showToast } from '@/services/toast';
 import { useAppNavigation } from '@/services/useAppNavigation';
+import { useBookmarks } from '@/store/bookmarkStore';
 
 export function ProfileActions({ member }: { member: Member }): ReactNode {
   const navigation = useAppNavigation();
-  const { members, addBookmark, removeBookmark } = useStore(useRuntime().stores.bookmarks);
+  const { members, addBookmark, removeBookmark } = useBookmarks();
   const isBookmarked = members.some(({ id }) => id === member.id);
 
   function toggleBookmark(): void {

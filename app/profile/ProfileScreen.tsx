@@ -7,6 +7,7 @@ import { MessageCard } from '@/components/states/MessageCard';
 import { ResourceStatus } from '@/components/states/ResourceStatus';
 import { Skeleton } from '@/components/states/Skeleton';
 import { parseMemberId } from '@/model/member/member';
+import { CONNECT_TO_LOOK_UP } from '@/model/text/messages';
 import { useMember } from '@/queries/useMember';
 import { type ScreenProps, useAppNavigation } from '@/services/useAppNavigation';
 import { ProfileTabs } from './ProfileTabs';
@@ -45,6 +46,7 @@ function MemberProfile({ memberId, vacantSeatName }: Props): ReactNode {
       <ResourceStatus
         state={memberState}
         subject="This MP"
+        offlineTitle={CONNECT_TO_LOOK_UP}
         skeleton={
           <>
             <Skeleton label="Loading this MP" cardCount={1} squareSize={PROFILE_PORTRAIT_SIZE} />

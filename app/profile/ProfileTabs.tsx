@@ -8,7 +8,9 @@ import { InterestsScreen } from '@/member/screens/InterestsScreen';
 import { RolesScreen } from '@/member/screens/RolesScreen';
 import type { Member } from '@/model/member/member';
 import { useHasFirstActivity } from '@/queries/feed/useHasFirstActivity';
-import { useResource } from '@/queries/useResource';
+import { useContactDetails } from '@/queries/useContactDetails';
+import { useInterests } from '@/queries/useInterests';
+import { useRoles } from '@/queries/useRoles';
 import { useAppNavigation } from '@/services/useAppNavigation';
 import { ProfileActions } from './ProfileActions';
 import { ProfileTabBar } from './ProfileTabBar';
@@ -17,9 +19,9 @@ const Tabs = createBottomTabNavigator();
 
 /** Loads the other tabs, so that a profile that has been viewed is whole offline. */
 function useTabPrefetch({ id }: Member, isEnabled: boolean): void {
-  useResource((resources) => resources.roles(id), isEnabled);
-  useResource((resources) => resources.interests(id), isEnabled);
-  useResource((resources) => resources.contactDetails(id), isEnabled);
+  useRoles(id, { isFetchEnabled: isEnabled });
+  useInterests(id, { isFetchEnabled: isEnabled });
+  useContactDetails(id, { isFetchEnabled: isEnabled });
 }
 
 export function ProfileTabs(

@@ -2,11 +2,11 @@ import { focusManager, onlineManager } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 
-import { useRuntime } from '@/services/runtime';
+import { useServices } from '@/services/services';
 
 /** Reports reconnection and foregrounding to the query client, which then refetches stale data. */
 export function useDeviceStateSync(): void {
-  const { connectivity } = useRuntime();
+  const { connectivity } = useServices();
 
   useEffect(
     () => connectivity.subscribe((isOnline) => onlineManager.setOnline(isOnline)),

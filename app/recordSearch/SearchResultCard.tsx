@@ -3,12 +3,12 @@ import type { ReactNode } from 'react';
 import { ItemCard } from '@/components/feed/ItemCard';
 import { AppText } from '@/components/primitives/AppText';
 import { HighlightedText } from '@/components/recordText/HighlightedText';
-import type { QuestionItem, SpeechItem } from '@/model/activity/activity';
-import type { QuestionDetail } from '@/model/activity/activityDetail';
 import { getSnippet } from '@/model/activity/itemSearch';
+import type { QuestionDetail, QuestionItem } from '@/model/activity/question';
+import type { SpeechItem } from '@/model/activity/speech';
 import type { Member } from '@/model/member/member';
 import { createSearchPatterns } from '@/model/text/textSearch';
-import { useResource } from '@/queries/useResource';
+import { useQuestionDetail } from '@/queries/useQuestionDetail';
 
 interface Props<Item = SpeechItem | QuestionItem> {
   item: Item;
@@ -43,7 +43,7 @@ function SnippetCard({
 function QuestionResultCard(props: Props<QuestionItem>): ReactNode {
   const { item, searchText } = props;
   const needsFullText = getSnippet(item, searchText, undefined) === null;
-  const detail = useResource((resources) => resources.questionDetail(item), needsFullText);
+  const detail = useQuestionDetail(item, { isFetchEnabled: needsFullText });
   return <SnippetCard {...props} detail={detail.data} />;
 }
 

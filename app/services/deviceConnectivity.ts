@@ -2,7 +2,7 @@ import { addNetworkStateListener, getNetworkStateAsync, type NetworkState } from
 
 import type { Connectivity } from './services';
 
-// An unknown state counts as online: the request itself then reports the truth.
+// An unknown state counts as online.
 function isOnline({ isConnected }: NetworkState): boolean {
   return isConnected !== false;
 }

@@ -1,6 +1,9 @@
+import { createContext } from 'react';
+
 import type { ParliamentApi } from '@/api/parliamentApi';
 import type { Billing } from '@/billing/billing';
 import type { KeyValueStorage } from './keyValueStorage';
+import { useRequiredContext } from './useRequiredContext';
 
 export interface Connectivity {
   getIsOnline(): Promise<boolean>;
@@ -14,4 +17,10 @@ export interface Services {
   billing: Billing;
   connectivity: Connectivity;
   storage: KeyValueStorage;
+}
+
+export const ServicesContext = createContext<Services | null>(null);
+
+export function useServices(): Services {
+  return useRequiredContext(ServicesContext, 'ServicesContext');
 }

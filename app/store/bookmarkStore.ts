@@ -1,7 +1,14 @@
-import type { StateStorage } from 'zustand/middleware';
+import * as v from 'valibot';
+import { useStore } from 'zustand';
 
 import { isNewerRecord, type Member } from '@/model/member/member';
-import { createPersistedStore, type PersistedStore } from './createPersistedStore';
+import {
+  createPersistedStore,
+  type PersistedStore,
+  type UserStorage,
+} from './createPersistedStore';
+import { storedMemberSchema } from './memberSchema';
+import { useStores } from './storesContext';
 
 export interface BookmarkState {
   members: Member[];
@@ -10,17 +17,26 @@ export interface BookmarkState {
   updateMember: (member: Member) => void;
 }
 
-export function createBookmarkStore(storage: StateStorage): PersistedStore<BookmarkState> {
-  return createPersistedStore<BookmarkState>({ name: 'bookmarks', storage }, (set, get) => ({
-    members: [],
-    addBookmark: (member) =>
-      set({ members: [member, ...get().members.filter(({ id }) => id !== member.id)] }),
-    removeBookmark: (memberId) =>
-      set({ members: get().members.filter(({ id }) => id !== memberId) }),
-    updateMember: (member) => {
-      const { members } = get();
-      if (!members.some((saved) => isNewerRecord(member, saved))) return;
-      set({ members: members.map((saved) => (saved.id === member.id ? member : saved)) });
-    },
-  }));
+const schema = v.object({ members: v.array(storedMemberSchema) });
+
+export function createBookmarkStore(storage: UserStorage): PersistedStore<BookmarkState> {
+  return createPersistedStore<BookmarkState>(
+    { name: 'bookmarks', schema, storage },
+    (set, get) => ({
+      members: [],
+      addBookmark: (member) =>
+        set({ members: [member, ...get().members.filter(({ id }) => id !== member.id)] }),
+      removeBookmark: (memberId) =>
+        set({ members: get().members.filter(({ id }) => id !== memberId) }),
+      updateMember: (member) => {
+        const { members } = get();
+        if (!members.some((saved) => isNewerRecord(member, saved))) return;
+        set({ members: members.map((saved) => (saved.id === member.id ? member : saved)) });
+      },
+    }),
+  );
+}
+
+export function useBookmarks(): BookmarkState {
+  return useStore(useStores().bookmarks);
 }

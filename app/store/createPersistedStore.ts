@@ -1,3 +1,4 @@
+import type * as v from 'valibot';
 import { createStore, type Mutate, type StateCreator, type StoreApi } from 'zustand';
 import { createJSONStorage, persist, type StateStorage } from 'zustand/middleware';
 
@@ -8,7 +9,9 @@ type Migration = (state: unknown) => unknown;
 
 interface StoreDefinition {
   name: string;
-  storage: StateStorage;
+  /** The shape of the stored state, after its migrations. */
+  schema: v.GenericSchema;
+  storage: UserStorage;
   /** `migrations[0]` converts version 1 to version 2. Append to this list; never edit an entry. */
   migrations?: Migration[];
 }
@@ -29,3 +32,5 @@ export function createPersistedStore<State>(
     }),
   );
 }
+
+export type UserStorage = StateStorage;

@@ -1,7 +1,14 @@
-import type { StateStorage } from 'zustand/middleware';
+import * as v from 'valibot';
+import { useStore } from 'zustand';
 
 import { isNewerRecord, type Member } from '@/model/member/member';
-import { createPersistedStore, type PersistedStore } from './createPersistedStore';
+import {
+  createPersistedStore,
+  type PersistedStore,
+  type UserStorage,
+} from './createPersistedStore';
+import { storedMemberSchema } from './memberSchema';
+import { useStores } from './storesContext';
 
 export interface MyMp {
   /** A copy of the record, so that Home needs neither the network nor the cache. */
@@ -18,8 +25,14 @@ export interface MyMpState {
   updateMember: (member: Member) => void;
 }
 
-export function createMyMpStore(storage: StateStorage): PersistedStore<MyMpState> {
-  return createPersistedStore<MyMpState>({ name: 'myMp', storage }, (set, get) => ({
+const schema = v.object({
+  myMp: v.nullable(
+    v.object({ member: storedMemberSchema, postcode: v.nullable(v.string()), setAt: v.number() }),
+  ),
+});
+
+export function createMyMpStore(storage: UserStorage): PersistedStore<MyMpState> {
+  return createPersistedStore<MyMpState>({ name: 'myMp', schema, storage }, (set, get) => ({
     myMp: null,
     setMyMp: (member, postcode) => set({ myMp: { member, postcode, setAt: Date.now() } }),
     unsetMyMp: () => set({ myMp: null }),
@@ -29,4 +42,8 @@ export function createMyMpStore(storage: StateStorage): PersistedStore<MyMpState
       if (myMp && isNewerRecord(member, myMp.member)) set({ myMp: { ...myMp, member } });
     },
   }));
+}
+
+export function useMyMp(): MyMpState {
+  return useStore(useStores().myMp);
 }

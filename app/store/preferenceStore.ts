@@ -1,6 +1,12 @@
-import type { StateStorage } from 'zustand/middleware';
+import * as v from 'valibot';
+import { useStore } from 'zustand';
 
-import { createPersistedStore, type PersistedStore } from './createPersistedStore';
+import {
+  createPersistedStore,
+  type PersistedStore,
+  type UserStorage,
+} from './createPersistedStore';
+import { useStores } from './storesContext';
 
 export type AppearancePreference = 'system' | 'light' | 'dark';
 
@@ -9,9 +15,15 @@ export interface PreferenceState {
   setAppearance: (appearance: AppearancePreference) => void;
 }
 
-export function createPreferenceStore(storage: StateStorage): PersistedStore<PreferenceState> {
-  return createPersistedStore<PreferenceState>({ name: 'preferences', storage }, (set) => ({
+const schema = v.object({ appearance: v.picklist(['system', 'light', 'dark']) });
+
+export function createPreferenceStore(storage: UserStorage): PersistedStore<PreferenceState> {
+  return createPersistedStore<PreferenceState>({ name: 'preferences', schema, storage }, (set) => ({
     appearance: 'system',
     setAppearance: (appearance) => set({ appearance }),
   }));
+}
+
+export function usePreferences(): PreferenceState {
+  return useStore(useStores().preferences);
 }

@@ -1,19 +1,21 @@
 import { useMutation } from '@tanstack/react-query';
 
 import { RestoreCancelledError } from '@/billing/restoreCancelledError';
-import { useRuntime } from '@/services/runtime';
+import { useServices } from '@/services/services';
 import { showToast } from '@/services/toast';
+import { useEntitlementStore } from './entitlementStore';
 
 export function useRestorePurchases(onRestored?: () => void): {
   restorePurchases: () => void;
   isRestoring: boolean;
 } {
-  const { billing, stores } = useRuntime();
+  const { billing } = useServices();
+  const { setEntitlement } = useEntitlementStore();
   const { mutate, isPending } = useMutation({
     mutationFn: () => billing.restore(),
     networkMode: 'always',
     onSuccess: (entitlement) => {
-      stores.entitlement.getState().setEntitlement(entitlement);
+      setEntitlement(entitlement);
       if (entitlement.level === 'free') {
         showToast('No purchases were found for this store account.', 'info');
       } else {

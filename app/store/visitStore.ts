@@ -1,7 +1,13 @@
-import type { StateStorage } from 'zustand/middleware';
+import * as v from 'valibot';
+import { useStore } from 'zustand';
 
 import type { Visit } from '@/model/activity/visit';
-import { createPersistedStore, type PersistedStore } from './createPersistedStore';
+import {
+  createPersistedStore,
+  type PersistedStore,
+  type UserStorage,
+} from './createPersistedStore';
+import { useStores } from './storesContext';
 
 const MAX_VISIT_COUNT = 50;
 
@@ -13,8 +19,10 @@ export interface VisitState {
   recordVisit: (memberId: number, visit: Visit) => void;
 }
 
-export function createVisitStore(storage: StateStorage): PersistedStore<VisitState> {
-  return createPersistedStore<VisitState>({ name: 'visits', storage }, (set, get) => ({
+const schema = v.object({ visits: v.array(v.any()) });
+
+export function createVisitStore(storage: UserStorage): PersistedStore<VisitState> {
+  return createPersistedStore<VisitState>({ name: 'visits', schema, storage }, (set, get) => ({
     visits: [],
     getVisit: (memberId) => get().visits.find((entry) => entry.memberId === memberId)?.visit,
     recordVisit: (memberId, visit) => {
@@ -25,4 +33,8 @@ export function createVisitStore(storage: StateStorage): PersistedStore<VisitSta
       set({ visits: [recorded, ...others].slice(0, MAX_VISIT_COUNT) });
     },
   }));
+}
+
+export function useVisits(): VisitState {
+  return useStore(useStores().visits);
 }

@@ -24,8 +24,8 @@ export interface Topic {
 
 /** A single word counts as a subject only if a debate or question was named after it. */
 function getSubjectWeight(words: string[], isInTitle: boolean): number {
-  const isVagueWord = words.length === 1 && (!isInTitle || GENERIC_WORDS.has(words.join()));
-  if (isVagueWord) return 0;
+  const isGenericWord = words.length === 1 && (!isInTitle || GENERIC_WORDS.has(words.join()));
+  if (isGenericWord) return 0;
   return (LENGTH_WEIGHTS[words.length - 1] ?? 0) * (isInTitle ? TITLE_WEIGHT : 1);
 }
 

@@ -3,13 +3,12 @@ import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { type PropsWithChildren, type ReactNode, useLayoutEffect } from 'react';
 import { Appearance, useColorScheme } from 'react-native';
-import { useStore } from 'zustand';
 
-import { useRuntime } from '@/services/runtime';
+import { usePreferences } from '@/store/preferenceStore';
 import { DARK_THEME, LIGHT_THEME, ThemeContext } from './theme';
 
 export function ThemeProvider({ children }: PropsWithChildren): ReactNode {
-  const appearance = useStore(useRuntime().stores.preferences, (state) => state.appearance);
+  const { appearance } = usePreferences();
   const systemScheme = useColorScheme();
   const scheme = appearance === 'system' ? systemScheme : appearance;
   const theme = scheme === 'dark' ? DARK_THEME : LIGHT_THEME;

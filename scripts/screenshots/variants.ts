@@ -1,6 +1,6 @@
 import type { Page } from 'playwright-core';
 
-interface Variant {
+export interface Variant {
   name: string;
   width: number;
   height: number;

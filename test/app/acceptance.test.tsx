@@ -2,14 +2,8 @@ import { screen } from '@testing-library/react-native';
 import { openBrowserAsync } from 'expo-web-browser';
 
 import { SAMPLE_MEMBER_IDS } from '../fakes/parliament/sampleMemberIds';
-import {
-  getCardLabels,
-  goBack,
-  pressControl,
-  queryControls,
-  readWholeList,
-  searchFor,
-} from '../support/actions';
+import { goBack, pressControl, queryControls, searchFor } from '../support/actions';
+import { getCardLabels, readWholeList } from '../support/lists';
 import { device } from '../support/testDevice';
 
 const OPEN_SPEECH = /^Speech.*Rural Bus Services/;

@@ -3,7 +3,7 @@ import { AccessibilityInfo } from 'react-native';
 
 import { pressControl, searchFor } from '../support/actions';
 import { device } from '../support/testDevice';
-import { tourEveryScreen } from '../support/tour';
+import { visitAllScreens } from '../support/visitAllScreens';
 
 const CONTROL_ROLES = ['button', 'link', 'tab', 'radio', 'switch'];
 
@@ -30,7 +30,7 @@ function describeControl(node) {
 it('gives every control on every screen a role and a name', async () => {
   const controls = [];
 
-  await tourEveryScreen(() => {
+  await visitAllScreens(() => {
     const elements = findElements(
       (props) => props.onClick ?? props.onPress ?? props.onChange ?? props.onChangeText,
     );
@@ -48,7 +48,7 @@ it('gives every control on every screen a role and a name', async () => {
 it('lets the text on every screen scale', async () => {
   const fixedTexts = [];
 
-  await tourEveryScreen(() =>
+  await visitAllScreens(() =>
     fixedTexts.push(...findElements((props) => props.allowFontScaling === false).map(getText)),
   );
 

@@ -2,13 +2,8 @@ import { screen } from '@testing-library/react-native';
 
 import { buildQuestion, buildSpeech } from '../fakes/parliament/builders';
 import { MINISTER_IDS } from '../fakes/parliament/sampleMemberIds';
-import {
-  getCardLabels,
-  pressControl,
-  queryControls,
-  readWholeList,
-  submitText,
-} from '../support/actions';
+import { pressControl, queryControls, submitText } from '../support/actions';
+import { getCardLabels, readWholeList } from '../support/lists';
 import { REQUESTS, SERVER_ERROR } from '../support/requests';
 import { device } from '../support/testDevice';
 

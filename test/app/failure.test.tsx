@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { getCardLabels, pressControl, pullToRefresh, queryControls } from '../support/actions';
+import { pressControl, queryControls } from '../support/actions';
+import { getCardLabels, pullToRefresh } from '../support/lists';
 import { REQUESTS, SERVER_ERROR } from '../support/requests';
 import { device } from '../support/testDevice';
 import { advanceTime } from '../support/time';

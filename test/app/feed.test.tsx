@@ -3,14 +3,8 @@ import { openBrowserAsync } from 'expo-web-browser';
 
 import { buildDivision, buildSpeech } from '../fakes/parliament/builders';
 import { SAMPLE_MEMBER_IDS } from '../fakes/parliament/sampleMemberIds';
-import {
-  getCardLabels,
-  pressControl,
-  pullToRefresh,
-  readWholeList,
-  scrollTo,
-  searchFor,
-} from '../support/actions';
+import { pressControl, searchFor } from '../support/actions';
+import { getCardLabels, pullToRefresh, readWholeList, scrollTo } from '../support/lists';
 import { REQUESTS } from '../support/requests';
 import { device } from '../support/testDevice';
 import { advanceTime, HOUR_MS } from '../support/time';
@@ -263,7 +257,7 @@ describe('a quiet period', () => {
     await device.launchProfile();
     await device.setIsOnline(false);
 
-    await device.returnAfter(72 * HOUR_MS);
+    await device.resumeFromBackground(72 * HOUR_MS);
 
     expect(screen.queryByText(/last sat/)).toBeNull();
   });

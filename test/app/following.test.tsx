@@ -2,7 +2,8 @@ import { screen } from '@testing-library/react-native';
 
 import { buildDivision, buildSpeech } from '../fakes/parliament/builders';
 import { SAMPLE_MEMBER_IDS } from '../fakes/parliament/sampleMemberIds';
-import { getCardLabels, goBack, pressControl, queryControls, setMyMp } from '../support/actions';
+import { goBack, pressControl, queryControls, setMyMp } from '../support/actions';
+import { getCardLabels } from '../support/lists';
 import { device } from '../support/testDevice';
 import { DAY_MS } from '../support/time';
 

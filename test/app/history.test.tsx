@@ -2,7 +2,8 @@ import { screen } from '@testing-library/react-native';
 
 import { buildDivision, buildQuestion, buildSpeech } from '../fakes/parliament/builders';
 import { SAMPLE_MEMBER_IDS } from '../fakes/parliament/sampleMemberIds';
-import { pressControl, readWholeList } from '../support/actions';
+import { pressControl } from '../support/actions';
+import { readWholeList } from '../support/lists';
 import { device } from '../support/testDevice';
 
 const { veteran: memberId } = SAMPLE_MEMBER_IDS;

@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { SAMPLE_MEMBER_IDS } from '../fakes/parliament/sampleMemberIds';
-import { goBack, pressControl, readWholeList } from '../support/actions';
+import { goBack, pressControl } from '../support/actions';
+import { readWholeList } from '../support/lists';
 import { REQUESTS, SERVER_ERROR } from '../support/requests';
 import { device } from '../support/testDevice';
 

@@ -3,14 +3,8 @@ import { screen } from '@testing-library/react-native';
 import { endService, getMemberRecord, vacateAllSeats } from '../fakes/parliament/membership';
 import { SAMPLE_MEMBER_IDS } from '../fakes/parliament/sampleMemberIds';
 import { SAMPLE_POSTCODES } from '../fakes/parliament/samplePostcodes';
-import {
-  getCardLabels,
-  goBack,
-  pressControl,
-  queryControls,
-  searchFor,
-  setMyMp,
-} from '../support/actions';
+import { goBack, pressControl, queryControls, searchFor, setMyMp } from '../support/actions';
+import { getCardLabels } from '../support/lists';
 import { REQUESTS, SERVER_ERROR } from '../support/requests';
 import { device } from '../support/testDevice';
 import { advanceTime, DAY_MS } from '../support/time';

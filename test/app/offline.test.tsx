@@ -1,14 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildSpeech } from '../fakes/parliament/builders';
-import {
-  getCardLabels,
-  pressControl,
-  queryControls,
-  readWholeList,
-  searchFor,
-  setMyMp,
-} from '../support/actions';
+import { pressControl, queryControls, searchFor, setMyMp } from '../support/actions';
+import { getCardLabels, readWholeList } from '../support/lists';
 import { REQUESTS } from '../support/requests';
 import { device } from '../support/testDevice';
 import { DAY_MS, HOUR_MS } from '../support/time';
@@ -124,7 +118,7 @@ describe('the cache', () => {
   it('refreshes what is stale on returning to the foreground', async () => {
     device.parliament.dataset.speeches.push(buildSpeech({ title: 'Village Halls' }));
 
-    await device.returnAfter(7 * HOUR_MS);
+    await device.resumeFromBackground(7 * HOUR_MS);
 
     expect(getCardLabels()[0]).toContain('Village Halls');
   });

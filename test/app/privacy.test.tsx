@@ -1,11 +1,11 @@
 import { REQUESTS } from '../support/requests';
 import { device } from '../support/testDevice';
-import { tourEveryScreen } from '../support/tour';
+import { visitAllScreens } from '../support/visitAllScreens';
 
 const POSTCODE = /NW9[^a-z]*4ZZ/i;
 
 describe('across a tour of every screen', () => {
-  beforeEach(() => tourEveryScreen(() => undefined));
+  beforeEach(() => visitAllScreens(() => undefined));
 
   it('contacts only parliament.uk, over HTTPS', () => {
     const urls = device.getRequestUrls();

@@ -3,7 +3,7 @@ import { registerRootComponent } from 'expo';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 
 import '../../index';
-import { settleApp } from '../support/time';
+import { flushPendingWork } from '../support/time';
 
 jest.mock('expo', () => ({ ...jest.requireActual('expo'), registerRootComponent: jest.fn() }));
 jest.mock('expo-network', () => ({
@@ -24,7 +24,7 @@ beforeEach(() => {
 it('starts where no store exists', async () => {
   render(<Root />);
 
-  await settleApp();
+  await flushPendingWork();
 
   expect(screen.getByText('Find your MP')).toBeOnTheScreen();
 });
@@ -33,7 +33,7 @@ it('holds the splash screen until the stored state is ready', async () => {
   render(<Root />);
   expect(hideSplashScreen).not.toHaveBeenCalled();
 
-  await settleApp();
+  await flushPendingWork();
 
   expect(hideSplashScreen).toHaveBeenCalled();
 });

@@ -5,7 +5,8 @@ import { Linking } from 'react-native';
 
 import { getMemberRecord } from '../fakes/parliament/membership';
 import { SAMPLE_MEMBER_IDS } from '../fakes/parliament/sampleMemberIds';
-import { getCardLabels, pressControl, queryControls, scrollTo } from '../support/actions';
+import { pressControl, queryControls } from '../support/actions';
+import { getCardLabels, scrollTo } from '../support/lists';
 import { REQUESTS, SERVER_ERROR } from '../support/requests';
 import { device } from '../support/testDevice';
 

@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildSpeech } from '../fakes/parliament/builders';
-import { getCardLabels, pressControl, queryControls } from '../support/actions';
+import { pressControl, queryControls } from '../support/actions';
+import { getCardLabels } from '../support/lists';
 import { device } from '../support/testDevice';
 import { advanceTime, DAY_MS, HOUR_MS } from '../support/time';
 
@@ -217,7 +218,7 @@ describe('an unreachable store', () => {
     expect(screen.getByText(STORE_TOAST)).toBeOnTheScreen();
     await advanceTime(10_000);
 
-    await device.returnAfter(HOUR_MS);
+    await device.resumeFromBackground(HOUR_MS);
 
     expect(screen.queryByText(STORE_TOAST)).toBeNull();
   });
@@ -228,7 +229,7 @@ describe('an unreachable store', () => {
     await openSpeech();
     device.store.setBehavior('normal');
 
-    await device.returnAfter(HOUR_MS);
+    await device.resumeFromBackground(HOUR_MS);
 
     expect(isSpeechUnlocked()).toBe(true);
   });

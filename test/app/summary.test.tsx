@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { getCardLabels, pressControl } from '../support/actions';
+import { pressControl } from '../support/actions';
+import { getCardLabels } from '../support/lists';
 import { REQUESTS, SERVER_ERROR } from '../support/requests';
 import { device } from '../support/testDevice';
 import { DAY_MS } from '../support/time';

@@ -2,16 +2,8 @@ import { screen } from '@testing-library/react-native';
 
 import { buildDivision } from '../fakes/parliament/builders';
 import { SAMPLE_MEMBER_IDS } from '../fakes/parliament/sampleMemberIds';
-import {
-  getCardLabels,
-  pressControl,
-  queryControls,
-  readWholeList,
-  scrollTo,
-  setMyMp,
-  submitText,
-  typeText,
-} from '../support/actions';
+import { pressControl, queryControls, setMyMp, submitText, typeText } from '../support/actions';
+import { getCardLabels, readWholeList, scrollTo } from '../support/lists';
 import { REQUESTS, SERVER_ERROR } from '../support/requests';
 import { device } from '../support/testDevice';
 import { advanceTime } from '../support/time';

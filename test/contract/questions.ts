@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import * as v from 'valibot';
 
 import { removeDuplicates } from '@/api/collections';
-import type { QuestionItem } from '@/model/activity/activity';
+import type { QuestionItem } from '@/model/activity/question';
 import { getPlainText } from '@/model/text/markup';
 import { getParameter, sliceRows } from '../unit/api/stubApi';
 import { readRecordings, readSingleAndBulk } from './recordings';

@@ -5,5 +5,10 @@ import './votes';
 import './speeches';
 import './questions';
 import './bills';
+import './lookup';
+import './interests';
+import './debates';
+import './voteSubjects';
+import './voteNotes';
 // Last, because it checks the requests that the other suites made.
 import './requests';

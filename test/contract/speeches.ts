@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import * as v from 'valibot';
 
 import { sortDescending } from '@/api/collections';
-import type { SpeechItem } from '@/model/activity/activity';
+import type { SpeechItem } from '@/model/activity/speech';
 import { getPlainText } from '@/model/text/markup';
 import { getParameter, sliceRows } from '../unit/api/stubApi';
 import { readRecordings } from './recordings';

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import * as v from 'valibot';
 
-import type { VoteItem } from '@/model/activity/activity';
+import type { VoteItem } from '@/model/activity/vote';
 import { getVoteKind } from '@/model/activity/voteNote';
 import { getParameter, sliceRows } from '../unit/api/stubApi';
 import { readRecordings } from './recordings';

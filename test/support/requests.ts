@@ -10,9 +10,9 @@ export const REQUESTS = {
   questions: /writtenquestions\/questions\?/,
   questionDetail: /writtenquestions\/questions\/\d+/,
   bills: /Bills\?/,
-  billStages: /Stages/,
+  billStages: /Stages\?/,
   roles: /Biography/,
-  interests: /RegisteredInterests/,
+  interests: /Interests\b/,
   contact: /Contact$/,
 };
 

@@ -10,7 +10,7 @@ import {
   type FakeParliament,
 } from '../fakes/parliament/createFakeParliament';
 import { SAMPLE_MEMBER_IDS } from '../fakes/parliament/sampleMemberIds';
-import { advanceTime, settleApp } from './time';
+import { advanceTime, flushPendingWork } from './time';
 
 /** A phone with the app installed. Its storage and store account outlive a relaunch. */
 export interface TestDevice {
@@ -25,7 +25,7 @@ export interface TestDevice {
   openLink(url: string): Promise<void>;
   setIsOnline(isOnline: boolean): Promise<void>;
   /** Leaves the app in the background for `durationMs`, during which no timer runs. */
-  returnAfter(durationMs: number): Promise<void>;
+  resumeFromBackground(durationMs: number): Promise<void>;
   /** The requests whose URL matches `pattern`, in order. */
   getRequestUrls(pattern?: RegExp): string[];
 }
@@ -68,7 +68,7 @@ function createTestDevice(): TestDevice {
       jest.mocked(Linking.getInitialURL).mockResolvedValue(url ?? null);
       render(<App services={services} />);
       isRunning = true;
-      await settleApp();
+      await flushPendingWork();
     },
     launchProfile: (memberId = SAMPLE_MEMBER_IDS.main) => device.launchApp(`app://mp/${memberId}`),
     closeApp() {
@@ -77,14 +77,14 @@ function createTestDevice(): TestDevice {
     },
     async openLink(url) {
       links.emit({ url });
-      await settleApp();
+      await flushPendingWork();
     },
     async setIsOnline(isOnline) {
       parliament.setCondition(isOnline ? 'normal' : 'offline');
       act(() => connectivity.setIsOnline(isOnline));
-      await settleApp();
+      await flushPendingWork();
     },
-    async returnAfter(durationMs) {
+    async resumeFromBackground(durationMs) {
       appStates.emit('background');
       jest.setSystemTime(Date.now() + durationMs);
       appStates.emit('active');

@@ -3,17 +3,14 @@ import type { ReactNode } from 'react';
 import { Note } from '@/components/primitives/Note';
 import { countDaysBetween, getUkDate } from '@/model/dates/calendarDate';
 import { formatLongDate } from '@/model/dates/formatDate';
-import { useResource } from '@/queries/useResource';
+import { useLastSittingDate } from '@/queries/useLastSittingDate';
 import { useToday } from '@/services/useToday';
 
 const MAX_USUAL_BREAK_DAYS = 7;
 
-export function QuietPeriodNote({ isFetchEnabled }: { isFetchEnabled: boolean }): ReactNode {
+export function RecessNote({ isFetchEnabled }: { isFetchEnabled: boolean }): ReactNode {
   const today = useToday();
-  const { data: lastSittingDate, fetchedAt } = useResource(
-    (resources) => resources.lastSittingDate(),
-    isFetchEnabled,
-  );
+  const { data: lastSittingDate, fetchedAt } = useLastSittingDate({ isFetchEnabled });
   if (!lastSittingDate || fetchedAt === null) return null;
 
   // The Commons may have sat since an old copy of the date was saved.

@@ -5,9 +5,9 @@ import { createVisit, type Visit } from '@/model/activity/visit';
 import { addCalendarDays } from '@/model/dates/calendarDate';
 import type { Member } from '@/model/member/member';
 import { useActivitySources } from '@/queries/feed/useActivitySources';
-import { useResource } from '@/queries/useResource';
-import { useRuntime } from '@/services/runtime';
+import { useLastSittingDate } from '@/queries/useLastSittingDate';
 import { useToday } from '@/services/useToday';
+import { useStores } from '@/store/storesContext';
 
 /**
  * Loads the last 90 days of every source, whichever chip is selected, so that chips, the Summary
@@ -17,11 +17,11 @@ export function useRecentActivity(
   member: Member,
   canFetchOlderPages: boolean,
 ): { previousVisit: Visit | undefined; refreshActivity: () => Promise<unknown> } {
-  const { visits } = useRuntime().stores;
+  const { visits } = useStores();
   const cutoffDate = addCalendarDays(useToday(), -FREE_WINDOW_DAYS);
   const fetchPolicy = canFetchOlderPages ? 'allPages' : 'newestPage';
   const sources = useActivitySources(member, () => ({ cutoffDate, fetchPolicy }));
-  const lastSitting = useResource((resources) => resources.lastSittingDate(), false);
+  const lastSitting = useLastSittingDate({ isFetchEnabled: false });
   const [previousVisit] = useState(() => visits.getState().getVisit(member.id));
 
   useEffect(() => {

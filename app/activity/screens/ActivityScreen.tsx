@@ -1,6 +1,6 @@
 import { type ReactNode, useState } from 'react';
 
-import { QuietPeriodNote } from '@/activity/components/RecessNote';
+import { RecessNote } from '@/activity/components/RecessNote';
 import { useRecentActivity } from '@/activity/hooks/useRecentActivity';
 import { ActivityCard } from '@/components/feed/ActivityCard';
 import { FeedFooter } from '@/components/feed/FeedFooter';
@@ -91,7 +91,7 @@ export function ActivityScreen(): ReactNode {
             {filter === 'question' && (
               <Note text="These are written questions. Questions asked aloud are under Speeches." />
             )}
-            {member.status === 'current' && <QuietPeriodNote isFetchEnabled={hasFirstActivity} />}
+            {member.status === 'current' && <RecessNote isFetchEnabled={hasFirstActivity} />}
           </Stack>
           <SourceFailures sources={feed.sources} page="newest" />
         </>

@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 
+import type { ActivityPageRequest } from '@/api/activityApi';
 import { removeDuplicates, sortDescending } from '@/api/collections';
 import { type Client, HOSTS } from '@/api/http/client';
 import type { Query } from '@/api/http/fetchJson';
@@ -16,9 +17,8 @@ import {
   timestamp,
 } from '@/api/http/schemas';
 import { createPage, getPageRange } from '@/api/pageRange';
-import type { ActivityPageRequest } from '@/api/parliamentApi';
-import type { ActivityPage, BillItem } from '@/model/activity/activity';
-import type { BillDetail, BillStage, BillType } from '@/model/activity/activityDetail';
+import type { ActivityPage } from '@/model/activity/activity';
+import type { BillDetail, BillItem, BillStage, BillType } from '@/model/activity/bill';
 import { getBillUrl } from '@/model/recordUrls';
 import { NOT_RECORDED } from '@/model/text/messages';
 

@@ -1,50 +1,24 @@
 import * as v from 'valibot';
 
+import type { ActivityPageRequest } from '@/api/activityApi';
 import { sortDescending } from '@/api/collections';
 import { type Client, HOSTS, prefixQuery } from '@/api/http/client';
 import type { Query } from '@/api/http/fetchJson';
 import { fetchRowsBackTo, type PagedList } from '@/api/http/paging';
-import {
-  createRowListSchema,
-  optionalNumber,
-  optionalRawText,
-  optionalText,
-  requiredDate,
-  requiredText,
-} from '@/api/http/schemas';
-import { createListExcerpt, createMarkupExcerpt } from '@/api/listExcerpts';
+import { createRowListSchema } from '@/api/http/schemas';
 import { createPage, getPageRange } from '@/api/pageRange';
-import type { ActivityPageRequest } from '@/api/parliamentApi';
-import type { ActivityPage, SpeechItem } from '@/model/activity/activity';
+import type { ActivityPage } from '@/model/activity/activity';
 import { getLaterDate } from '@/model/dates/calendarDate';
-import { getMemberPageUrl, getSpeechUrl } from '@/model/recordUrls';
-import { NOT_RECORDED } from '@/model/text/messages';
 import { getRequiredWords } from '@/model/text/textSearch';
+import { type Contribution, contributionSchema, toSpeechItem } from './speechItem';
 
 const BATCH_SIZE = 50;
-
-const contributionSchema = v.object({
-  ContributionExtId: requiredText,
-  MemberId: v.number(),
-  House: v.string(),
-  SittingDate: requiredDate,
-  Timecode: optionalText,
-  Section: optionalText,
-  DebateSection: optionalText,
-  DebateSectionExtId: optionalText,
-  DebateSectionOrder: optionalNumber,
-  OrderInDebateSection: optionalNumber,
-  ContributionText: optionalRawText,
-  ContributionTextFull: optionalRawText,
-});
 
 const searchSchema = v.object({
   Results: createRowListSchema(contributionSchema),
   TotalResultCount: v.number(),
   SearchTerms: v.nullish(v.array(v.unknown()), []),
 });
-
-type Contribution = v.InferOutput<typeof contributionSchema>;
 
 export async function getSpeechPage(
   client: Client,
@@ -106,32 +80,4 @@ function sortContributions(rows: Contribution[]): Contribution[] {
     row.Timecode ?? '',
     row.ContributionExtId,
   ]);
-}
-
-function toSpeechItem(row: Contribution): SpeechItem {
-  const fullText = row.ContributionTextFull;
-  const excerpt = fullText
-    ? createMarkupExcerpt(fullText)
-    : createListExcerpt(row.ContributionText ?? '');
-  return {
-    type: 'speech',
-    id: `speech-${row.ContributionExtId}`,
-    memberId: row.MemberId,
-    date: row.SittingDate,
-    title: row.DebateSection ?? NOT_RECORDED,
-    sourceUrl: getSourceUrl(row),
-    venue: row.Section,
-    excerpt: excerpt ?? NOT_RECORDED,
-    fullText,
-  };
-}
-
-function getSourceUrl(row: Contribution): string {
-  if (!row.DebateSectionExtId) return getMemberPageUrl(row.MemberId, 'contributions');
-  return getSpeechUrl({
-    date: row.SittingDate,
-    debateId: row.DebateSectionExtId,
-    debateTitle: row.DebateSection,
-    contributionId: row.ContributionExtId,
-  });
 }

@@ -7,12 +7,15 @@ export interface Client {
   getPortraitUrl(memberId: number): string;
 }
 
+export type CreateClient = (signal?: AbortSignal) => Client;
+
 export const HOSTS = {
   members: 'members-api.parliament.uk',
   votes: 'commonsvotes-api.parliament.uk',
   hansard: 'hansard-api.parliament.uk',
   questions: 'questions-statements-api.parliament.uk',
   bills: 'bills-api.parliament.uk',
+  interests: 'interests-api.parliament.uk',
 };
 
 /** The Commons Votes and Hansard searches ignore a parameter that lacks this prefix. */

@@ -9,7 +9,7 @@ import {
   optionalText,
 } from '@/api/http/schemas';
 import { type CalendarDate, isCalendarDate } from '@/model/dates/calendarDate';
-import type { Interest, InterestCategory } from '@/model/member/profile';
+import type { Interest, InterestCategory } from '@/model/member/interest';
 import { NOT_RECORDED } from '@/model/text/messages';
 
 const entryFields = { id: v.number(), interest: optionalMultilineText, deletedWhen: optionalText };

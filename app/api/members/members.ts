@@ -9,7 +9,7 @@ import {
   optionalNumber,
   optionalText,
 } from '@/api/http/schemas';
-import type { SearchResult } from '@/api/parliamentApi';
+import type { SearchResult } from '@/api/lookupApi';
 import type { CalendarDate } from '@/model/dates/calendarDate';
 import type { Member, ServicePeriod } from '@/model/member/member';
 import { RequestError } from '@/model/requestError';

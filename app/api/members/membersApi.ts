@@ -4,7 +4,7 @@ import { type Client, HOSTS } from '@/api/http/client';
 import type { JsonRequest } from '@/api/http/fetchJson';
 import { fetchRowsConcurrently, type PagedList } from '@/api/http/paging';
 import { createItemListSchema } from '@/api/http/schemas';
-import { MAX_MATCH_COUNT, type SearchResult } from '@/api/parliamentApi';
+import { MAX_MATCH_COUNT, type SearchResult } from '@/api/lookupApi';
 
 export const COMMONS_HOUSE_ID = 1;
 export const LORDS_HOUSE_ID = 2;

@@ -8,7 +8,7 @@ import {
   optionalNumber,
   optionalText,
 } from '@/api/http/schemas';
-import type { Answer, Attachment, QuestionDetail } from '@/model/activity/activityDetail';
+import type { Answer, Attachment, QuestionDetail } from '@/model/activity/question';
 import { toWebUrl } from '@/model/recordUrls';
 import { NOT_RECORDED } from '@/model/text/messages';
 import { getQuestionState, isCorrected, questionFieldsSchema } from './questionFields';

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 
 import { optionalDate, optionalFlag, optionalRawText, optionalText } from '@/api/http/schemas';
-import type { QuestionState } from '@/model/activity/activity';
+import type { QuestionState } from '@/model/activity/question';
 
 /** The fields that a written question has both in a list and in its detail response. */
 export const questionFieldsSchema = v.object({

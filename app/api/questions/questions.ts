@@ -1,18 +1,12 @@
 import * as v from 'valibot';
 
+import type { ActivityPageRequest } from '@/api/activityApi';
 import { sortDescending } from '@/api/collections';
 import { type Client, HOSTS } from '@/api/http/client';
 import { type DatedRows, fetchRowsConcurrently, type PagedList } from '@/api/http/paging';
-import {
-  createEnvelopeSchema,
-  createRowListSchema,
-  optionalText,
-  requiredDate,
-} from '@/api/http/schemas';
-import { createAnswerExcerpt, createListExcerpt } from '@/api/listExcerpts';
+import { createRowListSchema } from '@/api/http/schemas';
 import { createPage, getPageRange } from '@/api/pageRange';
-import type { ActivityPageRequest } from '@/api/parliamentApi';
-import type { ActivityPage, QuestionItem } from '@/model/activity/activity';
+import type { ActivityPage } from '@/model/activity/activity';
 import {
   addCalendarDays,
   type CalendarDate,
@@ -20,10 +14,8 @@ import {
   getMonth,
   getMonthStart,
 } from '@/model/dates/calendarDate';
-import { getMemberPageUrl, getQuestionUrl } from '@/model/recordUrls';
-import { NOT_RECORDED } from '@/model/text/messages';
 import { collapseWhitespace } from '@/model/text/whitespace';
-import { getQuestionState, questionFieldsSchema } from './questionFields';
+import { type Question, questionSchema, toQuestionItem } from './questionItem';
 
 const BATCH_SIZE = 100;
 const COVERAGE_START_DATE = '2014-01-01';
@@ -32,23 +24,10 @@ const FIRST_WINDOW_MONTH_COUNT = 3;
 /** Every row of a window is fetched, so this bounds the size of a page. */
 const MAX_WINDOW_MONTH_COUNT = 24;
 
-const questionSchema = createEnvelopeSchema(
-  v.object({
-    ...questionFieldsSchema.entries,
-    askingMemberId: v.number(),
-    house: v.string(),
-    dateTabled: requiredDate,
-    uin: optionalText,
-    heading: optionalText,
-  }),
-);
-
 const listSchema = v.object({
   results: createRowListSchema(questionSchema),
   totalResults: v.number(),
 });
-
-type Question = v.InferOutput<typeof questionSchema>;
 
 /** Returns the member's questions that were tabled from `startDate` to `endDate`. */
 type GetWindow = (startDate: CalendarDate, endDate: CalendarDate) => PagedList<Question>;
@@ -155,26 +134,4 @@ function createList(
 // Without the quotes, the source matches any one of the words.
 function toQuotedPhrase(searchText: string): string {
   return `"${collapseWhitespace(searchText.replace(/["“”\\]/g, ' '))}"`;
-}
-
-function toQuestionItem(row: Question): QuestionItem {
-  const department = row.answeringBodyName;
-  return {
-    type: 'question',
-    id: `question-${row.id}`,
-    memberId: row.askingMemberId,
-    date: row.dateTabled,
-    // The source adds the heading a few days after the question is tabled.
-    title: row.heading ?? (department ? `Question to ${department}` : NOT_RECORDED),
-    sourceUrl: row.uin
-      ? getQuestionUrl(row.dateTabled, row.uin)
-      : getMemberPageUrl(row.askingMemberId, 'writtenquestions'),
-    questionId: row.id,
-    uin: row.uin,
-    state: getQuestionState(row),
-    department,
-    excerpt: createListExcerpt(row.questionText ?? '') ?? NOT_RECORDED,
-    answerDate: row.dateAnswered,
-    answerExcerpt: createAnswerExcerpt(row.answerText ?? ''),
-  };
 }

@@ -8,8 +8,8 @@ import {
   optionalColor,
   optionalText,
 } from '@/api/http/schemas';
-import type { MemberVote } from '@/model/activity/activity';
-import type { Voter } from '@/model/activity/activityDetail';
+import type { MemberVote } from '@/model/activity/vote';
+import type { Voter } from '@/model/activity/voter';
 import { NOT_RECORDED } from '@/model/text/messages';
 
 const voterSchema = v.object({

@@ -1,44 +1,20 @@
 import * as v from 'valibot';
 
+import type { ActivityPageRequest } from '@/api/activityApi';
 import { sortDescending } from '@/api/collections';
 import { type Client, HOSTS, prefixQuery } from '@/api/http/client';
 import { createMalformedBodyError, type Query } from '@/api/http/fetchJson';
 import { fetchRowsBackTo, type PagedList } from '@/api/http/paging';
-import {
-  createRowListSchema,
-  getDatePart,
-  optionalNumber,
-  optionalText,
-  type RowList,
-  timestamp,
-} from '@/api/http/schemas';
+import { createRowListSchema, type RowList } from '@/api/http/schemas';
 import { createPage, getPageRange } from '@/api/pageRange';
-import type { ActivityPageRequest } from '@/api/parliamentApi';
-import type { ActivityPage, MemberVote, VoteItem } from '@/model/activity/activity';
-import { getDivisionOutcome } from '@/model/activity/divisionOutcome';
-import { addCalendarDays, type CalendarDate, getLaterDate } from '@/model/dates/calendarDate';
-import { getDivisionUrl } from '@/model/recordUrls';
-import { NOT_RECORDED } from '@/model/text/messages';
+import type { ActivityPage } from '@/model/activity/activity';
+import type { MemberVote, VoteItem } from '@/model/activity/vote';
+import { addCalendarDays, getLaterDate } from '@/model/dates/calendarDate';
 import { collapseWhitespace } from '@/model/text/whitespace';
+import { type Division, divisionSchema, getDivisionDate, toVoteItem } from './voteItem';
 
 // The Commons Votes API caps take at 25 and returns no total count.
 const BATCH_SIZE = 25;
-
-const tellersSchema = v.nullish(v.array(v.object({ MemberId: v.number() })), []);
-
-const divisionSchema = v.object({
-  DivisionId: v.number(),
-  Date: timestamp,
-  Number: optionalNumber,
-  Title: optionalText,
-  FriendlyDescription: optionalText,
-  AyeCount: v.number(),
-  NoCount: v.number(),
-  DoubleMajorityAyeCount: optionalNumber,
-  DoubleMajorityNoCount: optionalNumber,
-  AyeTellers: tellersSchema,
-  NoTellers: tellersSchema,
-});
 
 const votingRecordSchema = v.object({
   MemberId: v.number(),
@@ -49,8 +25,6 @@ const votingRecordSchema = v.object({
 });
 
 const divisionListSchema = createRowListSchema(divisionSchema);
-
-type Division = v.InferOutput<typeof divisionSchema>;
 type VotingRecord = v.InferOutput<typeof votingRecordSchema>;
 
 /** The member's list omits divisions without their vote, so the page joins it to the full list. */
@@ -128,10 +102,6 @@ function createList<Row>(
   };
 }
 
-function getDivisionDate(division: Division): CalendarDate {
-  return getDatePart(division.Date);
-}
-
 function joinVotes(memberId: number, divisions: Division[], records: VotingRecord[]): VoteItem[] {
   const recordsById = new Map(records.map((row) => [row.PublishedDivision.DivisionId, row]));
   const divisionsById = new Map(
@@ -163,28 +133,4 @@ function getMemberVote(memberId: number, division: Division, record?: VotingReco
   }
   if (record?.MemberVotedAye) return record.MemberVotedNo ? 'both' : 'aye';
   return record?.MemberVotedNo ? 'no' : 'notRecorded';
-}
-
-function toVoteItem(memberId: number, division: Division, memberVote: MemberVote): VoteItem {
-  const title = division.Title ?? NOT_RECORDED;
-  const counts = { ayeCount: division.AyeCount, noCount: division.NoCount };
-  return {
-    type: 'vote',
-    id: `vote-${division.DivisionId}`,
-    memberId,
-    date: getDivisionDate(division),
-    title,
-    sourceUrl: getDivisionUrl(division.DivisionId),
-    divisionId: division.DivisionId,
-    divisionNumber: division.Number,
-    ...counts,
-    outcome: getDivisionOutcome({
-      title,
-      ...counts,
-      doubleMajorityAyeCount: division.DoubleMajorityAyeCount,
-      doubleMajorityNoCount: division.DoubleMajorityNoCount,
-    }),
-    memberVote,
-    description: division.FriendlyDescription,
-  };
 }

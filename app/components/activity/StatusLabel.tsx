@@ -1,12 +1,14 @@
 import type { ReactNode } from 'react';
 
 import { DotLabel } from '@/components/primitives/Badge';
-import type { BillItem, DivisionOutcome, QuestionState } from '@/model/activity/activity';
 import {
   BILL_STATUS_LABELS,
   OUTCOME_LABELS,
   QUESTION_STATE_LABELS,
 } from '@/model/activity/activityLabels';
+import type { BillItem } from '@/model/activity/bill';
+import type { QuestionState } from '@/model/activity/question';
+import type { DivisionOutcome } from '@/model/activity/vote';
 import type { ColorToken } from '@/theme/colors';
 import { useTheme } from '@/theme/theme';
 

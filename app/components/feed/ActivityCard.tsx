@@ -6,13 +6,14 @@ import { TallyBar } from '@/components/activity/TallyBar';
 import { AppText } from '@/components/primitives/AppText';
 import { Badge } from '@/components/primitives/Badge';
 import { Row } from '@/components/primitives/Stack';
-import type { ActivityItem, VoteItem } from '@/model/activity/activity';
+import type { ActivityItem } from '@/model/activity/activity';
 import {
   describeBillStage,
   getItemSentences,
   getVoteNote,
   MEMBER_VOTE_LABELS,
 } from '@/model/activity/activityLabels';
+import type { VoteItem } from '@/model/activity/vote';
 import type { Member } from '@/model/member/member';
 import { ItemCard } from './ItemCard';
 

@@ -9,12 +9,12 @@ import { FREE_WINDOW_DAYS } from '@/model/access';
 import { getSourceLimitNotes } from '@/model/activity/sourceLimits';
 import type { Member } from '@/model/member/member';
 import { getKnownPeriods } from '@/model/member/service';
-import { NOTHING_RECORDED } from '@/model/text/messages';
+import { CONNECT_TO_LOOK_UP, NOTHING_RECORDED } from '@/model/text/messages';
 import type { Feed } from '@/queries/feed/useActivityFeed';
-import { useResource } from '@/queries/useResource';
+import { useServicePeriods } from '@/queries/useServicePeriods';
 import { useAccess } from '@/store/useAccess';
 import { FullRecordLinks } from './FullRecordLinks';
-import { nameSources, SourceFailures } from './SourceStatus';
+import { formatSourceNames, SourceFailures } from './SourceStatus';
 
 const FREE_WINDOW = `the last ${FREE_WINDOW_DAYS} days`;
 
@@ -25,7 +25,7 @@ interface Props {
 }
 
 function EmptyMessage({ feed: { sources, hasOlderItems }, searchText }: Props): ReactNode {
-  const names = nameSources(sources, 'or');
+  const names = formatSourceNames(sources, 'or');
   const period = hasOlderItems ? ` in ${FREE_WINDOW}` : '';
   if (searchText !== undefined) {
     return (
@@ -46,7 +46,7 @@ function EmptyMessage({ feed: { sources, hasOlderItems }, searchText }: Props): 
 /** Says why a fully loaded list stops: at the end of the free window, or of the record. */
 function FeedEnd(props: Props): ReactNode {
   const { feed, member, searchText } = props;
-  const history = useResource((resources) => resources.servicePeriods(member.id), false).data;
+  const history = useServicePeriods(member.id, { isFetchEnabled: false }).data;
   const types = feed.sources.map(({ type }) => type);
   const isEmpty = feed.items.length === 0;
   const isComplete = feed.sources.every(({ status }) => status === 'ready');
@@ -75,11 +75,17 @@ function FeedContinuation(props: Props): ReactNode {
 
   const loadingSources = sources.filter(({ status }) => status === 'loading');
   if (loadingSources.length > 0) {
-    const label = `Loading ${nameSources(loadingSources)}`;
+    const label = `Loading ${formatSourceNames(loadingSources)}`;
     return <Skeleton label={label} cardCount={items.length === 0 ? 3 : 1} />;
   }
   if (sources.some(({ status }) => status === 'offline')) {
-    if (items.length === 0) return <OfflineCard />;
+    if (items.length === 0)
+      return (
+        <OfflineCard
+          title={CONNECT_TO_LOOK_UP}
+          onRetry={() => sources.forEach((source) => source.retry())}
+        />
+      );
     return (
       <Note icon="cloud-offline-outline" text="The rest will load when you are back online." />
     );

@@ -41,7 +41,7 @@ export function ItemCard(props: Props): ReactNode {
       edgeColor={colors[ACTIVITY_STYLES[item.type].color]}
       onPress={() => navigation.navigate('ItemDetail', { member, item, searchText })}
     >
-      <Row isSpread canWrap>
+      <Row isSpaceBetween canWrap>
         <Row>
           <TypeBadge type={item.type} />
           {isNew && <Badge label="New" color="onBrand" background="brand" />}

@@ -9,7 +9,7 @@ import { joinWords } from '@/model/text/formatText';
 import type { ActivitySource } from '@/queries/feed/useActivitySources';
 
 /** "votes and speeches" */
-export function nameSources(sources: SourceData[], conjunction?: 'or'): string {
+export function formatSourceNames(sources: SourceData[], conjunction?: 'or'): string {
   return joinWords(
     sources.map(({ type }) => TYPE_LABELS[type].plural.toLowerCase()),
     conjunction,
@@ -28,7 +28,9 @@ export function SourceFailures({ sources, page }: Props & { page: 'newest' | 'ol
         <RetryCard
           key={source.type}
           subject={
-            page === 'older' ? `Older ${nameSources([source])}` : TYPE_LABELS[source.type].plural
+            page === 'older'
+              ? `Older ${formatSourceNames([source])}`
+              : TYPE_LABELS[source.type].plural
           }
           error={source.failure.error}
           hasSavedData={page === 'newest' && source.coverage !== null}
@@ -43,14 +45,14 @@ export function SourceProgress({ sources }: Props): ReactNode {
   const missingSources = sources.filter(({ coverage }) => !coverage);
   const loadingSources = missingSources.filter(({ status }) => status === 'loading');
   if (loadingSources.length > 0) {
-    return <Note icon="hourglass-outline" text={`Loading ${nameSources(loadingSources)}…`} />;
+    return <Note icon="hourglass-outline" text={`Loading ${formatSourceNames(loadingSources)}…`} />;
   }
   const fetchedAt = getOldestFetchTime(sources);
   if (fetchedAt === null) return null;
 
   const unsavedSources = missingSources.filter(({ status }) => status === 'offline');
   if (unsavedSources.length > 0) {
-    const text = `Not saved on this device: ${nameSources(unsavedSources)}.`;
+    const text = `Not saved on this device: ${formatSourceNames(unsavedSources)}.`;
     return <Note icon="cloud-offline-outline" text={text} />;
   }
   return <Note icon="time-outline" text={`Updated ${formatTimestamp(fetchedAt)}`} />;

@@ -18,18 +18,18 @@ export function Stack({ gap, isFlexible, style, ...viewProps }: Props): ReactNod
 
 interface RowProps extends Props {
   /** Pushes the first and last children apart. */
-  isSpread?: boolean;
+  isSpaceBetween?: boolean;
   /** Continues on a new line when large text leaves no room. */
   canWrap?: boolean;
 }
 
 /** Lays children out side by side, centred vertically. */
-export function Row({ gap = 'sm', isSpread, canWrap, style, ...props }: RowProps): ReactNode {
+export function Row({ gap = 'sm', isSpaceBetween, canWrap, style, ...props }: RowProps): ReactNode {
   return (
     <Stack
       {...props}
       gap={gap}
-      style={[styles.row, isSpread && styles.spread, canWrap && styles.wrap, style]}
+      style={[styles.row, isSpaceBetween && styles.spaceBetween, canWrap && styles.wrap, style]}
     />
   );
 }
@@ -37,6 +37,6 @@ export function Row({ gap = 'sm', isSpread, canWrap, style, ...props }: RowProps
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   row: { flexDirection: 'row', alignItems: 'center' },
-  spread: { justifyContent: 'space-between' },
+  spaceBetween: { justifyContent: 'space-between' },
   wrap: { flexWrap: 'wrap', rowGap: SPACING.xs },
 });

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, Switch, useWindowDimensions } from 'react-native';
-import { useStore } from 'zustand';
 
 import { AppText } from '@/components/primitives/AppText';
 import { Badge, DotLabel } from '@/components/primitives/Badge';
@@ -8,7 +7,8 @@ import { Card, Divider } from '@/components/primitives/Card';
 import { Row, Stack } from '@/components/primitives/Stack';
 import { describeMemberStatus, type Member } from '@/model/member/member';
 import { NOT_RECORDED } from '@/model/text/messages';
-import { useRuntime } from '@/services/runtime';
+import { useMyMp } from '@/store/myMpStore';
+import { useRecentLookups } from '@/store/recentLookupStore';
 import { layoutStyles } from '@/theme/layoutStyles';
 import { MIN_TOUCH_SIZE, SPACING } from '@/theme/metrics';
 import { useTheme } from '@/theme/theme';
@@ -20,15 +20,15 @@ const TITLE_CHARACTER_WIDTH = 12.5;
 const MIN_LINE_LENGTH = 12;
 
 function MyMpSwitch({ member }: { member: Member }): ReactNode {
-  const { stores } = useRuntime();
+  const { lookups } = useRecentLookups();
   const { colors } = useTheme();
-  const { myMp, setMyMp, unsetMyMp } = useStore(stores.myMp);
+  const { myMp, setMyMp, unsetMyMp } = useMyMp();
 
   function changeMyMp(isMyMp: boolean): void {
     if (!isMyMp) return unsetMyMp();
-    const postcodeLookup = stores.recentLookups
-      .getState()
-      .lookups.find(({ kind, memberId }) => kind === 'postcode' && memberId === member.id);
+    const postcodeLookup = lookups.find(
+      ({ kind, memberId }) => kind === 'postcode' && memberId === member.id,
+    );
     setMyMp(member, postcodeLookup?.query ?? null);
   }
 

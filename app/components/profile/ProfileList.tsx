@@ -1,4 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native';
+import { onlineManager } from '@tanstack/react-query';
 import { type ReactNode, useCallback, useState } from 'react';
 import { RefreshControl } from 'react-native';
 
@@ -7,7 +8,6 @@ import { Banner } from '@/components/primitives/Note';
 import { OfflineBanner } from '@/components/states/OfflineBanner';
 import { RetryCard } from '@/components/states/RetryCard';
 import { showToast } from '@/services/toast';
-import { useIsOnline } from '@/services/useIsOnline';
 import { useTheme } from '@/theme/theme';
 import { ProfileHeader } from './ProfileHeader';
 import { useProfile } from './useProfile';
@@ -29,7 +29,6 @@ export function ProfileList<Item>({
 }: Props<Item>): ReactNode {
   const { member, memberState, vacantSeatName, setIsHeaderVisible } = useProfile();
   const { colors } = useTheme();
-  const isOnline = useIsOnline();
   const [isRefreshing, setIsRefreshing] = useState(false);
   const [isNameVisible, setIsNameVisible] = useState(true);
 
@@ -39,10 +38,11 @@ export function ProfileList<Item>({
   );
 
   async function refreshProfile(): Promise<void> {
-    if (!isOnline) return showToast('You are offline, so this cannot be refreshed.', 'info');
     setIsRefreshing(true);
     await Promise.all([onRefresh(), memberState.refetch()]);
     setIsRefreshing(false);
+    if (!onlineManager.isOnline())
+      showToast('You are offline, so this cannot be refreshed.', 'info');
   }
 
   return (
@@ -53,7 +53,7 @@ export function ProfileList<Item>({
       }
       refreshControl={
         <RefreshControl
-          refreshing={isRefreshing && isOnline}
+          refreshing={isRefreshing}
           onRefresh={refreshProfile}
           tintColor={colors.textSecondary}
           colors={[colors.brand]}

@@ -1,7 +1,8 @@
-import { createContext, use } from 'react';
+import { createContext } from 'react';
 
 import type { Member } from '@/model/member/member';
 import type { ResourceState } from '@/queries/useResource';
+import { useRequiredContext } from '@/services/useRequiredContext';
 
 /** What the profile's tabs share. */
 export interface Profile {
@@ -16,7 +17,5 @@ export interface Profile {
 export const ProfileContext = createContext<Profile | null>(null);
 
 export function useProfile(): Profile {
-  const profile = use(ProfileContext);
-  if (!profile) throw new Error('useProfile was called outside ProfileContext');
-  return profile;
+  return useRequiredContext(ProfileContext, 'ProfileContext');
 }

@@ -3,9 +3,10 @@ import { useMutation } from '@tanstack/react-query';
 import type { ActivityItem } from '@/model/activity/activity';
 import { createDraftUrl, getPreferredEmail } from '@/model/member/emailDraft';
 import type { Member } from '@/model/member/member';
-import { createCachedQuery } from '@/queries/cache/cachedQuery';
+import { useQueryRuntime } from '@/queries/queryRuntime';
+import { createResourceQuery } from '@/queries/resource';
+import { defineContactDetails } from '@/queries/useContactDetails';
 import { openEmailApp } from '@/services/deviceActions';
-import { useRuntime } from '@/services/runtime';
 import { showToast } from '@/services/toast';
 
 /** Opens an email draft, about `item` if one is given. */
@@ -13,14 +14,12 @@ export function useWriteToMember(
   member: Member,
   item?: ActivityItem,
 ): { writeToMember: () => void; isPreparing: boolean } {
-  const { cache, queryClient, resources } = useRuntime();
+  const runtime = useQueryRuntime();
   const { mutate, isPending } = useMutation({
-    networkMode: 'always',
     mutationFn: () =>
-      queryClient.ensureQueryData({
-        ...createCachedQuery(cache, resources.contactDetails(member.id)),
-        networkMode: 'always',
-      }),
+      runtime.queryClient.ensureQueryData(
+        createResourceQuery(runtime, defineContactDetails(member.id)),
+      ),
     onSuccess: (details) => {
       const address = getPreferredEmail(details);
       if (address) openEmailApp(createDraftUrl(address, member, item), address);

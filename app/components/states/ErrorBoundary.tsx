@@ -4,13 +4,13 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { Button } from '@/components/primitives/Button';
 import { ScrollScreen } from '@/components/primitives/ScrollScreen';
-import { clearSavedData, useRuntime } from '@/services/runtime';
+import { clearSavedData, useQueryRuntime } from '@/queries/queryRuntime';
 import { SPACING } from '@/theme/metrics';
 import { createStyleHook } from '@/theme/theme';
 import { MessageCard } from './MessageCard';
 
 function RecoveryScreen({ onRestart }: { onRestart: () => void }): ReactNode {
-  const runtime = useRuntime();
+  const runtime = useQueryRuntime();
   const styles = useStyles();
   return (
     <SafeAreaView edges={['top']} style={styles.screen}>

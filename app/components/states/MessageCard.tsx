@@ -2,9 +2,9 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/primitives/AppText';
+import { Button } from '@/components/primitives/Button';
 import { Card } from '@/components/primitives/Card';
 import { Icon, type IconName } from '@/components/primitives/Icon';
-import { CONNECT_TO_LOOK_UP } from '@/model/text/messages';
 import { layoutStyles } from '@/theme/layoutStyles';
 import { RADIUS, SPACING } from '@/theme/metrics';
 import { createStyleHook } from '@/theme/theme';
@@ -36,13 +36,21 @@ export function MessageCard({ icon, title, detail, children }: Props): ReactNode
   );
 }
 
-export function OfflineCard(): ReactNode {
+interface OfflineCardProps {
+  /** Names what is missing. */
+  title: string;
+  onRetry: () => void;
+}
+
+export function OfflineCard({ title, onRetry }: OfflineCardProps): ReactNode {
   return (
     <MessageCard
       icon="cloud-offline-outline"
-      title={CONNECT_TO_LOOK_UP}
+      title={title}
       detail="This is not saved on your device. It will load when you are back online."
-    />
+    >
+      <Button variant="tinted" icon="refresh" label="Try again" onPress={onRetry} />
+    </MessageCard>
   );
 }
 

@@ -9,15 +9,22 @@ interface Props {
   /** The resource as the subject of a sentence: "Interests". */
   subject: string;
   skeleton?: ReactNode;
+  /** Defaults to a sentence that names `subject`. */
+  offlineTitle?: string;
 }
 
 /** Shows every state of a resource but its content. */
-export function ResourceStatus({ state, subject, skeleton }: Props): ReactNode {
+export function ResourceStatus({
+  state,
+  subject,
+  skeleton,
+  offlineTitle = `Connect to the internet to load ${subject.charAt(0).toLowerCase()}${subject.slice(1)}.`,
+}: Props): ReactNode {
   switch (state.status) {
     case 'loading':
       return skeleton;
     case 'offline':
-      return <OfflineCard />;
+      return <OfflineCard title={offlineTitle} onRetry={state.refetch} />;
     case 'failed':
       return (
         <RetryCard

@@ -1,13 +1,12 @@
 import type { ReactNode } from 'react';
-import { useStore } from 'zustand';
 
 import { SectionHeading } from '@/components/primitives/SectionHeading';
 import { getStatusBadges, MemberCard } from '@/components/profile/MemberRow';
-import { useOpenMember } from '@/queries/useMember';
-import { useRuntime } from '@/services/runtime';
+import { useOpenMember } from '@/queries/useOpenMember';
+import { useBookmarks } from '@/store/bookmarkStore';
 
 export function Bookmarks(): ReactNode {
-  const members = useStore(useRuntime().stores.bookmarks, (state) => state.members);
+  const { members } = useBookmarks();
   const openMember = useOpenMember();
   if (members.length === 0) return null;
   return (

@@ -20,13 +20,13 @@ interface Props {
   onChangeKind: (kind: LookupKind) => void;
   isLoading: boolean;
   /** Why the last valid lookup was refused. */
-  refusalMessage: string | null;
+  errorMessage: string | null;
   onSubmit: (lookup: Lookup) => void;
   onEdit: () => void;
 }
 
 export function LookupForm(props: Props): ReactNode {
-  const { kind, onChangeKind, isLoading, refusalMessage, onSubmit, onEdit } = props;
+  const { kind, onChangeKind, isLoading, errorMessage, onSubmit, onEdit } = props;
   const [texts, setTexts] = useState({ postcode: '', name: '', constituency: '' });
   const [formatMessage, setFormatMessage] = useState<string | null>(null);
   const { label, icon, inputProps } = LOOKUP_KINDS[kind];
@@ -63,7 +63,7 @@ export function LookupForm(props: Props): ReactNode {
         label={label}
         icon={icon}
         value={texts[kind]}
-        errorMessage={formatMessage ?? refusalMessage}
+        errorMessage={formatMessage ?? errorMessage}
         submitBehavior="submit"
         onSubmitEditing={submitLookup}
         onChangeText={(text) => {

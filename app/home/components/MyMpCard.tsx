@@ -14,7 +14,8 @@ import { formatLongDate, formatShortDate } from '@/model/dates/formatDate';
 import type { Lookup } from '@/model/member/lookup';
 import type { Member } from '@/model/member/member';
 import { joinSentences } from '@/model/text/formatText';
-import { useMember, useOpenMember } from '@/queries/useMember';
+import { useMember } from '@/queries/useMember';
+import { useOpenMember } from '@/queries/useOpenMember';
 import { useAppNavigation } from '@/services/useAppNavigation';
 import type { MyMp } from '@/store/myMpStore';
 import { useTheme } from '@/theme/theme';
@@ -33,7 +34,7 @@ function LatestItem({ member }: { member: Member }): ReactNode {
         style={styles.latestItem}
         onPress={() => navigation.navigate('ItemDetail', { member, item })}
       >
-        <Row isSpread canWrap>
+        <Row isSpaceBetween canWrap>
           <TypeBadge type={item.type} />
           <AppText variant="secondary">{labelItemDate(item, formatShortDate(item.date))}</AppText>
         </Row>

@@ -1,19 +1,18 @@
 import type { ReactNode } from 'react';
-import { useStore } from 'zustand';
 
 import { ListCard } from '@/components/primitives/Card';
 import { ListRow } from '@/components/primitives/ListRow';
 import { SectionHeading } from '@/components/primitives/SectionHeading';
 import { LOOKUP_KINDS } from '@/home/lookupKinds';
 import type { SavedLookup } from '@/model/member/lookup';
-import { useRuntime } from '@/services/runtime';
+import { useRecentLookups } from '@/store/recentLookupStore';
 
 export function RecentLookups({
   onSelect,
 }: {
   onSelect: (lookup: SavedLookup) => void;
 }): ReactNode {
-  const { lookups, removeLookup } = useStore(useRuntime().stores.recentLookups);
+  const { lookups, removeLookup } = useRecentLookups();
   if (lookups.length === 0) return null;
   return (
     <>

@@ -1,7 +1,7 @@
 import { onlineManager } from '@tanstack/react-query';
 import { useEffect, useRef, useState } from 'react';
 
-import type { SearchResult } from '@/api/parliamentApi';
+import type { SearchResult } from '@/api/lookupApi';
 import { findMatches } from '@/home/findMatches';
 import {
   getLookupId,
@@ -10,10 +10,13 @@ import {
   type SavedLookup,
 } from '@/model/member/lookup';
 import type { Member } from '@/model/member/member';
-import { createCachedQuery, readQueryData } from '@/queries/cache/cachedQuery';
-import { useOpenMember } from '@/queries/useMember';
-import { useRuntime } from '@/services/runtime';
+import { ALL_SEATS } from '@/queries/allSeats';
+import { useQueryRuntime } from '@/queries/queryRuntime';
+import { fetchResource, readResource } from '@/queries/resource';
+import { defineMember } from '@/queries/useMember';
+import { useOpenMember } from '@/queries/useOpenMember';
 import { useAppNavigation } from '@/services/useAppNavigation';
+import { useRecentLookups } from '@/store/recentLookupStore';
 
 export type LookupState =
   | { status: 'idle' | 'loading' | 'offline' | 'tooMany' }
@@ -29,7 +32,8 @@ interface LookupControls {
 }
 
 export function useLookup(): LookupControls {
-  const { parliamentApi, cache, queryClient, resources, stores } = useRuntime();
+  const runtime = useQueryRuntime();
+  const { lookups, addLookup } = useRecentLookups();
   const navigation = useAppNavigation();
   const openMember = useOpenMember();
   const [state, setState] = useState<LookupState>({ status: 'idle' });
@@ -51,10 +55,9 @@ export function useLookup(): LookupControls {
   }
 
   function getSavedMatch(lookup: Lookup): Member | null | undefined {
-    const { lookups } = stores.recentLookups.getState();
     const memberId = lookups.find(({ id }) => id === getLookupId(lookup))?.memberId;
     if (!memberId) return null;
-    return readQueryData(queryClient, createCachedQuery(cache, resources.member(memberId)));
+    return readResource(runtime, defineMember(memberId));
   }
 
   function showResult(lookup: Lookup, matches: SearchResult<LookupMatch>): void {
@@ -62,7 +65,7 @@ export function useLookup(): LookupControls {
     setState({ status: 'idle' });
     const onlyMatch = matches.length === 1 ? matches[0] : undefined;
     if (matches.length > 0) {
-      stores.recentLookups.getState().addLookup(lookup, onlyMatch?.member ?? null);
+      addLookup(lookup, onlyMatch?.member ?? null);
     }
     if (onlyMatch?.member) openMember(onlyMatch.member, onlyMatch.vacantSeatName);
     else navigation.navigate('Results', { lookup, matches });
@@ -79,21 +82,20 @@ export function useLookup(): LookupControls {
 
     activeRequest.current = new AbortController();
     const { signal } = activeRequest.current;
-    const seatsQuery = createCachedQuery(cache, resources.allSeats());
     setState({ status: 'loading' });
-    findMatches(lookup, {
-      api: parliamentApi,
-      getAllSeats: () => queryClient.fetchQuery({ ...seatsQuery, networkMode: 'always' }),
-      signal,
-    }).then(
-      (matches) => {
-        if (!signal.aborted) showResult(lookup, matches);
-      },
-      (error: unknown) => {
-        if (signal.aborted) return;
-        setState({ status: 'failed', lookup, error: error instanceof Error ? error : null });
-      },
-    );
+    runtime
+      .callApi((api) =>
+        findMatches(lookup, { api, getAllSeats: () => fetchResource(runtime, ALL_SEATS), signal }),
+      )
+      .then(
+        (matches) => {
+          if (!signal.aborted) showResult(lookup, matches);
+        },
+        (error: unknown) => {
+          if (signal.aborted) return;
+          setState({ status: 'failed', lookup, error: error instanceof Error ? error : null });
+        },
+      );
   }
 
   function repeatLookup(lookup: SavedLookup): void {

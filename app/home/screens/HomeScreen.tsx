@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { SafeAreaView } from 'react-native-safe-area-context';
-import { useStore } from 'zustand';
 
 import { Banner } from '@/components/primitives/Note';
 import { ScrollScreen } from '@/components/primitives/ScrollScreen';
@@ -15,19 +14,20 @@ import { MyMpCard } from '@/home/components/MyMpCard';
 import { RecentLookups } from '@/home/components/RecentLookups';
 import { useLookup } from '@/home/hooks/useLookup';
 import { CONNECT_TO_LOOK_UP } from '@/model/text/messages';
-import { useRuntime } from '@/services/runtime';
 import { useAnnouncement } from '@/services/useAnnouncement';
 import type { ScreenProps } from '@/services/useAppNavigation';
 import { useIsOnline } from '@/services/useIsOnline';
+import { useBookmarks } from '@/store/bookmarkStore';
+import { useMyMp } from '@/store/myMpStore';
+import { useRecentLookups } from '@/store/recentLookupStore';
 import { layoutStyles } from '@/theme/layoutStyles';
 
 const TOO_MANY_MATCHES = 'That matches too many MPs. Type more of the name.';
 
 export function HomeScreen({ navigation, route }: ScreenProps<'Home'>): ReactNode {
-  const { stores } = useRuntime();
-  const myMp = useStore(stores.myMp, (state) => state.myMp);
-  const newestLookup = useStore(stores.recentLookups, (state) => state.lookups[0]);
-  const hasBookmarks = useStore(stores.bookmarks, (state) => state.members.length > 0);
+  const { myMp } = useMyMp();
+  const [newestLookup] = useRecentLookups().lookups;
+  const hasBookmarks = useBookmarks().members.length > 0;
   const isOnline = useIsOnline();
   const { state, runLookup, repeatLookup, cancelLookup } = useLookup();
 
@@ -50,7 +50,7 @@ export function HomeScreen({ navigation, route }: ScreenProps<'Home'>): ReactNod
           kind={route.params?.searchKind ?? 'postcode'}
           onChangeKind={(searchKind) => navigation.setParams({ searchKind })}
           isLoading={state.status === 'loading'}
-          refusalMessage={state.status === 'tooMany' ? TOO_MANY_MATCHES : null}
+          errorMessage={state.status === 'tooMany' ? TOO_MANY_MATCHES : null}
           onSubmit={runLookup}
           onEdit={cancelLookup}
         />

@@ -12,7 +12,7 @@ import { getStatusBadges, MemberCard } from '@/components/profile/MemberRow';
 import { MessageCard } from '@/components/states/MessageCard';
 import type { Lookup, LookupMatch } from '@/model/member/lookup';
 import { formatCount } from '@/model/text/formatText';
-import { useOpenMember } from '@/queries/useMember';
+import { useOpenMember } from '@/queries/useOpenMember';
 import { useAnnouncement } from '@/services/useAnnouncement';
 import { type ScreenProps, useAppNavigation } from '@/services/useAppNavigation';
 import { layoutStyles } from '@/theme/layoutStyles';

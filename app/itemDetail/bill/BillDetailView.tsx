@@ -17,11 +17,13 @@ import { UnlockBanner } from '@/components/states/UnlockBanner';
 import { GlossaryCard } from '@/itemDetail/GlossaryCard';
 import type { ItemDetailProps } from '@/itemDetail/itemDetailProps';
 import { ItemHeading } from '@/itemDetail/ItemHeading';
-import type { BillItem } from '@/model/activity/activity';
 import { describeBillStage, labelItemDate } from '@/model/activity/activityLabels';
+import type { BillItem } from '@/model/activity/bill';
 import { formatLongDate } from '@/model/dates/formatDate';
 import { NOT_RECORDED, NOTHING_RECORDED } from '@/model/text/messages';
-import { useResource } from '@/queries/useResource';
+import { useBillDetail } from '@/queries/useBillDetail';
+import { useBillStages } from '@/queries/useBillStages';
+import { useBillTypes } from '@/queries/useBillTypes';
 import { useToday } from '@/services/useToday';
 import { layoutStyles } from '@/theme/layoutStyles';
 import { BillTimeline } from './BillTimeline';
@@ -29,9 +31,9 @@ import { BillTimeline } from './BillTimeline';
 export function BillDetailView(props: ItemDetailProps<BillItem>): ReactNode {
   const { item, member, isUnlocked, fetchedAt } = props;
   const today = useToday();
-  const detail = useResource((resources) => resources.billDetail(item.billId));
-  const stages = useResource((resources) => resources.billStages(item.billId));
-  const types = useResource((resources) => resources.billTypes());
+  const detail = useBillDetail(item.billId);
+  const stages = useBillStages(item.billId);
+  const types = useBillTypes();
   const typeName = types.data?.find(({ id }) => id === item.billTypeId)?.name;
   const failedStates = [detail, types].filter(({ status }) => status === 'failed');
 

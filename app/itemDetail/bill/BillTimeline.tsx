@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/primitives/AppText';
 import { Row, Stack } from '@/components/primitives/Stack';
-import type { BillStage } from '@/model/activity/activityDetail';
+import type { BillStage } from '@/model/activity/bill';
 import type { CalendarDate } from '@/model/dates/calendarDate';
 import { formatShortDate } from '@/model/dates/formatDate';
 import { joinDetails, joinSentences, joinWords } from '@/model/text/formatText';

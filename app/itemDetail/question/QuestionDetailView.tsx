@@ -13,13 +13,12 @@ import { UnlockBanner } from '@/components/states/UnlockBanner';
 import { GlossaryCard } from '@/itemDetail/GlossaryCard';
 import type { ItemDetailProps } from '@/itemDetail/itemDetailProps';
 import { ItemHeading } from '@/itemDetail/ItemHeading';
-import type { QuestionItem, QuestionState } from '@/model/activity/activity';
-import type { Answer, Attachment } from '@/model/activity/activityDetail';
 import { QUESTION_STATE_LABELS } from '@/model/activity/activityLabels';
+import type { Answer, Attachment, QuestionItem, QuestionState } from '@/model/activity/question';
 import { formatLongDate } from '@/model/dates/formatDate';
 import { formatByteCount, joinDetails } from '@/model/text/formatText';
 import { getReadableText, type ReadableText } from '@/model/text/readableText';
-import { useResource } from '@/queries/useResource';
+import { useQuestionDetail } from '@/queries/useQuestionDetail';
 import { openWebPage } from '@/services/deviceActions';
 import { useTheme } from '@/theme/theme';
 
@@ -61,7 +60,7 @@ function describeAnswerDates(item: QuestionItem, answer: Answer | null | undefin
 export function QuestionDetailView(props: ItemDetailProps<QuestionItem>): ReactNode {
   const { item, member, isUnlocked, fetchedAt, patterns } = props;
   const { colors } = useTheme();
-  const detailState = useResource((resources) => resources.questionDetail(item));
+  const detailState = useQuestionDetail(item);
   const detail = detailState.data;
   const { state, department } = detail ?? item;
   const answer = detail?.answer;

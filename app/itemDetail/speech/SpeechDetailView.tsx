@@ -11,7 +11,7 @@ import { UnlockBanner } from '@/components/states/UnlockBanner';
 import { GlossaryCard } from '@/itemDetail/GlossaryCard';
 import type { ItemDetailProps } from '@/itemDetail/itemDetailProps';
 import { ItemHeading } from '@/itemDetail/ItemHeading';
-import type { SpeechItem } from '@/model/activity/activity';
+import type { SpeechItem } from '@/model/activity/speech';
 import { formatLongDate } from '@/model/dates/formatDate';
 import { joinDetails } from '@/model/text/formatText';
 import { getReadableText } from '@/model/text/readableText';

@@ -6,7 +6,7 @@ import { DotLabel } from '@/components/primitives/Badge';
 import { Card } from '@/components/primitives/Card';
 import { SectionHeading } from '@/components/primitives/SectionHeading';
 import { Row, Stack } from '@/components/primitives/Stack';
-import type { Voter } from '@/model/activity/activityDetail';
+import type { Voter } from '@/model/activity/voter';
 import { countVotes, tallyByParty } from './voters';
 
 export function PartyBreakdown({ voters }: { voters: Voter[] }): ReactNode {
@@ -24,7 +24,7 @@ export function PartyBreakdown({ voters }: { voters: Voter[] }): ReactNode {
             aria-label={`${party}: ${ayeCount} Aye, ${noCount} No.`}
             gap="xs"
           >
-            <Row isSpread canWrap>
+            <Row isSpaceBetween canWrap>
               <DotLabel label={party} dotColor={partyColor} />
               <AppText variant="secondary">{`${ayeCount} Aye · ${noCount} No`}</AppText>
             </Row>

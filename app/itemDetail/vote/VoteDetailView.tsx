@@ -1,7 +1,6 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { type ReactNode, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useStore } from 'zustand';
 
 import { ChipBar } from '@/components/primitives/ChipGroup';
 import { ListScreen } from '@/components/primitives/ListScreen';
@@ -15,15 +14,15 @@ import { Skeleton } from '@/components/states/Skeleton';
 import { UnlockBanner } from '@/components/states/UnlockBanner';
 import { GlossaryCard } from '@/itemDetail/GlossaryCard';
 import type { ItemDetailProps } from '@/itemDetail/itemDetailProps';
-import type { VoteItem } from '@/model/activity/activity';
-import type { Voter } from '@/model/activity/activityDetail';
 import { MEMBER_VOTE_LABELS, OUTCOME_LABELS } from '@/model/activity/activityLabels';
 import { getNonVotingNote } from '@/model/activity/nonVoting';
+import type { VoteItem } from '@/model/activity/vote';
+import type { Voter } from '@/model/activity/voter';
 import { MAX_SEARCH_LENGTH } from '@/model/text/searchText';
 import { useNonVotingNotes } from '@/queries/useNonVotingNotes';
-import { useResource } from '@/queries/useResource';
-import { useRuntime } from '@/services/runtime';
+import { useVoters } from '@/queries/useVoters';
 import { useAnnouncement } from '@/services/useAnnouncement';
+import { useMyMp } from '@/store/myMpStore';
 import { SPACING } from '@/theme/metrics';
 import { PartyBreakdown } from './PartyBreakdown';
 import { useVoterFilter } from './useVoterFilter';
@@ -34,8 +33,8 @@ export function VoteDetailView(props: ItemDetailProps<VoteItem>): ReactNode {
   const { item, member, isUnlocked, fetchedAt } = props;
   const listRef = useRef<FlashListRef<Voter>>(null);
   const filterHeight = useRef(0);
-  const myMpId = useStore(useRuntime().stores.myMp, (state) => state.myMp?.member.id);
-  const votersState = useResource((resources) => resources.voters(item.divisionId));
+  const myMpId = useMyMp().myMp?.member.id;
+  const votersState = useVoters(item.divisionId);
   const voters = votersState.data ?? [];
   const filter = useVoterFilter(item, voters);
   const getMemberNote = useNonVotingNotes(member);

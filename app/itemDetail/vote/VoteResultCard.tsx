@@ -8,15 +8,15 @@ import { Note } from '@/components/primitives/Note';
 import { Row, Stack } from '@/components/primitives/Stack';
 import { StatTile } from '@/components/primitives/StatTile';
 import { ItemHeading } from '@/itemDetail/ItemHeading';
-import type { VoteItem } from '@/model/activity/activity';
 import { getVoteNote } from '@/model/activity/activityLabels';
+import type { VoteItem } from '@/model/activity/vote';
 import { formatLongDate } from '@/model/dates/formatDate';
 import { joinDetails } from '@/model/text/formatText';
-import { useResource } from '@/queries/useResource';
+import { useDivisionResultText } from '@/queries/useDivisionResultText';
 
 export function VoteResultCard({ item }: { item: VoteItem }): ReactNode {
   // Hansard's wording is an addition that many divisions lack, so its failure shows nothing.
-  const resultText = useResource((resources) => resources.divisionResultText(item)).data;
+  const resultText = useDivisionResultText(item).data;
   const note = getVoteNote(item);
   const division = item.divisionNumber !== null && `Division ${item.divisionNumber}`;
 

@@ -6,8 +6,8 @@ import { Badge } from '@/components/primitives/Badge';
 import { TouchableCard } from '@/components/primitives/Card';
 import { Row, Stack } from '@/components/primitives/Stack';
 import { Portrait } from '@/components/profile/Portrait';
-import type { Voter } from '@/model/activity/activityDetail';
 import { MEMBER_VOTE_LABELS } from '@/model/activity/activityLabels';
+import type { Voter } from '@/model/activity/voter';
 import { joinDetails, joinSentences } from '@/model/text/formatText';
 import { useAppNavigation } from '@/services/useAppNavigation';
 import { layoutStyles } from '@/theme/layoutStyles';
@@ -36,7 +36,7 @@ export function VoterRow({ voter, isMyMp = false, note }: Props): ReactNode {
       <Row gap="md">
         <Portrait person={voter} size={44} />
         <Stack isFlexible gap="xs">
-          <Row isSpread canWrap>
+          <Row isSpaceBetween canWrap>
             <AppText variant="strong" style={layoutStyles.shrink}>
               {displayName}
             </AppText>

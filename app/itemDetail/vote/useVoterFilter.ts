@@ -1,8 +1,8 @@
 import { useState } from 'react';
 
-import type { VoteItem } from '@/model/activity/activity';
-import type { Voter } from '@/model/activity/activityDetail';
 import { NON_VOTING_MEMBERS_NOTE } from '@/model/activity/nonVoting';
+import type { VoteItem } from '@/model/activity/vote';
+import type { Voter } from '@/model/activity/voter';
 import { createNameMatcher } from '@/model/member/nameMatching';
 import { formatCount } from '@/model/text/formatText';
 import { selectVoters, type VoterGroup } from './voters';

@@ -1,5 +1,5 @@
-import type { MemberVote } from '@/model/activity/activity';
-import type { Voter } from '@/model/activity/activityDetail';
+import type { MemberVote } from '@/model/activity/vote';
+import type { Voter } from '@/model/activity/voter';
 
 export type VoterGroup = 'aye' | 'no' | 'tellers' | 'notRecorded';
 

@@ -8,7 +8,7 @@ import { Row, Stack } from '@/components/primitives/Stack';
 import { Touchable } from '@/components/primitives/Touchable';
 import type { InterestEntryRow } from '@/member/interestRows';
 import { formatLongDate } from '@/model/dates/formatDate';
-import type { Interest } from '@/model/member/profile';
+import type { Interest } from '@/model/member/interest';
 import { joinSentences } from '@/model/text/formatText';
 import { NOT_RECORDED } from '@/model/text/messages';
 import { openWebPage } from '@/services/deviceActions';

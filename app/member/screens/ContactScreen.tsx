@@ -8,12 +8,12 @@ import { ResourceStatus } from '@/components/states/ResourceStatus';
 import { Skeleton } from '@/components/states/Skeleton';
 import { ContactSections } from '@/member/components/ContactSections';
 import { getMemberPageUrl } from '@/model/recordUrls';
-import { useResource } from '@/queries/useResource';
+import { useContactDetails } from '@/queries/useContactDetails';
 
 export function ContactScreen(): ReactNode {
   const { member } = useProfile();
   const isCurrent = member.status === 'current';
-  const state = useResource((resources) => resources.contactDetails(member.id), isCurrent);
+  const state = useContactDetails(member.id, { isFetchEnabled: isCurrent });
   const sourceLink = (
     <ExternalLink label="View original record" url={getMemberPageUrl(member.id, 'contact')} />
   );

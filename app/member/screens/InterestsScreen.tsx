@@ -14,7 +14,7 @@ import { InterestEntry } from '@/member/components/InterestEntry';
 import { createInterestRows } from '@/member/interestRows';
 import { getMemberPageUrl } from '@/model/recordUrls';
 import { NOTHING_RECORDED } from '@/model/text/messages';
-import { useResource } from '@/queries/useResource';
+import { useInterests } from '@/queries/useInterests';
 import { layoutStyles } from '@/theme/layoutStyles';
 
 const REGISTER_NOTE = 'In the register’s own words. Past entries leave it after about a year.';
@@ -23,7 +23,7 @@ export function InterestsScreen(): ReactNode {
   const { member } = useProfile();
   // For a peer, the source returns the Lords register.
   const isPeer = member.peerSince !== null;
-  const state = useResource((resources) => resources.interests(member.id), !isPeer);
+  const state = useInterests(member.id, { isFetchEnabled: !isPeer });
   const rows = isPeer ? [] : createInterestRows(state.data ?? []);
   const sourceUrl = getMemberPageUrl(member.id, 'registeredinterests');
   const registerLink = <ExternalLink label="View the register" url={sourceUrl} />;

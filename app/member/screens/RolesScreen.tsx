@@ -10,7 +10,7 @@ import { Skeleton } from '@/components/states/Skeleton';
 import { EmptyGroupCard } from '@/member/components/EmptyGroupCard';
 import { RoleGroupCard } from '@/member/components/RoleGroupCard';
 import { getRolePeriod, groupRoles, type RoleGroup, type RolePeriod } from '@/member/roleGroups';
-import { useResource } from '@/queries/useResource';
+import { useRoles } from '@/queries/useRoles';
 import { useToday } from '@/services/useToday';
 import { layoutStyles } from '@/theme/layoutStyles';
 
@@ -44,7 +44,7 @@ function RoleSection({ period, title, groups }: PeriodSection): ReactNode {
 export function RolesScreen(): ReactNode {
   const { member } = useProfile();
   const today = useToday();
-  const state = useResource((resources) => resources.roles(member.id));
+  const state = useRoles(member.id);
   const sections = PERIODS.map(({ period, title }) => ({
     period,
     title,

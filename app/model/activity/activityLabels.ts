@@ -1,13 +1,8 @@
 import { NOT_RECORDED } from '@/model/text/messages';
-import type {
-  ActivityItem,
-  ActivityType,
-  BillItem,
-  DivisionOutcome,
-  MemberVote,
-  QuestionState,
-  VoteItem,
-} from './activity';
+import type { ActivityItem, ActivityType } from './activity';
+import type { BillItem } from './bill';
+import type { QuestionState } from './question';
+import type { DivisionOutcome, MemberVote, VoteItem } from './vote';
 import { getVoteKind, VOTE_NOTES } from './voteNote';
 
 export const TYPE_LABELS: Record<ActivityType, { singular: string; plural: string }> = {

@@ -1,4 +1,4 @@
-import type { DivisionOutcome } from './activity';
+import type { DivisionOutcome } from './vote';
 
 interface DivisionCounts {
   title: string;

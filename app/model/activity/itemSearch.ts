@@ -1,7 +1,7 @@
 import { getPlainText } from '@/model/text/markup';
 import { createSearchPatterns, createSnippet, matchesAllPatterns } from '@/model/text/textSearch';
-import type { ActivityItem, QuestionItem } from './activity';
-import type { QuestionDetail } from './activityDetail';
+import type { ActivityItem } from './activity';
+import type { QuestionDetail, QuestionItem } from './question';
 
 export interface Snippet {
   text: string;

@@ -1,5 +1,6 @@
 import type { CalendarDate } from '@/model/dates/calendarDate';
 import { formatLongDate } from '@/model/dates/formatDate';
+import { isFutureTime } from '@/model/dates/timestamp';
 
 export interface ServicePeriod {
   startDate: CalendarDate;
@@ -54,5 +55,8 @@ export function describePartyAndSeat(member: Pick<Member, 'party' | 'constituenc
 }
 
 export function isNewerRecord(candidate: Member, saved: Member): boolean {
-  return candidate.id === saved.id && candidate.lastFetched > saved.lastFetched;
+  if (candidate.id !== saved.id) return false;
+  const getTime = ({ lastFetched }: Member): number =>
+    isFutureTime(lastFetched, Date.now()) ? 0 : lastFetched;
+  return getTime(candidate) > getTime(saved);
 }

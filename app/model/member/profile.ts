@@ -11,20 +11,6 @@ export interface Role {
   sourceUrl: string;
 }
 
-export interface Interest {
-  id: string;
-  /** The register's wording, with `\n` between lines. */
-  description: string;
-  registeredDate: CalendarDate | null;
-  /** Payments made by the payer that this entry names. */
-  payments: Interest[];
-}
-
-export interface InterestCategory {
-  name: string;
-  interests: Interest[];
-}
-
 export interface PhoneNumber {
   /** The number as the record prints it. */
   number: string;

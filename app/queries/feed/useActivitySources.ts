@@ -5,9 +5,11 @@ import type { SourceData } from '@/model/activity/feed';
 import type { CalendarDate } from '@/model/dates/calendarDate';
 import type { Member } from '@/model/member/member';
 import { getKnownPeriods, removeDivisionsOutsideService } from '@/model/member/service';
-import { getLoadStatus, type ResourceState, useResource } from '@/queries/useResource';
-import { useRuntime } from '@/services/runtime';
+import { useQueryRuntime } from '@/queries/queryRuntime';
+import type { ResourceState } from '@/queries/useResource';
+import { useServicePeriods } from '@/queries/useServicePeriods';
 import { useIsOnline } from '@/services/useIsOnline';
+import { getLoadStatus } from './activityPage';
 import { joinPages, type PageChain, reachesCutoff } from './pageChain';
 import { type FetchPolicy, usePageChain } from './usePageChain';
 
@@ -50,15 +52,14 @@ function useActivitySource(
   { cutoffDate, fetchPolicy }: SourceOptions,
   searchText: string | undefined,
 ): ActivitySource {
-  const { queryClient } = useRuntime();
+  const { queryClient } = useQueryRuntime();
   const isOnline = useIsOnline();
 
   // The list of divisions knows nothing of the member, so older votes wait for their service history.
   const isVote = type === 'vote';
-  const history = useResource(
-    (resources) => resources.servicePeriods(member.id),
-    isVote && fetchPolicy === 'allPages',
-  );
+  const history = useServicePeriods(member.id, {
+    isFetchEnabled: isVote && fetchPolicy === 'allPages',
+  });
   const periods = getKnownPeriods(member, history.data);
   const needsHistory = isVote && !history.data;
 

@@ -4,18 +4,19 @@ import { FREE_WINDOW_DAYS } from '@/model/access';
 import { ACTIVITY_TYPES } from '@/model/activity/activity';
 import { addCalendarDays } from '@/model/dates/calendarDate';
 import type { Member } from '@/model/member/member';
-import { createCachedQuery } from '@/queries/cache/cachedQuery';
-import { useRuntime } from '@/services/runtime';
+import { useQueryRuntime } from '@/queries/queryRuntime';
+import { createResourceQuery } from '@/queries/resource';
 import { useToday } from '@/services/useToday';
+import { defineActivityPage } from './activityPage';
 
 /** True once a source has a recent item to show, or every source has answered. */
 export function useHasFirstActivity(member: Member): boolean {
-  const { cache, resources } = useRuntime();
+  const runtime = useQueryRuntime();
   const cutoffDate = addCalendarDays(useToday(), -FREE_WINDOW_DAYS);
 
   return useQueries({
     queries: ACTIVITY_TYPES.map((type) => ({
-      ...createCachedQuery(cache, resources.activityPage({ member, type, month: null })),
+      ...createResourceQuery(runtime, defineActivityPage({ member, type, month: null })),
       enabled: false,
     })),
     combine: (results) =>

@@ -1,12 +1,13 @@
 import { useQueries } from '@tanstack/react-query';
 
-import type { ActivityPageRequest } from '@/api/parliamentApi';
+import type { ActivityPageRequest } from '@/api/activityApi';
 import type { ActivityPage } from '@/model/activity/activity';
 import type { CalendarDate, CalendarMonth } from '@/model/dates/calendarDate';
 import type { ServicePeriod } from '@/model/member/member';
 import { getLatestServiceDate } from '@/model/member/service';
-import { type CachedQuery, createCachedQuery, readQueryData } from '@/queries/cache/cachedQuery';
-import { useRuntime } from '@/services/runtime';
+import { useQueryRuntime } from '@/queries/queryRuntime';
+import { createResourceQuery, type ResourceQuery } from '@/queries/resource';
+import { defineActivityPage } from './activityPage';
 import { type PageChain, resolvePageChain } from './pageChain';
 
 /** Which pages may be requested. Saved pages are read under every policy. */
@@ -36,12 +37,18 @@ export function usePageChain({
 }: PageChainOptions): { chain: PageChain; pageStates: PageState[] } {
   // Each page names the next, so the render reads the query cache, which the compiler cannot track.
   'use no memo';
-  const { cache, queryClient, resources } = useRuntime();
-  const createPageQuery = (month: CalendarMonth | null): CachedQuery<ActivityPage> =>
-    createCachedQuery(cache, resources.activityPage({ ...request, month }));
+  const runtime = useQueryRuntime();
+  const createPageQuery = (month: CalendarMonth | null): ResourceQuery<ActivityPage> =>
+    createResourceQuery(runtime, defineActivityPage({ ...request, month }));
 
   const { chain, months } = resolvePageChain({
-    getPage: (month) => readQueryData(queryClient, createPageQuery(month)),
+    getPage: (month) =>
+      runtime.queryClient
+        .getQueryCache()
+        .build(
+          runtime.queryClient,
+          runtime.queryClient.defaultQueryOptions<ActivityPage>(createPageQuery(month)),
+        ).state.data,
     getLatestActiveDate: (date) =>
       servicePeriods ? getLatestServiceDate(servicePeriods, date) : date,
     cutoffDate,

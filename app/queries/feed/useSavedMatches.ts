@@ -1,8 +1,9 @@
 import type { ActivityItem } from '@/model/activity/activity';
 import { getOldestFetchTime, mergeSources } from '@/model/activity/feed';
 import { matchesSearch } from '@/model/activity/itemSearch';
-import { createCachedQuery, readQueryData } from '@/queries/cache/cachedQuery';
-import { useRuntime } from '@/services/runtime';
+import { useQueryRuntime } from '@/queries/queryRuntime';
+import { readResource } from '@/queries/resource';
+import { defineQuestionDetail } from '@/queries/useQuestionDetail';
 import { useIsOnline } from '@/services/useIsOnline';
 import { useToday } from '@/services/useToday';
 import { useAccess } from '@/store/useAccess';
@@ -16,7 +17,7 @@ export interface SavedMatches {
 
 /** Searches the saved items while offline. Returns null when online or without `searchText`. */
 export function useSavedMatches({ member, types, searchText }: FeedOptions): SavedMatches | null {
-  const { cache, queryClient, resources } = useRuntime();
+  const runtime = useQueryRuntime();
   const { cutoffDate } = useAccess();
   const today = useToday();
   const isActive = !useIsOnline() && searchText !== undefined;
@@ -28,9 +29,7 @@ export function useSavedMatches({ member, types, searchText }: FeedOptions): Sav
 
   const items = mergeSources(sources, cutoffDate).filter((item) => {
     const detail =
-      item.type === 'question'
-        ? readQueryData(queryClient, createCachedQuery(cache, resources.questionDetail(item)))
-        : undefined;
+      item.type === 'question' ? readResource(runtime, defineQuestionDetail(item)) : undefined;
     return matchesSearch(item, searchText, detail);
   });
   return { items, fetchedAt: getOldestFetchTime(sources) };

@@ -4,12 +4,14 @@ import { type ReactNode, useState } from 'react';
 import { ListCard } from '@/components/primitives/Card';
 import { ListRow } from '@/components/primitives/ListRow';
 import { formatByteCount } from '@/model/text/formatText';
-import { clearSavedData, useRuntime } from '@/services/runtime';
+import { clearSavedData, useQueryRuntime } from '@/queries/queryRuntime';
 import { showToast } from '@/services/toast';
 import { useAppNavigation } from '@/services/useAppNavigation';
+import { useClearPostcodes } from '@/store/useClearPostcodes';
 
 export function StorageSettings(): ReactNode {
-  const runtime = useRuntime();
+  const runtime = useQueryRuntime();
+  const clearStoredPostcodes = useClearPostcodes();
   const navigation = useAppNavigation();
   const routeKey = useRoute().key;
   const [cacheByteCount, setCacheByteCount] = useState(() => runtime.cache.getByteCount());
@@ -20,10 +22,11 @@ export function StorageSettings(): ReactNode {
   }
 
   function clearPostcode(): void {
-    runtime.stores.myMp.getState().clearPostcode();
-    runtime.stores.recentLookups.getState().removePostcodes();
+    clearStoredPostcodes().then(
+      () => showToast('Saved postcode cleared.'),
+      () => showToast('The saved postcode could not be cleared. Try again.', 'error'),
+    );
     remountHome();
-    showToast('Saved postcode cleared.');
   }
 
   function clearCache(): void {

@@ -1,6 +1,5 @@
 import { nativeApplicationVersion } from 'expo-application';
 import type { ReactNode } from 'react';
-import { useStore } from 'zustand';
 
 import { AppText } from '@/components/primitives/AppText';
 import { ListCard } from '@/components/primitives/Card';
@@ -11,13 +10,12 @@ import { SectionHeading } from '@/components/primitives/SectionHeading';
 import { SegmentedControl } from '@/components/primitives/SegmentedControl';
 import { ENTITLEMENT_LABELS } from '@/model/entitlement';
 import { joinDetails } from '@/model/text/formatText';
-import { useRuntime } from '@/services/runtime';
 import type { ScreenProps } from '@/services/useAppNavigation';
 import { Attribution } from '@/settings/components/Attribution';
 import { StorageSettings } from '@/settings/components/StorageSettings';
 import { INDEPENDENCE_STATEMENT } from '@/settings/legalDocuments';
-import type { AppearancePreference } from '@/store/preferenceStore';
-import { useEntitlement } from '@/store/useAccess';
+import { useEntitlement } from '@/store/entitlementStore';
+import { type AppearancePreference, usePreferences } from '@/store/preferenceStore';
 import { useRestorePurchases } from '@/store/useRestorePurchases';
 import { layoutStyles } from '@/theme/layoutStyles';
 
@@ -28,7 +26,7 @@ const APPEARANCE_OPTIONS: { value: AppearancePreference; label: string }[] = [
 ];
 
 export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNode {
-  const { appearance, setAppearance } = useStore(useRuntime().stores.preferences);
+  const { appearance, setAppearance } = usePreferences();
   const { level } = useEntitlement();
   const { restorePurchases, isRestoring } = useRestorePurchases();
 

@@ -41,7 +41,7 @@ export function DayChart({ days }: { days: DayCount[] }): ReactNode {
           />
         ))}
       </View>
-      <Row isSpread canWrap>
+      <Row isSpaceBetween canWrap>
         {[...days.slice(0, 1), ...days.slice(-1)].map(({ date }) => (
           <AppText key={date} variant="secondary">
             {formatDayAndMonth(date)}

@@ -23,7 +23,7 @@ import { DayChart } from '@/summary/components/DayChart';
 import { TopicList } from '@/summary/components/TopicList';
 import { createSummary, SUMMARY_DAY_COUNT } from '@/summary/summary';
 
-function EmptyDigest(): ReactNode {
+function EmptySummary(): ReactNode {
   const navigation = useAppNavigation();
   return (
     <ScrollScreen>
@@ -38,13 +38,13 @@ function EmptyDigest(): ReactNode {
   );
 }
 
-function Digest({ member }: { member: Member }): ReactNode {
+function SummaryContent({ member }: { member: Member }): ReactNode {
   const navigation = useAppNavigation();
   const today = useToday();
   const cutoffDate = addCalendarDays(today, -SUMMARY_DAY_COUNT);
   const sources = useActivitySources(member, () => ({ cutoffDate, fetchPolicy: 'none' }));
   const { startDate, counts, days, topics } = createSummary(sources, member, today);
-  if (counts.every(({ coverage }) => coverage === 'none')) return <EmptyDigest />;
+  if (counts.every(({ coverage }) => coverage === 'none')) return <EmptySummary />;
 
   return (
     <ScrollScreen>
@@ -81,7 +81,7 @@ function Digest({ member }: { member: Member }): ReactNode {
 export function SummaryScreen({ route }: ScreenProps<'Summary'>): ReactNode {
   const { member } = route.params;
   const { isUnlocked } = useAccess();
-  if (isUnlocked) return <Digest member={member} />;
+  if (isUnlocked) return <SummaryContent member={member} />;
   return (
     <ScrollScreen>
       <MessageCard

@@ -6,7 +6,7 @@ import { Card } from '@/components/primitives/Card';
 import { getUkDate } from '@/model/dates/calendarDate';
 import { formatLongDate } from '@/model/dates/formatDate';
 import type { Entitlement } from '@/model/entitlement';
-import { useRuntime } from '@/services/runtime';
+import { useServices } from '@/services/services';
 import { showToast } from '@/services/toast';
 import { useTheme } from '@/theme/theme';
 
@@ -17,7 +17,7 @@ function describeOwnership({ level, expiresAt }: Entitlement): string {
 }
 
 export function OwnershipCard({ entitlement }: { entitlement: Entitlement }): ReactNode {
-  const { billing } = useRuntime();
+  const { billing } = useServices();
   const { colors } = useTheme();
   const isMember = entitlement.level === 'annual';
 

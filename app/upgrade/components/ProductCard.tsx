@@ -32,7 +32,7 @@ export function ProductCard({ product, onPurchase, ...buttonState }: Props): Rea
   const isOneOff = product.id === 'oneOff';
   return (
     <Card gap="md" style={isOneOff && styles.outlined}>
-      <Row accessible isSpread canWrap>
+      <Row accessible isSpaceBetween canWrap>
         <Stack style={layoutStyles.shrink}>
           <AppText variant="cardTitle">{name}</AppText>
           <AppText variant="secondary">{terms}</AppText>

@@ -5,7 +5,7 @@ import { Button } from '@/components/primitives/Button';
 import { Banner } from '@/components/primitives/Note';
 import { MessageCard } from '@/components/states/MessageCard';
 import { Skeleton } from '@/components/states/Skeleton';
-import { useRuntime } from '@/services/runtime';
+import { useServices } from '@/services/services';
 import { useAnnouncement } from '@/services/useAnnouncement';
 import { type PurchaseNotice, usePurchase } from '@/upgrade/hooks/usePurchase';
 import { ProductCard } from './ProductCard';
@@ -23,7 +23,7 @@ interface Props {
 }
 
 export function ProductOffers({ isMember, onPurchased }: Props): ReactNode {
-  const { billing } = useRuntime();
+  const { billing } = useServices();
   const { purchaseProduct, activeProductId, notice } = usePurchase(onPurchased);
   const {
     data: products,

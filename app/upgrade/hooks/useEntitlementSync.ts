@@ -1,15 +1,17 @@
 import { focusManager } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
-import { type Runtime, useRuntime } from '@/services/runtime';
+import type { Billing } from '@/billing/billing';
+import { useServices } from '@/services/services';
 import { showToast } from '@/services/toast';
+import type { Stores } from '@/store/stores';
+import { useStores } from '@/store/storesContext';
 
 // setTimeout overflows beyond 24 days, so a distant expiry is approached in steps.
 const MAX_TIMER_DELAY_MS = 20 * 24 * 3_600_000;
 
 /** Keeps the stored entitlement current until the returned function is called. */
-function startEntitlementSync({ billing, stores }: Runtime): () => void {
-  const store = stores.entitlement;
+function startEntitlementSync(billing: Billing, store: Stores['entitlement']): () => void {
   let hasReportedFailure = false;
   let expiryTimer: ReturnType<typeof setTimeout> | undefined;
 
@@ -59,6 +61,7 @@ function startEntitlementSync({ billing, stores }: Runtime): () => void {
 }
 
 export function useEntitlementSync(): void {
-  const runtime = useRuntime();
-  useEffect(() => startEntitlementSync(runtime), [runtime]);
+  const { billing } = useServices();
+  const store = useStores().entitlement;
+  useEffect(() => startEntitlementSync(billing, store), [billing, store]);
 }

@@ -1,8 +1,9 @@
 import { useMutation } from '@tanstack/react-query';
 
 import type { ProductId } from '@/billing/billing';
-import { useRuntime } from '@/services/runtime';
+import { useServices } from '@/services/services';
 import { showToast } from '@/services/toast';
+import { useEntitlementStore } from '@/store/entitlementStore';
 
 export type PurchaseNotice = 'pending' | 'cancelled' | 'failed';
 
@@ -15,13 +16,14 @@ interface PurchaseControls {
 }
 
 export function usePurchase(onPurchased: () => void): PurchaseControls {
-  const { billing, stores } = useRuntime();
+  const { billing } = useServices();
+  const { setEntitlement } = useEntitlementStore();
   const { mutate, data, variables, isPending, isError } = useMutation({
     mutationFn: (productId: ProductId) => billing.purchase(productId),
     networkMode: 'always',
     onSuccess: (result) => {
       if (result.status !== 'purchased') return;
-      stores.entitlement.getState().setEntitlement(result.entitlement);
+      setEntitlement(result.entitlement);
       showToast('Thank you. The complete record is unlocked.');
     },
     onError: () => showToast('The purchase did not go through.', 'error'),

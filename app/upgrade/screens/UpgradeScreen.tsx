@@ -11,7 +11,7 @@ import { Row, Stack } from '@/components/primitives/Stack';
 import { FREE_WINDOW_DAYS } from '@/model/access';
 import { ENTITLEMENT_LABELS } from '@/model/entitlement';
 import type { ScreenProps } from '@/services/useAppNavigation';
-import { useEntitlement } from '@/store/useAccess';
+import { useEntitlement } from '@/store/entitlementStore';
 import { useRestorePurchases } from '@/store/useRestorePurchases';
 import { layoutStyles } from '@/theme/layoutStyles';
 import { OwnershipCard } from '@/upgrade/components/OwnershipCard';

@@ -1,6 +1,8 @@
-import type { Dataset, DivisionRecord, LobbyVote, MemberRecord } from './dataset';
+import type { Dataset } from './dataset';
 import { getCyclicItem, getHash } from './hash';
 import { getSeatOnDate } from './membership';
+import type { DivisionRecord, LobbyVote } from './records/division';
+import type { MemberRecord } from './records/member';
 
 type Lobby = 'aye' | 'no';
 

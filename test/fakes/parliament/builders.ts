@@ -1,6 +1,9 @@
 import { getToday } from '@/model/dates/calendarDate';
 import { BILL_TYPES } from './billTypes';
-import type { BillRecord, DivisionRecord, QuestionRecord, SpeechRecord } from './dataset';
+import type { BillRecord } from './records/bill';
+import type { DivisionRecord } from './records/division';
+import type { QuestionRecord } from './records/question';
+import type { SpeechRecord } from './records/speech';
 import { PARTIES } from './sample/parties';
 import { SAMPLE_MEMBER_IDS, WHIP_IDS } from './sampleMemberIds';
 

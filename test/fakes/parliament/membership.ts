@@ -1,5 +1,6 @@
 import type { CalendarDate } from '@/model/dates/calendarDate';
-import type { Dataset, MemberRecord, MembershipRecord, SeatRecord } from './dataset';
+import type { Dataset } from './dataset';
+import type { MemberRecord, MembershipRecord, SeatRecord } from './records/member';
 
 export function findMember(dataset: Dataset, memberId: number): MemberRecord | undefined {
   return dataset.members.find((member) => member.id === memberId);

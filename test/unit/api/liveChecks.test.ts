@@ -1,5 +1,5 @@
 import { createParliamentApi } from '@/api/createParliamentApi';
-import { runLiveChecks } from '../../../scripts/liveChecks';
+import { runLiveChecks } from '../../../scripts/liveChecks/runLiveChecks';
 import { createFakeParliament } from '../../fakes/parliament/createFakeParliament';
 import { SAMPLE_POSTCODES } from '../../fakes/parliament/samplePostcodes';
 import { installFixedClock } from './fixedClock';

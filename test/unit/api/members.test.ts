@@ -1,5 +1,5 @@
 import { createParliamentApi } from '@/api/createParliamentApi';
-import { MAX_MATCH_COUNT } from '@/api/parliamentApi';
+import { MAX_MATCH_COUNT } from '@/api/lookupApi';
 import { installFixedClock } from './fixedClock';
 import { createStubApi, sliceRows } from './stubApi';
 

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 
-import type { ActivityPageRequest, ParliamentApi } from '@/api/parliamentApi';
+import type { ActivityPageRequest } from '@/api/activityApi';
+import type { ParliamentApi } from '@/api/parliamentApi';
 import type { ActivityItem } from '@/model/activity/activity';
 import { addCalendarDays, getMonth } from '@/model/dates/calendarDate';
 

@@ -1,5 +1,5 @@
 import { ResourceCache } from '@/queries/cache/resourceCache';
-import { isRecentActivityKey } from '@/queries/resources';
+import { isRecentActivityKey } from '@/queries/feed/activityPage';
 import { createFakeStorage } from '../../fakes/createFakeStorage';
 
 const LARGE_TEXT = 'x'.repeat(900_000);

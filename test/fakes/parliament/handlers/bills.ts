@@ -1,6 +1,6 @@
 import { BILL_TYPES } from '../billTypes';
-import type { BillRecord } from '../dataset';
 import { getTextHash } from '../hash';
+import type { BillRecord } from '../records/bill';
 import {
   compareNewestFirst,
   compareText,

@@ -1,7 +1,7 @@
-import type { CalendarDate } from '@/model/dates/calendarDate';
-import type { Dataset, DivisionRecord, SpeechRecord } from '../dataset';
-import { getHash } from '../hash';
+import type { Dataset } from '../dataset';
 import { findMember } from '../membership';
+import type { SpeechRecord } from '../records/speech';
+import { createDateFilter, createGuid, PAGE_OPTIONS } from './hansardRoute';
 import {
   compareNewestFirst,
   createJsonResponse,
@@ -9,7 +9,6 @@ import {
   getPage,
   getPageRange,
   getParameter,
-  isInDateRange,
   type JsonObject,
   matchesParameter,
   type Route,
@@ -18,29 +17,10 @@ import {
 } from './route';
 import { splitWords, stripTags } from './textSearch';
 
-const PAGE_OPTIONS = { prefix: 'queryParameters.', defaultTake: 20 };
 const MAX_TAKE = 100;
 const MAX_PREVIEW_LENGTH = 255;
 const STOP_WORDS = 'a an and are as at be by for in is it of on or that the to was with'.split(' ');
 const SERVER_ERROR = createJsonResponse({ Message: 'An error has occurred.' }, 500);
-
-function createGuid(id: number, seed: number): string {
-  const digits = [0, 1, 2, 3]
-    .map((index) =>
-      getHash(id, seed * 4 + index)
-        .toString(16)
-        .padStart(8, '0'),
-    )
-    .join('');
-  return digits.replace(/^(.{8})(.{4})(.{4})(.{4})/, '$1-$2-$3-$4-').toUpperCase();
-}
-
-function createDateFilter(query: URLSearchParams): (record: { date: CalendarDate }) => boolean {
-  const exactDate = getParameter(query, 'queryParameters.date');
-  const startDate = exactDate ?? getParameter(query, 'queryParameters.startDate');
-  const endDate = exactDate ?? getParameter(query, 'queryParameters.endDate');
-  return ({ date }) => isInDateRange(date, startDate, endDate);
-}
 
 /** Drops directives (`name:value`), punctuation and stop words. */
 function parseSearchTerms(searchTerm: string): string[] {
@@ -107,45 +87,8 @@ function searchSpeeches({ dataset, query }: RouteRequest): FakeResponse {
   });
 }
 
-function toDivisionJson(division: DivisionRecord): JsonObject {
-  return {
-    Id: division.id,
-    Time: division.isDeferred ? null : '19:00:00',
-    Date: toTimestamp(division.date),
-    DivisionHasTime: !division.isDeferred,
-    ExternalId: createGuid(division.id, 2),
-    AyesCount: division.ayeCount,
-    NoesCount: division.noCount,
-    House: 'Commons',
-    DebateSection: division.title,
-    DebateSectionSource: 'RollingHansard',
-    Number: String(division.number),
-    DebateSectionExtId: createGuid(division.id, 3),
-    MemberVotedAye: null,
-    TextBeforeVote: 'Question put.',
-    TextAfterVote: division.resultText,
-    EVELType: null,
-    EVELInfo: null,
-    EVELAyesCount: null,
-    EVELNoesCount: null,
-    IsCommitteeDivision: false,
-  };
-}
-
-function searchDivisions({ dataset, query }: RouteRequest): FakeResponse {
-  const divisions = dataset.divisions
-    .filter((division) => division.resultText !== null)
-    .filter(createDateFilter(query))
-    .sort(compareNewestFirst);
-  return createJsonResponse({
-    Results: getPage(divisions, query, PAGE_OPTIONS).map(toDivisionJson),
-    TotalResultCount: divisions.length,
-  });
-}
-
 export const HANSARD_ROUTES: Route[] = [
   { path: /^\/search\/contributions\/Spoken\.json$/, handle: searchSpeeches },
-  { path: /^\/search\/divisions\.json$/, handle: searchDivisions },
   {
     path: /^\/overview\/lastsittingdate\.json$/,
     handle: ({ dataset }) => createJsonResponse(toTimestamp(dataset.lastSittingDate)),

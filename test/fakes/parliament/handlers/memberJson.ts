@@ -1,5 +1,5 @@
-import type { MemberRecord, MembershipRecord, PartyRecord } from '../dataset';
 import { getLatestMembership } from '../membership';
+import type { MemberRecord, MembershipRecord, PartyRecord } from '../records/member';
 import { type JsonObject, toTimestamp } from './route';
 
 const LIFE_PEER = { id: 4, name: 'Life peer' };

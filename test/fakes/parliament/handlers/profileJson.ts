@@ -1,11 +1,11 @@
+import { getTextHash } from '../hash';
 import type {
   InterestRecord,
   MemberRecord,
   MembershipRecord,
   OfficeRecord,
   RoleRecord,
-} from '../dataset';
-import { getTextHash } from '../hash';
+} from '../records/member';
 import { getHouseId } from './memberJson';
 import { type JsonObject, toTimestamp } from './route';
 

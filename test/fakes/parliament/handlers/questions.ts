@@ -1,7 +1,7 @@
 import { addCalendarDays } from '@/model/dates/calendarDate';
-import type { AnswerRecord, QuestionRecord } from '../dataset';
 import { getTextHash } from '../hash';
 import { findMember } from '../membership';
+import type { AnswerRecord, QuestionRecord } from '../records/question';
 import { getThumbnailUrl } from './memberJson';
 import {
   compareText,

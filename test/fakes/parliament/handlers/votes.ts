@@ -1,6 +1,8 @@
 import { canVote, getLobbyVotes, getTellerIds } from '../ballot';
-import type { Dataset, DivisionRecord, LobbyVote, MemberRecord } from '../dataset';
+import type { Dataset } from '../dataset';
 import { findMember, getMemberRecord, getSeatOnDate } from '../membership';
+import type { DivisionRecord, LobbyVote } from '../records/division';
+import type { MemberRecord } from '../records/member';
 import {
   compareNewestFirst,
   createJsonResponse,

@@ -1,7 +1,7 @@
 import type { CalendarDate } from '@/model/dates/calendarDate';
-import type { MemberRecord } from '../dataset';
 import { getCyclicItem, getHash } from '../hash';
 import { getSeatOnDate } from '../membership';
+import type { MemberRecord } from '../records/member';
 import { SAMPLE_MEMBER_IDS } from '../sampleMemberIds';
 import type { SampleCalendar } from './calendar';
 import { FIRST_FILLER_MEMBER_ID } from './createHouse';

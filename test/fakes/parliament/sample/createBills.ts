@@ -1,8 +1,8 @@
 import type { CalendarDate } from '@/model/dates/calendarDate';
 import { BILL_TYPES } from '../billTypes';
 import { buildBill } from '../builders';
-import type { BillRecord, BillStageRecord } from '../dataset';
 import { getCyclicItem } from '../hash';
+import type { BillRecord, BillStageRecord } from '../records/bill';
 import { MINISTER_IDS, SAMPLE_MEMBER_IDS as IDS } from '../sampleMemberIds';
 import { getSittingDate, type SampleCalendar } from './calendar';
 

@@ -1,7 +1,7 @@
 import { addCalendarDays, type CalendarDate } from '@/model/dates/calendarDate';
 import { buildDivision } from '../builders';
-import type { DivisionRecord } from '../dataset';
 import { getCyclicItem, getHash } from '../hash';
+import type { DivisionRecord } from '../records/division';
 import { SAMPLE_MEMBER_IDS, WHIP_IDS } from '../sampleMemberIds';
 import { distributeOverDates, type SampleCalendar } from './calendar';
 import { PARTIES } from './parties';

@@ -1,6 +1,7 @@
 import type { CalendarDate } from '@/model/dates/calendarDate';
-import type { Dataset, MemberRecord, PartyRecord, SeatRecord } from '../dataset';
+import type { Dataset } from '../dataset';
 import { getCyclicItem, getHash } from '../hash';
+import type { MemberRecord, PartyRecord, SeatRecord } from '../records/member';
 import { SAMPLE_MEMBER_IDS } from '../sampleMemberIds';
 import { FIRST_DIVISION_DATE, type SampleCalendar } from './calendar';
 import { createMemberFactory } from './createMember';

@@ -1,7 +1,7 @@
 import type { CalendarDate } from '@/model/dates/calendarDate';
 import { formatLongDate } from '@/model/dates/formatDate';
-import type { MemberRecord, OfficeRecord, RoleRecord } from '../dataset';
 import { getCyclicItem, getHash } from '../hash';
+import type { MemberRecord, OfficeRecord, RoleRecord } from '../records/member';
 import { createOrdinaryInterests } from './interests';
 
 export type MemberFields = Pick<MemberRecord, 'id' | 'party' | 'memberships'> &

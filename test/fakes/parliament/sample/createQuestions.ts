@@ -1,7 +1,8 @@
 import { addCalendarDays, type CalendarDate } from '@/model/dates/calendarDate';
 import { buildQuestion } from '../builders';
-import type { MemberRecord, QuestionRecord } from '../dataset';
 import { getCyclicItem } from '../hash';
+import type { MemberRecord } from '../records/member';
+import type { QuestionRecord } from '../records/question';
 import { SAMPLE_MEMBER_IDS as IDS } from '../sampleMemberIds';
 import { scheduleSharedItems } from './activityDates';
 import { distributeOverDates, type SampleCalendar } from './calendar';

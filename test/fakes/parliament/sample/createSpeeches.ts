@@ -1,7 +1,8 @@
 import { addCalendarDays } from '@/model/dates/calendarDate';
 import { buildSpeech } from '../builders';
-import type { MemberRecord, SpeechRecord } from '../dataset';
 import { getCyclicItem } from '../hash';
+import type { MemberRecord } from '../records/member';
+import type { SpeechRecord } from '../records/speech';
 import { SAMPLE_MEMBER_IDS as IDS } from '../sampleMemberIds';
 import { scheduleSharedItems } from './activityDates';
 import { distributeOverDates, findSittingDate, type SampleCalendar } from './calendar';

@@ -1,5 +1,5 @@
 import { addCalendarDays, type CalendarDate } from '@/model/dates/calendarDate';
-import type { MemberRecord, MembershipRecord } from '../dataset';
+import type { MemberRecord, MembershipRecord } from '../records/member';
 import { getSampleSeatId, SAMPLE_MEMBER_IDS as IDS } from '../sampleMemberIds';
 import { createParliamentaryOffice, type MemberFactory, type MemberFields } from './createMember';
 import { createMainInterests, createVeteranInterests } from './interests';

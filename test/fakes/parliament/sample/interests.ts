@@ -1,7 +1,7 @@
 import { addCalendarDays, type CalendarDate } from '@/model/dates/calendarDate';
 import { formatLongDate } from '@/model/dates/formatDate';
-import type { InterestCategoryRecord, InterestRecord } from '../dataset';
 import { getCyclicItem, getHash } from '../hash';
+import type { InterestCategoryRecord, InterestRecord } from '../records/member';
 
 const EMPLOYMENT = '1. Employment and earnings';
 const SUPPORT = '2. (b) Any other support not included in Category 2(a)';

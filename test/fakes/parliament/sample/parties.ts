@@ -1,4 +1,4 @@
-import type { PartyRecord } from '../dataset';
+import type { PartyRecord } from '../records/member';
 
 export const PARTIES = {
   civic: { id: 9001, name: 'Civic Party', abbreviation: 'Civ', color: '0f9488' },

@@ -1,5 +1,5 @@
 import { addCalendarDays, type CalendarDate, getEarlierDate } from '@/model/dates/calendarDate';
-import type { AnswerRecord, AttachmentRecord, QuestionRecord } from '../dataset';
+import type { AnswerRecord, AttachmentRecord, QuestionRecord } from '../records/question';
 import { MINISTER_IDS } from '../sampleMemberIds';
 import { type DepartmentKey, DEPARTMENTS } from './departments';
 

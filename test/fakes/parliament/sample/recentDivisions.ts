@@ -1,4 +1,4 @@
-import type { DivisionRecord, LobbyVote } from '../dataset';
+import type { DivisionRecord, LobbyVote } from '../records/division';
 
 export interface DivisionOptions extends Partial<
   Pick<DivisionRecord, 'description' | 'isDeferred' | 'resultText'>

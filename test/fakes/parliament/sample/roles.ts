@@ -1,5 +1,5 @@
 import type { CalendarDate } from '@/model/dates/calendarDate';
-import type { RoleRecord } from '../dataset';
+import type { RoleRecord } from '../records/member';
 
 type RoleRow = [name: string, startDate: CalendarDate, endDate?: CalendarDate, detail?: string];
 

@@ -1,4 +1,4 @@
-import type { SpeechRecord } from '../dataset';
+import type { SpeechRecord } from '../records/speech';
 
 export type SpeechText = Pick<SpeechRecord, 'title' | 'venue' | 'text'>;
 

@@ -1,4 +1,4 @@
-import type { MemberRecord, PartyRecord, RoleRecord } from '../dataset';
+import type { MemberRecord, PartyRecord, RoleRecord } from '../records/member';
 import { MINISTER_IDS, WHIP_IDS } from '../sampleMemberIds';
 import type { MemberFactory } from './createMember';
 import { DEPARTMENTS } from './departments';

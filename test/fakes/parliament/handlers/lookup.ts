@@ -1,13 +1,11 @@
-import type { Dataset, MemberRecord, SeatRecord } from '../dataset';
+import type { Dataset } from '../dataset';
 import { getCyclicItem, getTextHash } from '../hash';
-import { findMember, getLatestMembership } from '../membership';
-import { drawPortrait } from '../portraits/drawPortrait';
-import { getHouseId, toHistoryJson, toMemberJson, toMembershipJson } from './memberJson';
-import { toBiographyJson, toContactJson, toInterestsJson } from './profileJson';
+import { getLatestMembership } from '../membership';
+import type { SeatRecord } from '../records/member';
+import { getHouseId, toMemberJson, toMembershipJson } from './memberJson';
 import {
   compareText,
   createJsonResponse,
-  createNotFoundResponse,
   type FakeResponse,
   getPageRange,
   getParameter,
@@ -106,40 +104,12 @@ function searchMembers({ dataset, query }: RouteRequest): FakeResponse {
   return createSearchResponse(query, members, toMemberJson, { resultType: 'MemberName' });
 }
 
-function listHistories({ dataset, query }: RouteRequest): FakeResponse {
-  const memberIds = query.getAll('ids').map(Number);
-  const members = dataset.members.filter((member) => memberIds.includes(member.id));
-  return createJsonResponse(members.map((member) => wrapValue(toHistoryJson(member))));
-}
-
 function listRepresentations({ dataset, id }: RouteRequest): FakeResponse {
   return createJsonResponse(wrapValue(getRepresentations(dataset, id).map(({ json }) => json)));
 }
 
-function getThumbnail({ dataset, id }: RouteRequest): FakeResponse {
-  return findMember(dataset, id)?.hasPhoto
-    ? { status: 200, body: drawPortrait(id), contentType: 'image/svg+xml' }
-    : createNotFoundResponse(id);
-}
-
-function createMemberHandler(toJson: (member: MemberRecord) => unknown): Route['handle'] {
-  return ({ dataset, id }) => {
-    const member = findMember(dataset, id);
-    return member ? createJsonResponse(wrapValue(toJson(member))) : createNotFoundResponse(id);
-  };
-}
-
-export const MEMBERS_ROUTES: Route[] = [
+export const LOOKUP_ROUTES: Route[] = [
   { path: /^\/api\/Location\/Constituency\/Search$/, handle: searchSeats },
   { path: /^\/api\/Location\/Constituency\/(\d+)\/Representations$/, handle: listRepresentations },
   { path: /^\/api\/Members\/Search$/, handle: searchMembers },
-  { path: /^\/api\/Members\/History$/, handle: listHistories },
-  { path: /^\/api\/Members\/(\d+)$/, handle: createMemberHandler(toMemberJson) },
-  { path: /^\/api\/Members\/(\d+)\/Biography$/, handle: createMemberHandler(toBiographyJson) },
-  {
-    path: /^\/api\/Members\/(\d+)\/RegisteredInterests$/,
-    handle: createMemberHandler(toInterestsJson),
-  },
-  { path: /^\/api\/Members\/(\d+)\/Contact$/, handle: createMemberHandler(toContactJson) },
-  { path: /^\/api\/Members\/(\d+)\/Thumbnail$/, handle: getThumbnail },
 ];

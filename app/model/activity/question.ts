@@ -1,15 +1,20 @@
 import type { CalendarDate } from '@/model/dates/calendarDate';
-import type { House, MemberVote, QuestionState } from './activity';
+import type { ActivityFields } from './activityFields';
 
-export interface Voter {
-  memberId: number;
-  displayName: string;
-  /** Party and seat on the day of the division. */
-  party: string | null;
-  partyColor: string | null;
-  constituencyName: string | null;
-  thumbnailUrl: string | null;
-  vote: MemberVote;
+export type QuestionState = 'awaiting' | 'holding' | 'answered' | 'corrected' | 'withdrawn';
+
+/** Dated by the day it was tabled. */
+export interface QuestionItem extends ActivityFields {
+  type: 'question';
+  questionId: number;
+  uin: string | null;
+  state: QuestionState;
+  department: string | null;
+  /** The member's words only. */
+  excerpt: string;
+  answerDate: CalendarDate | null;
+  /** The minister's words only. */
+  answerExcerpt: string | null;
 }
 
 export interface Attachment {
@@ -36,21 +41,4 @@ export interface QuestionDetail {
   questionText: string | null;
   hasDeclaredInterest: boolean;
   answer: Answer | null;
-}
-
-export interface BillDetail {
-  longTitle: string | null;
-}
-
-export interface BillType {
-  id: number;
-  name: string;
-}
-
-export interface BillStage {
-  id: number;
-  name: string;
-  house: House | null;
-  /** Oldest first. Can be empty or hold future dates. */
-  sittingDates: CalendarDate[];
 }

@@ -1,12 +1,14 @@
-import { goBack, pressControl, searchFor, setMyMp, submitText } from './actions';
+import { goBack, pressControl, pressFirstRow, searchFor, setMyMp, submitText } from './actions';
 import { device } from './testDevice';
 
 const SEARCH = 'Search speeches and answers';
 
 /** Visits every screen, locked and unlocked, and calls `inspectScreen` on each. */
-export async function tourEveryScreen(inspectScreen: () => void): Promise<void> {
+export async function visitAllScreens(inspectScreen: () => void): Promise<void> {
   async function visitScreen(...controlNames: (string | RegExp)[]): Promise<void> {
-    await pressControl(...controlNames);
+    for (const name of controlNames) {
+      await (typeof name === 'string' ? pressControl(name) : pressFirstRow(name));
+    }
     inspectScreen();
   }
   async function visitAndReturn(...controlNames: (string | RegExp)[]): Promise<void> {

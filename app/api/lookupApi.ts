@@ -1,0 +1,28 @@
+import type { Member, Seat } from '@/model/member/member';
+import type { CreateClient } from './http/client';
+import { searchMembers } from './members/members';
+import { getAllSeats, getLastMemberOfSeat, searchSeats } from './members/seats';
+
+export const MAX_MATCH_COUNT = 200;
+
+/** `tooMany` stands for more than `MAX_MATCH_COUNT` matches, which are not fetched. */
+export type SearchResult<Match> = Match[] | 'tooMany';
+
+/** Finds seats and members. */
+export interface LookupApi {
+  /** `searchText` is a postcode or part of a seat name. */
+  searchSeats(searchText: string, signal?: AbortSignal): Promise<SearchResult<Seat>>;
+  getAllSeats(signal?: AbortSignal): Promise<Seat[]>;
+  getLastMemberOfSeat(seatId: number, signal?: AbortSignal): Promise<Member | null>;
+  /** Returns sitting and former MPs, and no peers. */
+  searchMembers(name: string, signal?: AbortSignal): Promise<SearchResult<Member>>;
+}
+
+export function createLookupApi(createClient: CreateClient): LookupApi {
+  return {
+    searchSeats: (searchText, signal) => searchSeats(createClient(signal), searchText),
+    getAllSeats: (signal) => getAllSeats(createClient(signal)),
+    getLastMemberOfSeat: (seatId, signal) => getLastMemberOfSeat(createClient(signal), seatId),
+    searchMembers: (name, signal) => searchMembers(createClient(signal), name),
+  };
+}

@@ -1,0 +1,43 @@
+import * as v from 'valibot';
+
+import { createEnvelopeSchema, optionalText, requiredDate } from '@/api/http/schemas';
+import { createAnswerExcerpt, createListExcerpt } from '@/api/listExcerpts';
+import type { QuestionItem } from '@/model/activity/question';
+import { getMemberPageUrl, getQuestionUrl } from '@/model/recordUrls';
+import { NOT_RECORDED } from '@/model/text/messages';
+import { getQuestionState, questionFieldsSchema } from './questionFields';
+
+export const questionSchema = createEnvelopeSchema(
+  v.object({
+    ...questionFieldsSchema.entries,
+    askingMemberId: v.number(),
+    house: v.string(),
+    dateTabled: requiredDate,
+    uin: optionalText,
+    heading: optionalText,
+  }),
+);
+
+export type Question = v.InferOutput<typeof questionSchema>;
+
+export function toQuestionItem(row: Question): QuestionItem {
+  const department = row.answeringBodyName;
+  return {
+    type: 'question',
+    id: `question-${row.id}`,
+    memberId: row.askingMemberId,
+    date: row.dateTabled,
+    // The source adds the heading a few days after the question is tabled.
+    title: row.heading ?? (department ? `Question to ${department}` : NOT_RECORDED),
+    sourceUrl: row.uin
+      ? getQuestionUrl(row.dateTabled, row.uin)
+      : getMemberPageUrl(row.askingMemberId, 'writtenquestions'),
+    questionId: row.id,
+    uin: row.uin,
+    state: getQuestionState(row),
+    department,
+    excerpt: createListExcerpt(row.questionText ?? '') ?? NOT_RECORDED,
+    answerDate: row.dateAnswered,
+    answerExcerpt: createAnswerExcerpt(row.answerText ?? ''),
+  };
+}

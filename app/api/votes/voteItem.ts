@@ -1,0 +1,54 @@
+import * as v from 'valibot';
+
+import { getDatePart, optionalNumber, optionalText, timestamp } from '@/api/http/schemas';
+import { getDivisionOutcome } from '@/model/activity/divisionOutcome';
+import type { MemberVote, VoteItem } from '@/model/activity/vote';
+import type { CalendarDate } from '@/model/dates/calendarDate';
+import { getDivisionUrl } from '@/model/recordUrls';
+import { NOT_RECORDED } from '@/model/text/messages';
+
+const tellersSchema = v.nullish(v.array(v.object({ MemberId: v.number() })), []);
+
+export const divisionSchema = v.object({
+  DivisionId: v.number(),
+  Date: timestamp,
+  Number: optionalNumber,
+  Title: optionalText,
+  FriendlyDescription: optionalText,
+  AyeCount: v.number(),
+  NoCount: v.number(),
+  DoubleMajorityAyeCount: optionalNumber,
+  DoubleMajorityNoCount: optionalNumber,
+  AyeTellers: tellersSchema,
+  NoTellers: tellersSchema,
+});
+
+export type Division = v.InferOutput<typeof divisionSchema>;
+
+export function getDivisionDate(division: Division): CalendarDate {
+  return getDatePart(division.Date);
+}
+
+export function toVoteItem(memberId: number, division: Division, memberVote: MemberVote): VoteItem {
+  const title = division.Title ?? NOT_RECORDED;
+  const counts = { ayeCount: division.AyeCount, noCount: division.NoCount };
+  return {
+    type: 'vote',
+    id: `vote-${division.DivisionId}`,
+    memberId,
+    date: getDivisionDate(division),
+    title,
+    sourceUrl: getDivisionUrl(division.DivisionId),
+    divisionId: division.DivisionId,
+    divisionNumber: division.Number,
+    ...counts,
+    outcome: getDivisionOutcome({
+      title,
+      ...counts,
+      doubleMajorityAyeCount: division.DoubleMajorityAyeCount,
+      doubleMajorityNoCount: division.DoubleMajorityNoCount,
+    }),
+    memberVote,
+    description: division.FriendlyDescription,
+  };
+}

@@ -1,0 +1,24 @@
+import type { CalendarDate } from '@/model/dates/calendarDate';
+
+export type LobbyVote = 'aye' | 'no' | 'both' | 'notRecorded';
+
+export interface DivisionRecord {
+  id: number;
+  number: number;
+  date: CalendarDate;
+  title: string;
+  ayeCount: number;
+  noCount: number;
+  /** Parties whose line is Aye. The line of every other party is No. */
+  ayePartyIds: number[];
+  /** Fixed votes by member id. Every other vote is derived from the party lines and the counts. */
+  memberVotes: Record<number, LobbyVote>;
+  ayeTellerIds: number[];
+  noTellerIds: number[];
+  /** A deferred division has no tellers, whatever the teller ids hold. */
+  isDeferred: boolean;
+  /** Served as `FriendlyDescription`. */
+  description: string | null;
+  /** Served as Hansard's `TextAfterVote`. With null, Hansard does not list the division. */
+  resultText: string | null;
+}

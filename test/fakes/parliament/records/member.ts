@@ -1,0 +1,74 @@
+import type { CalendarDate } from '@/model/dates/calendarDate';
+
+/** Shared between datasets. To change a party, assign a new record to `MemberRecord.party`. */
+export interface PartyRecord {
+  readonly id: number;
+  readonly name: string;
+  readonly abbreviation: string;
+  /** Hexadecimal, without `#`. */
+  readonly color: string | null;
+}
+
+export interface SeatRecord {
+  id: number;
+  name: string;
+}
+
+export interface MembershipRecord {
+  /** Null for a membership of the Lords. */
+  seat: SeatRecord | null;
+  startDate: CalendarDate;
+  endDate: CalendarDate | null;
+}
+
+export interface RoleRecord {
+  kind: 'committee' | 'government' | 'opposition' | 'other';
+  name: string;
+  /** "Chair", or a department. */
+  detail?: string;
+  startDate: CalendarDate;
+  endDate?: CalendarDate;
+}
+
+export interface InterestRecord {
+  /** The register's wording, one element a line. */
+  lines: string[];
+  payments?: InterestRecord[];
+  isDeleted?: boolean;
+}
+
+export interface InterestCategoryRecord {
+  name: string;
+  interests: InterestRecord[];
+}
+
+export interface OfficeRecord {
+  type: 'Parliamentary office' | 'Constituency office' | 'Departmental office';
+  addressLines: string[];
+  postcode?: string;
+  phone?: string;
+  email?: string;
+  notes?: string;
+}
+
+export interface WebsiteRecord {
+  type: string;
+  address: string;
+}
+
+export interface MemberRecord {
+  id: number;
+  displayName: string;
+  /** Surname first. */
+  listName: string;
+  party: PartyRecord | null;
+  /** Oldest first. */
+  memberships: MembershipRecord[];
+  hasPhoto: boolean;
+  /** False for the Speaker and the Deputy Speakers. */
+  isVoting: boolean;
+  roles: RoleRecord[];
+  interestCategories: InterestCategoryRecord[];
+  offices: OfficeRecord[];
+  websites: WebsiteRecord[];
+}
