@@ -17,6 +17,7 @@ export interface VisitState {
   getVisit: (memberId: number) => Visit | undefined;
   /** Types that `visit` lacks keep their earlier record. */
   recordVisit: (memberId: number, visit: Visit) => void;
+  clearVisits: () => void;
 }
 
 const schema = v.object({ visits: v.array(v.any()) });
@@ -24,6 +25,7 @@ const schema = v.object({ visits: v.array(v.any()) });
 export function createVisitStore(storage: UserStorage): PersistedStore<VisitState> {
   return createPersistedStore<VisitState>({ name: 'visits', schema, storage }, (set, get) => ({
     visits: [],
+    clearVisits: () => set({ visits: [] }),
     getVisit: (memberId) => get().visits.find((entry) => entry.memberId === memberId)?.visit,
     recordVisit: (memberId, visit) => {
       const { visits, getVisit } = get();
