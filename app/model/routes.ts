@@ -3,7 +3,8 @@ import type { Lookup, LookupMatch } from './member/lookup';
 import type { Member } from './member/member';
 
 export type RootStackParams = {
-  Home: { searchKind: Lookup['kind'] } | undefined;
+  /** `searchKind` selects the form's mode. Home runs `lookup` on arrival. */
+  Home: { searchKind?: Lookup['kind']; lookup?: Lookup } | undefined;
   Results: { lookup: Lookup; matches: LookupMatch[] };
   /** `memberId` is text because a deep link can hold anything. */
   Profile: { memberId?: string; vacantSeatName?: string };

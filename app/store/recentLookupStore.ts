@@ -18,6 +18,7 @@ export interface RecentLookupState {
   addLookup: (lookup: Lookup, onlyMatch: Member | null) => void;
   removeLookup: (lookupId: string) => void;
   removePostcodes: () => void;
+  clearLookups: () => void;
 }
 
 const schema = v.object({
@@ -54,6 +55,7 @@ export function createRecentLookupStore(storage: UserStorage): PersistedStore<Re
         set({ lookups: get().lookups.filter(({ id }) => id !== lookupId) }),
       removePostcodes: () =>
         set({ lookups: get().lookups.filter(({ kind }) => kind !== 'postcode') }),
+      clearLookups: () => set({ lookups: [] }),
     }),
   );
 }

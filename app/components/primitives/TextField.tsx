@@ -93,13 +93,10 @@ const useStyles = createStyleHook((colors) =>
     invalid: { borderColor: colors.negative },
     input: {
       flex: 1,
-      minWidth: 0,
       minHeight: 46,
       paddingVertical: SPACING.sm,
       fontSize: 16,
       color: colors.textPrimary,
-      outlineWidth: 0,
-      outlineStyle: 'solid',
     },
   }),
 );
