@@ -1,7 +1,12 @@
+import type { Debate } from '@/model/debate/debate';
+import { getDebate } from './hansard/debates';
 import type { CreateClient } from './http/client';
 
-export type DebateApi = object;
+export interface DebateApi {
+  /** `debateId` is Hansard's `DebateSectionExtId`. */
+  getDebate(debateId: string, signal?: AbortSignal): Promise<Debate>;
+}
 
-export function createDebateApi(_createClient: CreateClient): DebateApi {
-  return {};
+export function createDebateApi(createClient: CreateClient): DebateApi {
+  return { getDebate: (debateId, signal) => getDebate(createClient(signal), debateId) };
 }

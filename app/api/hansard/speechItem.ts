@@ -37,6 +37,8 @@ export function toSpeechItem(row: Contribution): SpeechItem {
   return {
     type: 'speech',
     id: `speech-${row.ContributionExtId}`,
+    contributionId: row.ContributionExtId,
+    debateId: row.DebateSectionExtId,
     memberId: row.MemberId,
     date: row.SittingDate,
     title: row.DebateSection ?? NOT_RECORDED,

@@ -26,7 +26,9 @@ const ROUTES_BY_HOST: Record<string, Route[]> = {
 export function handleRequest(dataset: Dataset, url: URL): FakeResponse {
   for (const route of ROUTES_BY_HOST[url.hostname] ?? []) {
     const match = url.pathname.match(route.path);
-    if (match) return route.handle({ dataset, query: url.searchParams, id: Number(match[1]) });
+    if (!match) continue;
+    const [, pathParameter = ''] = match;
+    return route.handle({ dataset, query: url.searchParams, pathParameter, id: Number(match[1]) });
   }
   return { status: 404, body: '' };
 }

@@ -1,7 +1,7 @@
 import type { Dataset } from '../dataset';
 import { findMember } from '../membership';
 import type { SpeechRecord } from '../records/speech';
-import { createDateFilter, createGuid, PAGE_OPTIONS } from './hansardRoute';
+import { createDateFilter, createDebateId, createGuid, PAGE_OPTIONS } from './hansardRoute';
 import {
   compareNewestFirst,
   createJsonResponse,
@@ -50,11 +50,11 @@ function toSpeechJson(dataset: Dataset, speech: SpeechRecord): JsonObject {
     Timecode: speech.id % 2 === 0 ? toTimestamp(speech.date, '14:30') : null,
     DebateSection: ` ${speech.title}`,
     DebateSectionId: speech.id,
-    DebateSectionExtId: createGuid(speech.id, 1),
+    DebateSectionExtId: createDebateId(speech),
     SittingDate: toTimestamp(speech.date),
     Section: speech.venue,
     House: speech.house,
-    OrderInDebateSection: 1,
+    OrderInDebateSection: speech.id,
     DebateSectionOrder: 1,
     Rank: 0,
   };

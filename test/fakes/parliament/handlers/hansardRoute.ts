@@ -1,5 +1,5 @@
 import type { CalendarDate } from '@/model/dates/calendarDate';
-import { getHash } from '../hash';
+import { getHash, getTextHash } from '../hash';
 import { getParameter, isInDateRange } from './route';
 
 export const PAGE_OPTIONS = { prefix: 'queryParameters.', defaultTake: 20 };
@@ -22,4 +22,15 @@ export function createDateFilter(
   const startDate = exactDate ?? getParameter(query, 'queryParameters.startDate');
   const endDate = exactDate ?? getParameter(query, 'queryParameters.endDate');
   return ({ date }) => isInDateRange(date, startDate, endDate);
+}
+
+/** The speeches and divisions that share these three values form one debate. */
+export interface DebateKey {
+  date: CalendarDate;
+  venue: string;
+  title: string;
+}
+
+export function createDebateId({ date, venue, title }: DebateKey): string {
+  return createGuid(getTextHash(`${date} ${venue} ${title}`), 1);
 }

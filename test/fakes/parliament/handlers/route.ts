@@ -10,7 +10,9 @@ export interface FakeResponse {
 export interface RouteRequest {
   dataset: Dataset;
   query: URLSearchParams;
-  /** The first capture group of the route's `path`, or NaN. */
+  /** The first capture group of the route's `path`, or an empty string. */
+  pathParameter: string;
+  /** `pathParameter` as a number. */
   id: number;
 }
 

@@ -1,0 +1,115 @@
+import * as v from 'valibot';
+
+import { type Client, HOSTS } from '@/api/http/client';
+import { optionalNumber, optionalText, requiredDate, requiredText } from '@/api/http/schemas';
+import { findColumns } from '@/model/debate/columns';
+import type { Debate, DebateItem, DivisionItem } from '@/model/debate/debate';
+import { NOT_RECORDED } from '@/model/text/messages';
+import { collapseWhitespace } from '@/model/text/whitespace';
+
+const itemSchema = v.object({
+  ItemType: v.string(),
+  ExternalId: v.nullish(v.string()),
+  HRSTag: v.nullish(v.string()),
+  MemberId: v.nullish(v.number()),
+  AttributedTo: v.nullish(v.string()),
+  Value: v.nullish(v.string(), ''),
+});
+
+const overviewSchema = v.object({
+  ExtId: requiredText,
+  Title: optionalText,
+  Date: requiredDate,
+  Location: optionalText,
+  VolumeNo: optionalNumber,
+});
+
+type ItemRow = v.InferOutput<typeof itemSchema>;
+
+interface Section {
+  Overview: v.InferOutput<typeof overviewSchema>;
+  Items: ItemRow[];
+  ChildDebates: Section[];
+}
+
+// One malformed item fails the debate: dropping it would make its neighbours look adjacent.
+const sectionSchema: v.GenericSchema<unknown, Section> = v.object({
+  Overview: overviewSchema,
+  Items: v.nullish(v.array(itemSchema), []),
+  ChildDebates: v.nullish(v.array(v.lazy(() => sectionSchema)), []),
+});
+
+export async function getDebate(client: Client, debateId: string): Promise<Debate> {
+  const section = await client.fetchJson({
+    host: HOSTS.hansard,
+    path: `/debates/debate/${encodeURIComponent(debateId)}.json`,
+    schema: sectionSchema,
+  });
+  const { ExtId, Title, Date: date, Location, VolumeNo } = section.Overview;
+  return {
+    id: ExtId,
+    title: Title ?? NOT_RECORDED,
+    date,
+    venue: Location,
+    volume: VolumeNo || null,
+    items: listItems(section),
+  };
+}
+
+function listItems(root: Section): DebateItem[] {
+  const items: DebateItem[] = [];
+  let column: string | null = null;
+
+  function addSection({ Items, ChildDebates }: Section): void {
+    for (const row of Items) {
+      const item = toDebateItem(row, column);
+      if (item) items.push(item);
+      column = findColumns(row.Value).at(-1) ?? column;
+    }
+    for (const child of ChildDebates) {
+      const { ExtId, Title } = child.Overview;
+      items.push({ kind: 'section', id: ExtId, title: Title ?? NOT_RECORDED });
+      addSection(child);
+    }
+  }
+
+  addSection(root);
+  return items;
+}
+
+function toDebateItem(row: ItemRow, column: string | null): DebateItem | null {
+  if (row.ItemType === 'Division') return toDivisionItem(row);
+  if (row.ItemType === 'Timestamp') {
+    const time = /\d\d:\d\d/.exec(row.Value)?.[0];
+    return time ? { kind: 'time', id: null, time } : null;
+  }
+  if (row.HRSTag === 'hs_ColumnNumber') return null;
+
+  const memberId = row.MemberId || null;
+  const text = collapseWhitespace(row.AttributedTo ?? '');
+  return {
+    kind: 'text',
+    id: row.ExternalId || null,
+    tag: row.HRSTag || null,
+    markup: row.Value,
+    attribution: memberId === null && text === '' ? null : { memberId, text },
+    column,
+  };
+}
+
+/** `Value` is `number|time|ayes|noes|text before|text after|…`. */
+function toDivisionItem(row: ItemRow): DivisionItem {
+  const [number, , ayeCount, noCount, , resultMarkup = ''] = row.Value.split('|');
+  return {
+    kind: 'division',
+    id: row.ExternalId || null,
+    number: parseWholeNumber(number),
+    ayeCount: parseWholeNumber(ayeCount),
+    noCount: parseWholeNumber(noCount),
+    resultMarkup,
+  };
+}
+
+function parseWholeNumber(text = ''): number | null {
+  return /^\d+$/.test(text.trim()) ? Number(text) : null;
+}
