@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 
 import { Button } from '@/components/primitives/Button';
 import { ScrollScreen } from '@/components/primitives/ScrollScreen';
-import { PROFILE_PORTRAIT_SIZE } from '@/components/profile/ProfileHeader';
 import { MessageCard } from '@/components/states/MessageCard';
 import { ResourceStatus } from '@/components/states/ResourceStatus';
 import { Skeleton } from '@/components/states/Skeleton';
@@ -10,6 +9,7 @@ import { parseMemberId } from '@/model/member/member';
 import { CONNECT_TO_LOOK_UP } from '@/model/text/messages';
 import { useMember } from '@/queries/useMember';
 import { type ScreenProps, useAppNavigation } from '@/services/useAppNavigation';
+import { PROFILE_PORTRAIT_SIZE } from './ProfileHeader';
 import { ProfileTabs } from './ProfileTabs';
 
 function MemberNotFound(): ReactNode {

@@ -2,7 +2,9 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { type ReactNode, useLayoutEffect, useState } from 'react';
 
 import { ActivityScreen } from '@/activity/screens/ActivityScreen';
-import { type Profile, ProfileContext } from '@/components/profile/useProfile';
+import { Banner } from '@/components/primitives/Note';
+import { ProfileContext } from '@/components/profile/useProfile';
+import { ResourceStatus } from '@/components/states/ResourceStatus';
 import { ContactScreen } from '@/member/screens/ContactScreen';
 import { InterestsScreen } from '@/member/screens/InterestsScreen';
 import { RolesScreen } from '@/member/screens/RolesScreen';
@@ -10,9 +12,11 @@ import type { Member } from '@/model/member/member';
 import { useHasFirstActivity } from '@/queries/feed/useHasFirstActivity';
 import { useContactDetails } from '@/queries/useContactDetails';
 import { useInterests } from '@/queries/useInterests';
+import type { ResourceState } from '@/queries/useResource';
 import { useRoles } from '@/queries/useRoles';
 import { useAppNavigation } from '@/services/useAppNavigation';
 import { ProfileActions } from './ProfileActions';
+import { ProfileHeader } from './ProfileHeader';
 import { ProfileTabBar } from './ProfileTabBar';
 
 const Tabs = createBottomTabNavigator();
@@ -24,10 +28,13 @@ function useTabPrefetch({ id }: Member, isEnabled: boolean): void {
   useContactDetails(id, { isFetchEnabled: isEnabled });
 }
 
-export function ProfileTabs(
-  props: Pick<Profile, 'member' | 'memberState' | 'vacantSeatName'>,
-): ReactNode {
-  const { member } = props;
+interface Props {
+  member: Member;
+  memberState: ResourceState<Member | null>;
+  vacantSeatName: string | undefined;
+}
+
+export function ProfileTabs({ member, memberState, vacantSeatName }: Props): ReactNode {
   const navigation = useAppNavigation();
   const [isHeaderVisible, setIsHeaderVisible] = useState(true);
   const hasFirstActivity = useHasFirstActivity(member);
@@ -40,8 +47,21 @@ export function ProfileTabs(
     });
   }, [isHeaderVisible, member, navigation]);
 
+  const profileHeader = (
+    <>
+      {vacantSeatName && member.status === 'former' && (
+        <Banner text={`The seat of ${vacantSeatName} is vacant. This is its last member.`} />
+      )}
+      <ProfileHeader member={member} />
+      <ResourceStatus state={memberState} subject="This MP’s details" />
+    </>
+  );
+  const refetchMember = memberState.refetch;
+
   return (
-    <ProfileContext value={{ ...props, hasFirstActivity, setIsHeaderVisible }}>
+    <ProfileContext
+      value={{ member, hasFirstActivity, profileHeader, refetchMember, setIsHeaderVisible }}
+    >
       <Tabs.Navigator
         tabBar={(tabBarProps) => <ProfileTabBar {...tabBarProps} />}
         screenOptions={{ headerShown: false }}

@@ -28,9 +28,11 @@ export function ListScreen<Item>({
       {...useScrollProps()}
       {...listProps}
       ListHeaderComponent={
-        <Stack gap="md" style={layoutStyles.listItem}>
-          {header}
-        </Stack>
+        header ? (
+          <Stack gap="md" style={layoutStyles.listItem}>
+            {header}
+          </Stack>
+        ) : null
       }
       ListFooterComponent={<Stack gap="md">{footer}</Stack>}
     />

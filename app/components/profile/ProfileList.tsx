@@ -1,20 +1,34 @@
-import { useFocusEffect } from '@react-navigation/native';
+import { useFocusEffect, useScrollToTop } from '@react-navigation/native';
+import type { FlashListRef } from '@shopify/flash-list';
 import { onlineManager } from '@tanstack/react-query';
-import { type ReactNode, useCallback, useState } from 'react';
+import {
+  type ReactNode,
+  type RefObject,
+  useCallback,
+  useEffect,
+  useEffectEvent,
+  useRef,
+  useState,
+} from 'react';
 import { RefreshControl } from 'react-native';
 
 import { ListScreen, type ListScreenProps } from '@/components/primitives/ListScreen';
-import { Banner } from '@/components/primitives/Note';
 import { OfflineBanner } from '@/components/states/OfflineBanner';
-import { RetryCard } from '@/components/states/RetryCard';
 import { showToast } from '@/services/toast';
 import { useTheme } from '@/theme/theme';
-import { ProfileHeader } from './ProfileHeader';
+import { ToolbarLayoutContext, ToolbarScrollView } from './ToolbarScrollView';
 import { useProfile } from './useProfile';
 
-const NAME_HIDDEN_OFFSET = 56;
+const NAME_HIDDEN_OFFSET = 44;
 
-interface Props<Item> extends Omit<ListScreenProps<Item>, 'onRefresh'> {
+interface Props<Item> extends Omit<ListScreenProps<Item>, 'onRefresh' | 'ref'> {
+  ref?: RefObject<FlashListRef<Item> | null>;
+  /** Lies between the profile header and `header`, and sticks to the top of the screen. */
+  toolbar?: ReactNode;
+  /** Identifies the toolbar's selection. When it changes, a scrolled list returns to its first row. */
+  filterKey?: string;
+  /** True while a field in the toolbar has focus: the toolbar moves up to clear the keyboard. */
+  isToolbarFocused?: boolean;
   /** When the tab's data was fetched. Null when it has none. */
   fetchedAt: number | null;
   onRefresh: () => Promise<unknown>;
@@ -22,62 +36,75 @@ interface Props<Item> extends Omit<ListScreenProps<Item>, 'onRefresh'> {
 
 /** A profile tab: the profile header scrolls with the tab's rows. */
 export function ProfileList<Item>({
+  ref,
+  toolbar,
+  filterKey,
+  isToolbarFocused = false,
   fetchedAt,
   onRefresh,
-  header,
+  onScroll,
   ...listProps
 }: Props<Item>): ReactNode {
-  const { member, memberState, vacantSeatName, setIsHeaderVisible } = useProfile();
+  const { member, profileHeader, refetchMember, setIsHeaderVisible } = useProfile();
   const { colors } = useTheme();
   const [isRefreshing, setIsRefreshing] = useState(false);
   const [isNameVisible, setIsNameVisible] = useState(true);
+  const [toolbarOffset, setToolbarOffset] = useState(0);
+  const defaultRef = useRef<FlashListRef<Item>>(null);
+  const listRef = ref ?? defaultRef;
+  useScrollToTop(listRef);
 
   // useFocusEffect reruns whenever its callback changes identity.
   useFocusEffect(
     useCallback(() => setIsHeaderVisible(isNameVisible), [isNameVisible, setIsHeaderVisible]),
   );
 
+  const revealFirstRow = useEffectEvent(() => {
+    const list = listRef.current;
+    if (list && (isToolbarFocused || list.getAbsoluteLastScrollOffset() > toolbarOffset)) {
+      list.scrollToOffset({ offset: toolbarOffset, animated: false });
+    }
+  });
+  useEffect(() => revealFirstRow(), [filterKey]);
+  useEffect(() => {
+    if (isToolbarFocused) revealFirstRow();
+  }, [isToolbarFocused]);
+
   async function refreshProfile(): Promise<void> {
     setIsRefreshing(true);
-    await Promise.all([onRefresh(), memberState.refetch()]);
+    await Promise.all([onRefresh(), refetchMember()]);
     setIsRefreshing(false);
     if (!onlineManager.isOnline())
       showToast('You are offline, so this cannot be refreshed.', 'info');
   }
 
+  const leadingContent = (
+    <>
+      <OfflineBanner fetchedAt={fetchedAt ?? member.lastFetched} />
+      {profileHeader}
+    </>
+  );
+
   return (
-    <ListScreen
-      {...listProps}
-      onScroll={({ nativeEvent }) =>
-        setIsNameVisible(nativeEvent.contentOffset.y < NAME_HIDDEN_OFFSET)
-      }
-      refreshControl={
-        <RefreshControl
-          refreshing={isRefreshing}
-          onRefresh={refreshProfile}
-          tintColor={colors.textSecondary}
-          colors={[colors.brand]}
-          progressBackgroundColor={colors.surface}
-        />
-      }
-      header={
-        <>
-          <OfflineBanner fetchedAt={fetchedAt ?? member.lastFetched} />
-          {vacantSeatName && member.status === 'former' && (
-            <Banner text={`The seat of ${vacantSeatName} is vacant. This is its last member.`} />
-          )}
-          <ProfileHeader member={member} />
-          {memberState.status === 'failed' && (
-            <RetryCard
-              hasSavedData
-              subject="This MP’s details"
-              error={memberState.error}
-              onRetry={memberState.refetch}
-            />
-          )}
-          {header}
-        </>
-      }
-    />
+    <ToolbarLayoutContext value={{ leadingContent, toolbar, toolbarOffset, setToolbarOffset }}>
+      <ListScreen
+        {...listProps}
+        ref={listRef}
+        renderScrollComponent={ToolbarScrollView}
+        onScroll={(event) => {
+          setIsNameVisible(event.nativeEvent.contentOffset.y < NAME_HIDDEN_OFFSET);
+          onScroll?.(event);
+        }}
+        refreshControl={
+          <RefreshControl
+            refreshing={isRefreshing}
+            onRefresh={refreshProfile}
+            tintColor={colors.textSecondary}
+            colors={[colors.brand]}
+            progressBackgroundColor={colors.surface}
+          />
+        }
+      />
+    </ToolbarLayoutContext>
   );
 }

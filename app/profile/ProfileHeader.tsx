@@ -5,6 +5,7 @@ import { AppText } from '@/components/primitives/AppText';
 import { Badge, DotLabel } from '@/components/primitives/Badge';
 import { Card, Divider } from '@/components/primitives/Card';
 import { Row, Stack } from '@/components/primitives/Stack';
+import { Portrait } from '@/components/profile/Portrait';
 import { describeMemberStatus, type Member } from '@/model/member/member';
 import { NOT_RECORDED } from '@/model/text/messages';
 import { useMyMp } from '@/store/myMpStore';
@@ -12,7 +13,6 @@ import { useRecentLookups } from '@/store/recentLookupStore';
 import { layoutStyles } from '@/theme/layoutStyles';
 import { MIN_TOUCH_SIZE, SPACING } from '@/theme/metrics';
 import { useTheme } from '@/theme/theme';
-import { Portrait } from './Portrait';
 
 export const PROFILE_PORTRAIT_SIZE = 86;
 

@@ -1,0 +1,67 @@
+import { createContext, type ReactNode, useState } from 'react';
+import { ScrollView, type ScrollViewProps, StyleSheet, View } from 'react-native';
+
+import { useRequiredContext } from '@/services/useRequiredContext';
+import { SPACING } from '@/theme/metrics';
+import { createStyleHook } from '@/theme/theme';
+
+interface ToolbarLayout {
+  /** Scrolls away above the toolbar. */
+  leadingContent: ReactNode;
+  toolbar: ReactNode;
+  /** The scroll offset at which the toolbar reaches the top. */
+  toolbarOffset: number;
+  setToolbarOffset: (offset: number) => void;
+}
+
+// FlashList remounts when its scroll component changes identity, so these cannot be bound as props.
+export const ToolbarLayoutContext = createContext<ToolbarLayout | null>(null);
+
+const STICKY_INDICES = [1];
+
+/**
+ * A list's scroll component, with a toolbar that sticks to the top. FlashList's own sticky rows are
+ * second copies, which a screen reader reads twice and in which a text field loses its focus.
+ */
+export function ToolbarScrollView({
+  children,
+  contentContainerStyle,
+  ...scrollProps
+}: ScrollViewProps): ReactNode {
+  const { leadingContent, toolbar, toolbarOffset, setToolbarOffset } = useRequiredContext(
+    ToolbarLayoutContext,
+    'ToolbarLayoutContext',
+  );
+  const styles = useStyles();
+  const [viewportHeight, setViewportHeight] = useState(0);
+
+  return (
+    <ScrollView
+      {...scrollProps}
+      stickyHeaderIndices={STICKY_INDICES}
+      // The toolbar keeps its position when a filter leaves less than a screenful of rows.
+      contentContainerStyle={[
+        contentContainerStyle,
+        !!toolbar && { minHeight: toolbarOffset + viewportHeight },
+      ]}
+      onLayout={({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height)}
+    >
+      <View
+        testID="leading-content"
+        style={styles.leadingContent}
+        onLayout={({ nativeEvent: { layout } }) => setToolbarOffset(layout.y + layout.height)}
+      >
+        {leadingContent}
+      </View>
+      <View style={styles.toolbar}>{toolbar}</View>
+      {children}
+    </ScrollView>
+  );
+}
+
+const useStyles = createStyleHook((colors) =>
+  StyleSheet.create({
+    leadingContent: { gap: SPACING.md, paddingBottom: SPACING.xs },
+    toolbar: { paddingVertical: SPACING.xs, backgroundColor: colors.screenBackground },
+  }),
+);
