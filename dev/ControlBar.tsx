@@ -5,15 +5,12 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '@/components/primitives/AppText';
 import { LIGHT_COLORS } from '@/theme/colors';
 import { SPACING } from '@/theme/metrics';
-import type { Condition } from '../test/fakes/parliament/createFakeParliament';
 import { ControlSheet, type ControlSheetProps } from './ControlSheet';
-import { setSampleCondition } from './devServices';
 
 /** Marks the data as sample or live, and opens the control sheet. */
 export function ControlBar(props: Pick<ControlSheetProps, 'dataSource' | 'onRelaunch'>): ReactNode {
   const { top, bottom } = useSafeAreaInsets();
   const [isOpen, setIsOpen] = useState(false);
-  const [condition, setCondition] = useState<Condition>('normal');
   const description = props.dataSource === 'sample' ? 'Sample data: invented people' : 'Live data';
 
   return (
@@ -28,15 +25,7 @@ export function ControlBar(props: Pick<ControlSheetProps, 'dataSource' | 'onRela
       </Pressable>
       <Modal visible={isOpen} onRequestClose={() => setIsOpen(false)}>
         <View style={[styles.sheet, { paddingTop: top + SPACING.md }]}>
-          <ControlSheet
-            {...props}
-            condition={condition}
-            onSelectCondition={(nextCondition) => {
-              setSampleCondition(nextCondition);
-              setCondition(nextCondition);
-            }}
-            onClose={() => setIsOpen(false)}
-          />
+          <ControlSheet {...props} onClose={() => setIsOpen(false)} />
         </View>
       </Modal>
     </>

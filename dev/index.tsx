@@ -6,6 +6,8 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { App } from '@/App';
 import type { Services } from '@/services/services';
 import { layoutStyles } from '@/theme/layoutStyles';
+import './browser.css';
+import { installBrowserPolyfills } from './browserPolyfills';
 import { ControlBar } from './ControlBar';
 import { createDevServices, type DataSource } from './devServices';
 
@@ -35,4 +37,5 @@ function DevRoot(): ReactNode {
   );
 }
 
+installBrowserPolyfills();
 registerRootComponent(DevRoot);

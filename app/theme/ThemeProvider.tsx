@@ -14,8 +14,8 @@ export function ThemeProvider({ children }: PropsWithChildren): ReactNode {
   const theme = scheme === 'dark' ? DARK_THEME : LIGHT_THEME;
 
   useLayoutEffect(() => {
-    // Themes the keyboard, share sheet and system bars. react-native-web lacks this method.
-    Appearance.setColorScheme?.(appearance === 'system' ? 'unspecified' : appearance);
+    // Themes the keyboard, share sheet and system bars.
+    Appearance.setColorScheme(appearance === 'system' ? 'unspecified' : appearance);
   }, [appearance]);
 
   useLayoutEffect(() => {
