@@ -18,15 +18,38 @@ export function copyText(text: string, confirmation: string): void {
   );
 }
 
+/** Copies `fallbackText` when no app on the device handles `url`. */
+async function openUrlOrCopy(
+  url: string,
+  fallbackText: string,
+  confirmation: string,
+): Promise<void> {
+  try {
+    await Linking.openURL(url);
+  } catch {
+    // iOS also rejects when the user cancels its prompt, and in that case a handler exists.
+    const hasHandler = await Linking.canOpenURL(url).catch(() => false);
+    if (!hasHandler) copyText(fallbackText, confirmation);
+  }
+}
+
 export function openEmailApp(mailtoUrl: string, address: string): void {
-  Linking.openURL(mailtoUrl).catch(() =>
-    copyText(address, 'This device has no mail app, so the address was copied.'),
-  );
+  void openUrlOrCopy(mailtoUrl, address, 'This device has no mail app, so the address was copied.');
 }
 
 export function openPhoneApp(dialString: string, number: string): void {
-  Linking.openURL(`tel:${dialString}`).catch(() =>
-    copyText(number, 'This device has no phone app, so the number was copied.'),
+  void openUrlOrCopy(
+    `tel:${dialString}`,
+    number,
+    'This device has no phone app, so the number was copied.',
+  );
+}
+
+export function openMessagingApp(dialString: string, number: string): void {
+  void openUrlOrCopy(
+    `sms:${dialString}`,
+    number,
+    'This device has no messaging app, so the number was copied.',
   );
 }
 

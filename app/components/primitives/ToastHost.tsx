@@ -1,41 +1,56 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import Toast, { type ToastConfig } from 'react-native-toast-message';
+import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 
+import type { ToastAction } from '@/services/toast';
 import { useIsMotionReduced } from '@/services/useIsMotionReduced';
-import { layoutStyles } from '@/theme/layoutStyles';
 import { RADIUS, SPACING } from '@/theme/metrics';
 import { createStyleHook } from '@/theme/theme';
 import { useContentInsets } from '@/theme/useContentInsets';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Row } from './Stack';
+import { Touchable } from './Touchable';
 
 // Clears the tab bar and the action bar of Item Detail.
 const BOTTOM_BAR_CLEARANCE = 76;
 
-function ToastMessage({ icon, text }: { icon: IconName; text: string | undefined }): ReactNode {
+type Props = ToastConfigParams<{ action?: ToastAction }> & { icon: IconName };
+
+function ToastMessage({ icon, text1, props: { action }, isVisible, hide }: Props): ReactNode {
   const styles = useStyles();
   const { paddingHorizontal } = useContentInsets();
+  if (!isVisible) return null;
   return (
     <View style={[styles.container, { paddingHorizontal }]}>
       <Row gap="md" style={styles.toast}>
         <Icon name={icon} color="screenBackground" />
-        <AppText variant="control" color="screenBackground" style={layoutStyles.fill}>
-          {text}
+        <AppText variant="control" color="screenBackground" style={styles.message}>
+          {text1}
         </AppText>
+        {action && (
+          <Touchable
+            style={styles.action}
+            onPress={() => {
+              hide();
+              action.onPress();
+            }}
+          >
+            <AppText variant="button" color="screenBackground" style={styles.actionLabel}>
+              {action.label}
+            </AppText>
+          </Touchable>
+        )}
       </Row>
     </View>
   );
 }
 
 const TOAST_CONFIG: ToastConfig = {
-  success: ({ text1, isVisible }) =>
-    isVisible && <ToastMessage icon="checkmark-circle" text={text1} />,
-  error: ({ text1, isVisible }) => isVisible && <ToastMessage icon="alert-circle" text={text1} />,
-  info: ({ text1, isVisible }) =>
-    isVisible && <ToastMessage icon="information-circle" text={text1} />,
+  success: (params) => <ToastMessage {...params} icon="checkmark-circle" />,
+  error: (params) => <ToastMessage {...params} icon="alert-circle" />,
+  info: (params) => <ToastMessage {...params} icon="information-circle" />,
 };
 
 export function ToastHost(): ReactNode {
@@ -55,9 +70,12 @@ const useStyles = createStyleHook((colors) =>
   StyleSheet.create({
     container: { width: '100%' },
     toast: {
-      padding: SPACING.card,
+      paddingHorizontal: SPACING.card,
       borderRadius: RADIUS.card,
       backgroundColor: colors.textPrimary,
     },
+    message: { flex: 1, paddingVertical: SPACING.card },
+    action: { alignItems: 'center', justifyContent: 'center' },
+    actionLabel: { textDecorationLine: 'underline' },
   }),
 );
