@@ -1,32 +1,27 @@
-import type { PropsWithChildren, ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
-import { TypeBadge } from '@/components/activity/TypeBadge';
+import { ExplainedText } from '@/components/glossary/ExplainedText';
 import { AppText } from '@/components/primitives/AppText';
-import { Row, Stack } from '@/components/primitives/Stack';
+import { Stack } from '@/components/primitives/Stack';
 import type { ActivityItem } from '@/model/activity/activity';
-import { layoutStyles } from '@/theme/layoutStyles';
 
-interface Props extends PropsWithChildren {
-  item: ActivityItem;
+interface Props {
+  item: Pick<ActivityItem, 'type' | 'title'>;
   details: string;
 }
 
-/** `children` stand beside the type badge. */
-export function ItemHeading({ item, details, children }: Props): ReactNode {
+export function ItemHeading({ item, details }: Props): ReactNode {
   return (
-    <Stack gap="sm">
-      <Row isSpaceBetween canWrap>
-        <Row canWrap style={layoutStyles.shrink}>
-          <TypeBadge type={item.type} />
-          {children}
-        </Row>
-        <AppText variant="secondary" style={layoutStyles.shrink}>
-          {details}
+    <Stack gap="xs">
+      {details !== '' && <ExplainedText variant="secondary" text={details} />}
+      {/* Other titles are topics, in which a word such as "closure" is not procedure. */}
+      {item.type === 'vote' ? (
+        <ExplainedText role="heading" variant="title" text={item.title} />
+      ) : (
+        <AppText selectable role="heading" variant="title">
+          {item.title}
         </AppText>
-      </Row>
-      <AppText selectable role="heading" variant="title">
-        {item.title}
-      </AppText>
+      )}
     </Stack>
   );
 }

@@ -1,9 +1,11 @@
 import type { BillDetail } from '@/model/activity/bill';
-import { defineDetailResource } from './resource';
+import { defineDetailResource, type Resource } from './resource';
 import { type ResourceState, useResource } from './useResource';
 
+export function defineBillDetail(billId: number): Resource<BillDetail> {
+  return defineDetailResource(`bill/${billId}`, (api, signal) => api.getBillDetail(billId, signal));
+}
+
 export function useBillDetail(billId: number): ResourceState<BillDetail> {
-  return useResource(
-    defineDetailResource(`bill/${billId}`, (api, signal) => api.getBillDetail(billId, signal)),
-  );
+  return useResource(defineBillDetail(billId));
 }

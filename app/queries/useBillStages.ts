@@ -1,11 +1,13 @@
 import type { BillStage } from '@/model/activity/bill';
-import { defineDetailResource } from './resource';
+import { defineDetailResource, type Resource } from './resource';
 import { type ResourceState, useResource } from './useResource';
 
-export function useBillStages(billId: number): ResourceState<BillStage[]> {
-  return useResource(
-    defineDetailResource(`billStages/${billId}`, (api, signal) =>
-      api.getBillStages(billId, signal),
-    ),
+export function defineBillStages(billId: number): Resource<BillStage[]> {
+  return defineDetailResource(`billStages/${billId}`, (api, signal) =>
+    api.getBillStages(billId, signal),
   );
+}
+
+export function useBillStages(billId: number): ResourceState<BillStage[]> {
+  return useResource(defineBillStages(billId));
 }

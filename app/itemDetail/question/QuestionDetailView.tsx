@@ -75,9 +75,8 @@ export function QuestionDetailView(props: ItemDetailProps<QuestionItem>): ReactN
   return (
     <ScrollScreen>
       <OfflineBanner fetchedAt={detailState.fetchedAt ?? fetchedAt} />
-      <ItemHeading item={item} details={item.uin ? `No. ${item.uin}` : ''}>
-        <StatusLabel status={state} />
-      </ItemHeading>
+      <ItemHeading item={item} details={item.uin ? `No. ${item.uin}` : ''} />
+      <StatusLabel status={state} />
       <Card gap="md">
         <Byline
           member={member}

@@ -3,7 +3,8 @@ import type { ActivityItem, ActivityType } from './activity';
 import type { BillItem } from './bill';
 import type { QuestionState } from './question';
 import type { DivisionOutcome, MemberVote, VoteItem } from './vote';
-import { getVoteKind, VOTE_NOTES } from './voteNote';
+import { getVoteKind } from './voteKind';
+import { VOTE_NOTES, type VoteNote } from './voteNote';
 
 export const TYPE_LABELS: Record<ActivityType, { singular: string; plural: string }> = {
   vote: { singular: 'Vote', plural: 'Votes' },
@@ -42,7 +43,7 @@ export const BILL_STATUS_LABELS: Record<BillItem['status'], string | null> = {
   unfinished: null,
 };
 
-export function getVoteNote(item: VoteItem): { summary: string; explanation: string } | null {
+export function getVoteNote(item: VoteItem): VoteNote | null {
   const kind = getVoteKind(item.title);
   return kind && VOTE_NOTES[kind];
 }

@@ -8,13 +8,13 @@ export interface GlossaryTerm {
 const GLOSSARY: GlossaryTerm[] = [
   {
     name: 'Division',
-    pattern: /\bdivision\b/i,
+    pattern: /\bdivisions?(?= \d|[.,]|$)/i,
     explanation:
       'A counted vote. MPs vote Aye (yes) or No, usually by walking through one of two lobbies beside the chamber.',
   },
   {
     name: 'Teller',
-    pattern: /\bteller/i,
+    pattern: /\btellers?\b/i,
     explanation:
       'One of the four MPs who count a division, two for each side. Tellers are not included in the totals.',
   },
@@ -38,29 +38,49 @@ const GLOSSARY: GlossaryTerm[] = [
   },
   {
     name: 'Reasoned amendment',
-    pattern: /\breasoned amendment\b/i,
+    pattern: /\breasoned amendment\b|\b(second|third) reading\W+[^:]*\b(amendment|amdt)$/i,
     explanation:
       'A proposal to reject a bill at its second or third reading, with the reasons for doing so.',
   },
   {
     name: 'Amendment',
-    pattern: /\bamendments? (\d|\([a-z]\))/i,
+    pattern: /\b(amendments?|amdts?)(?=\.? (\d|no\. ?\d|\([a-z]\)))|\bamendment(?=\. )/i,
     explanation: 'A proposed change to the wording of a bill or a motion.',
   },
   {
     name: 'New clause',
-    pattern: /\bnew clause\b/i,
+    pattern: /\bnew clauses?\b|\bNC(?= ?\d)/i,
     explanation: 'A proposal to add a whole new section to a bill.',
   },
   {
+    name: 'Stand part',
+    pattern: /\bstands? part\b/i,
+    explanation: 'The formal question of whether some words stay in a bill or a motion.',
+  },
+  {
+    name: 'Programme motion',
+    pattern: /\bprogramme motion\b/i,
+    explanation: 'A timetable that limits how long each stage of a bill is debated.',
+  },
+  {
+    name: 'Money resolution',
+    pattern: /\bmoney resolution\b/i,
+    explanation: 'The Commons’ permission for the public spending that a bill would need.',
+  },
+  {
+    name: 'Ways and means',
+    pattern: /\bways and means (resolution|motion)\b|\bbudget resolutions?\b/i,
+    explanation: 'The Commons’ permission for a tax or charge, which a bill then puts into law.',
+  },
+  {
     name: 'Lords amendment',
-    pattern: /\blords amendment|\bconsideration of amendments\b/i,
+    pattern: /\blords (amendments?|amdts?)\b|\bLA(?= ?\d)|\bconsideration of amendments\b/i,
     explanation:
       'A change that the House of Lords made to a bill. The Commons can accept it, reject it or offer other wording.',
   },
   {
     name: 'Closure',
-    pattern: /\bclosure motion\b|(^|: )closure$/i,
+    pattern: /\bclosure motion\b|^closure$/i,
     explanation:
       'A motion to end a debate and move to the decision. It needs a majority that includes at least 100 Ayes.',
   },
@@ -89,7 +109,8 @@ const GLOSSARY: GlossaryTerm[] = [
   },
   {
     name: 'Committee stage',
-    pattern: /\bcommittee( stage\b|:| of the whole\b)/i,
+    pattern:
+      /\bcommittee (stage|of the whole house)\b|\bcommittee(?=: (amendment|amdt|new clause|clause)s? \d)/i,
     explanation: 'A bill is examined line by line, and changes can be proposed.',
   },
   {
@@ -114,7 +135,7 @@ const GLOSSARY: GlossaryTerm[] = [
   },
   {
     name: 'Ballot bill',
-    pattern: /\(ballot\b/i,
+    pattern: /\bballot( bill)?(?=\))/i,
     explanation:
       'A bill from one of 20 backbench MPs whose names are drawn each session. These have first call on the time set aside for such bills.',
   },
@@ -126,7 +147,7 @@ const GLOSSARY: GlossaryTerm[] = [
   },
   {
     name: 'Presentation bill',
-    pattern: /\(presentation\b/i,
+    pattern: /\bpresentation( bill)?(?=\))/i,
     explanation: 'A bill that an MP introduces formally, without a speech or set time for debate.',
   },
   {
@@ -142,9 +163,20 @@ const GLOSSARY: GlossaryTerm[] = [
   },
   {
     name: 'Written question',
-    pattern: /\bwritten question\b/i,
+    pattern: /\bwritten questions?\b/i,
     explanation:
       'A question that an MP sends to a government department. A minister answers in writing, and both are published.',
+  },
+  {
+    name: 'Prorogation',
+    pattern: /\bprorogation\b/i,
+    explanation:
+      'The formal end of a session of Parliament. Unanswered questions lapse, and an MP can ask them again in the next session.',
+  },
+  {
+    name: 'Dissolution',
+    pattern: /\bdissolution(?=\.?$)/i,
+    explanation: 'The end of a Parliament before a general election. Unanswered questions lapse.',
   },
   {
     name: 'Holding answer',
@@ -157,4 +189,27 @@ const GLOSSARY: GlossaryTerm[] = [
 /** Returns the terms that occur in any of `texts`. */
 export function findGlossaryTerms(texts: (string | null | undefined)[]): GlossaryTerm[] {
   return GLOSSARY.filter(({ pattern }) => texts.some((text) => text && pattern.test(text)));
+}
+
+export interface GlossarySegment {
+  text: string;
+  term: GlossaryTerm | null;
+}
+
+/** Splits `text` at the first occurrence of each term. Of two that overlap, the earlier is kept. */
+export function splitAtGlossaryTerms(text: string): GlossarySegment[] {
+  const matches = GLOSSARY.flatMap((term) => {
+    const match = term.pattern.exec(text);
+    return match ? [{ term, start: match.index, end: match.index + match[0].length }] : [];
+  }).sort((first, second) => first.start - second.start || second.end - first.end);
+
+  const segments: GlossarySegment[] = [];
+  let index = 0;
+  for (const { term, start, end } of matches) {
+    if (start < index) continue;
+    segments.push({ text: text.slice(index, start), term: null });
+    segments.push({ text: text.slice(start, end), term });
+    index = end;
+  }
+  return [...segments, { text: text.slice(index), term: null }].filter((segment) => segment.text);
 }

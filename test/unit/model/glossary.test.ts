@@ -1,4 +1,4 @@
-import { findGlossaryTerms } from '@/model/activity/glossary';
+import { splitAtGlossaryTerms } from '@/model/activity/glossary';
 
 it.each([
   {
@@ -11,8 +11,25 @@ it.each([
   },
   { input: "Private Members' Bill (Ballot Bill)", expected: ['Ballot bill'] },
   { input: "Private Members' Bill (under the Ten Minute Rule)", expected: ['Ten-minute rule'] },
+  { input: 'Foreign Affairs Committee: membership change', expected: [] },
+  { input: 'Flood Bill Committee: Amdt 4', expected: ['Committee stage', 'Amendment'] },
+  { input: "Flood Bill Second Reading: Mr Hale's amendment", expected: ['Reasoned amendment'] },
+  { input: 'Motion to disagree with Lords Amendment 6', expected: ['Lords amendment'] },
+  { input: 'Divorce, Dissolution and Separation Bill', expected: [] },
   { input: 'Closure motion', expected: ['Closure'] },
   { input: 'Opposition Day: Steelworks Closure', expected: ['Opposition day'] },
 ])('finds $expected in "$input"', ({ input, expected }) => {
-  expect(findGlossaryTerms([input]).map(({ name }) => name)).toEqual(expected);
+  expect(splitAtGlossaryTerms(input).flatMap(({ term }) => term?.name ?? [])).toEqual(expected);
+});
+
+it('keeps every character of the text, in order', () => {
+  const segments = splitAtGlossaryTerms('Flood Bill Report Stage: New Clause 4');
+
+  expect(segments.map(({ text }) => text)).toEqual([
+    'Flood Bill ',
+    'Report Stage',
+    ': ',
+    'New Clause',
+    ' 4',
+  ]);
 });
