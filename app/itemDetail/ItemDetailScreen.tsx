@@ -45,7 +45,7 @@ function LockedItem(): ReactNode {
         icon="lock-closed-outline"
         title={`This item is more than ${FREE_WINDOW_DAYS} days old.`}
       />
-      <UnlockBanner title="See every year here" />
+      <UnlockBanner title="See older activity here" />
     </ScrollScreen>
   );
 }

@@ -1,18 +1,29 @@
+import { throwIfAborted } from '@/api/http/abort';
 import type { ParliamentApi } from '@/api/parliamentApi';
 import { isFutureTime } from '@/model/dates/timestamp';
 import type { ResourceCache } from './cache/resourceCache';
 import { ACTIVITY_TTL_HOURS, HOUR_MS, PROFILE_TTL_HOURS } from './lifetimes';
 import type { QueryRuntime } from './queryRuntime';
 
-/** Something fetched from Parliament, with its cache key and lifetime. */
-export interface Resource<Data> {
+interface CachePolicy<Data> {
   key: string;
   /** A function gives a lifetime that depends on the response. */
   ttlHours: number | ((data: Data) => number);
   /** False keeps the resource in memory only: for a large body, or a key that holds typed text. */
   isPersisted?: boolean;
+}
+
+/** Something fetched from Parliament, with its cache key and lifetime. */
+export interface Resource<Data> extends CachePolicy<Data> {
   fetchData: (api: ParliamentApi, signal: AbortSignal) => Promise<Data>;
 }
+
+/** Computed from other resources. It can resolve with no request, so it leaves the online state. */
+export interface DerivedResource<Data> extends CachePolicy<Data> {
+  deriveData: (fetchSource: FetchSource) => Promise<Data>;
+}
+
+export type FetchSource = <Data>(source: Resource<Data>) => Promise<Data>;
 
 export interface ResourceQuery<Data> {
   queryKey: string[];
@@ -41,13 +52,14 @@ export function defineDetailResource<Data>(
 
 /** Query options that start from the saved copy and save each successful fetch. */
 export function createResourceQuery<Data>(
-  { cache, callApi }: QueryRuntime,
-  resource: Resource<Data>,
+  runtime: QueryRuntime,
+  resource: Resource<Data> | DerivedResource<Data>,
 ): ResourceQuery<Data> {
+  const { cache } = runtime;
   return {
     queryKey: getQueryKey(resource),
     queryFn: async ({ signal }) => {
-      const data = await callApi((api) => resource.fetchData(api, signal));
+      const data = await loadData(runtime, resource, signal);
       saveResource(cache, resource, data, Date.now());
       return data;
     },
@@ -88,17 +100,30 @@ export function writeResource<Data>(
   saveResource(cache, resource, data, fetchedAt);
 }
 
+function loadData<Data>(
+  runtime: QueryRuntime,
+  resource: Resource<Data> | DerivedResource<Data>,
+  signal: AbortSignal,
+): Promise<Data> {
+  if ('fetchData' in resource) return runtime.callApi((api) => resource.fetchData(api, signal));
+  // Other queries can share a source's request, so an abort only prevents the next one.
+  return resource.deriveData(async (source) => {
+    throwIfAborted(signal);
+    return fetchResource(runtime, source);
+  });
+}
+
 function getQueryKey({ key }: { key: string }): string[] {
   return key.split('/');
 }
 
-function getTtlHours<Data>({ ttlHours }: Resource<Data>, data: Data): number {
+function getTtlHours<Data>({ ttlHours }: CachePolicy<Data>, data: Data): number {
   return typeof ttlHours === 'number' ? ttlHours : ttlHours(data);
 }
 
 function saveResource<Data>(
   cache: ResourceCache,
-  resource: Resource<Data>,
+  resource: CachePolicy<Data>,
   data: Data,
   fetchedAt: number,
 ): void {

@@ -2,7 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 
 import { useIsOnline } from '@/services/useIsOnline';
 import { useQueryRuntime } from './queryRuntime';
-import { createResourceQuery, type Resource } from './resource';
+import { createResourceQuery, type DerivedResource, type Resource } from './resource';
 
 export type LoadStatus = 'loading' | 'ready' | 'failed' | 'offline';
 
@@ -23,7 +23,7 @@ export interface ResourceOptions {
 
 /** The base of the named query hooks. Screens call those. */
 export function useResource<Data>(
-  resource: Resource<Data>,
+  resource: Resource<Data> | DerivedResource<Data>,
   { isFetchEnabled = true }: ResourceOptions = {},
 ): ResourceState<Data> {
   const isOnline = useIsOnline();

@@ -36,6 +36,5 @@ export async function loadStores(
     entitlement: createEntitlementStore(stateStorage),
   };
   await Promise.all(Object.values(stores).map((store) => store.persist.rehydrate()));
-  stores.entitlement.getState().applyExpiry();
   return stores;
 }

@@ -64,7 +64,7 @@ function FeedEnd(props: Props): ReactNode {
       )}
       {!feed.hasOlderItems && limitNotes.map((note) => <Note key={note} text={note} />)}
       {(isEmpty || feed.hasOlderItems) && <FullRecordLinks memberId={member.id} types={types} />}
-      {feed.hasOlderItems && <UnlockBanner title="See every year here" />}
+      {feed.hasOlderItems && <UnlockBanner title="See older activity here" />}
     </>
   );
 }
