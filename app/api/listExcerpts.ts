@@ -1,4 +1,5 @@
 import { createExcerpt, createTruncatedExcerpt, MAX_EXCERPT_LENGTH } from '@/model/text/excerpt';
+import { cutBeforeFusedFigures } from '@/model/text/fusedFigures';
 import { getPlainText } from '@/model/text/markup';
 
 /** List responses cut their text fields at this length, usually inside a word. */
@@ -30,7 +31,8 @@ export function createAnswerExcerpt(markup: string): string | null {
     /([a-z\d)][.:?])(?=[A-Z][a-z]*[\s,])/g,
     '$1 ',
   );
-  return isCut ? createCutExcerpt(text) : createExcerpt(text) || null;
+  const excerpt = isCut ? createCutExcerpt(text) : createExcerpt(text);
+  return excerpt ? cutBeforeFusedFigures(excerpt) : null;
 }
 
 function createCutExcerpt(text: string): string | null {

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import * as v from 'valibot';
 
+import { describeBillStage } from '@/model/activity/billStage';
 import { readRecordings } from './recordings';
 import { createReplayApi, getAllItems, splitWords } from './replay';
 
@@ -64,3 +65,38 @@ test('keeps every bill type', async () => {
     );
   }
 });
+
+test('keeps every sponsor', async () => {
+  const sponsorSchema = v.looseObject({
+    member: v.looseObject({ memberId: v.number(), name: v.string() }),
+  });
+  for (const body of readRecordings(
+    /^bills\/bill-\d+-(?!stages)/,
+    v.looseObject({ sponsors: v.array(sponsorSchema) }),
+  )) {
+    const { sponsors = [] } = await createReplayApi(() => body).getBillDetail(1);
+
+    assert.ok(sponsors.length > 0);
+    assert.deepEqual(
+      sponsors.map(({ memberId, name }) => [memberId, name]),
+      body.sponsors.map(({ member }) => [member.memberId, member.name]),
+    );
+  }
+});
+
+const STAGES_BY_BILL_ID = {
+  3774: 'Last recorded stage: Committee stage in the Lords',
+  3909: 'Last recorded stage: Royal Assent',
+  4144: 'Next stage: 2nd reading in the Lords, no date recorded',
+  4171: 'Next stage: 2nd reading in the Commons, scheduled for 4 December 2026',
+};
+
+for (const [billId, expected] of Object.entries(STAGES_BY_BILL_ID)) {
+  test(`describes bill ${billId}, on the day of its recording, as "${expected}"`, async () => {
+    const [body] = readRecordings(new RegExp(`^bills/bill-${billId}-(?!stages)`), v.unknown());
+
+    const { summary } = await createReplayApi(() => body).getBillDetail(1);
+
+    assert.equal(summary && describeBillStage(summary, '2026-09-07'), expected);
+  });
+}

@@ -3,6 +3,8 @@ import { test } from 'node:test';
 import * as v from 'valibot';
 
 import { removeDuplicates } from '@/api/collections';
+import { createAnswerExcerpt } from '@/api/listExcerpts';
+import { getLapsedState } from '@/model/activity/lapsedQuestion';
 import type { QuestionItem } from '@/model/activity/question';
 import { getPlainText } from '@/model/text/markup';
 import { getParameter, sliceRows } from '../unit/api/stubApi';
@@ -100,5 +102,46 @@ test('reports the state that each recording is named for', async () => {
 
       assert.equal(detail.state, expected);
     }
+  }
+});
+
+const answers = readSingleAndBulk(
+  { single: /\/question-\d/, bulk: /^questions-statements\/bulk-/ },
+  rowSchema,
+).flatMap(({ value }) => (value.answerText ? [{ id: value.id, html: value.answerText }] : []));
+
+test('reports exactly the prorogation replies as not answered', () => {
+  const lapsedAnswers = answers.filter(({ html }) => getLapsedState(html) === 'prorogued');
+
+  assert.ok(lapsedAnswers.length > 0);
+  assert.deepEqual(
+    lapsedAnswers,
+    answers.filter(({ html }) => html.includes('before Prorogation')),
+  );
+});
+
+/** Returns `html` as a list serves it. */
+function toListAnswer(html: string): string {
+  const text = html.replace(/<[^>]*>/g, '');
+  return text.length > 255 ? `${text.slice(0, 255)}...` : text;
+}
+
+test('puts no figure in an excerpt that the table does not hold', () => {
+  // Each recorded table follows a sentence that does not announce it.
+  const samples = answers.flatMap(({ html }) =>
+    (html.match(/<table.*?<\/table>/gs) ?? []).map((table) => `<p>We hold this.</p>${table}`),
+  );
+  const getFigures = (text: string): string[] => text.match(/\d([\d,.]*\d)?/g) ?? [];
+
+  assert.ok(samples.length > 0);
+  for (const html of [...samples, ...answers.map((answer) => answer.html)]) {
+    const excerpt = createAnswerExcerpt(toListAnswer(html)) ?? '';
+
+    const figures = new Set(getFigures(extractWords(html).join(' ')));
+    assert.deepEqual(
+      getFigures(excerpt).filter((figure) => !figures.has(figure)),
+      [],
+      excerpt,
+    );
   }
 });

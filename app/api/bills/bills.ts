@@ -16,9 +16,10 @@ import {
   requiredText,
   timestamp,
 } from '@/api/http/schemas';
+import { optionalTitle } from '@/api/http/titleSchema';
 import { createPage, getPageRange } from '@/api/pageRange';
 import type { ActivityPage } from '@/model/activity/activity';
-import type { BillDetail, BillItem, BillStage, BillType } from '@/model/activity/bill';
+import type { BillDetail, BillItem, BillStage, BillSummary, BillType } from '@/model/activity/bill';
 import { getBillUrl } from '@/model/recordUrls';
 import { NOT_RECORDED } from '@/model/text/messages';
 
@@ -30,25 +31,41 @@ const houseSchema = v.pipe(
   v.transform((house) => (house === 'Commons' || house === 'Lords' ? house : null)),
 );
 
+const sittingDatesSchema = v.pipe(
+  createOptionalRowsSchema(v.object({ date: optionalDate })),
+  v.transform((sittings) => [...new Set(sittings.flatMap(({ date }) => date ?? []))].sort()),
+);
+
 const billSchema = v.object({
   billId: v.number(),
-  shortTitle: optionalText,
+  shortTitle: optionalTitle,
   lastUpdate: timestamp,
   billTypeId: optionalNumber,
   isAct: optionalFlag,
   isDefeated: optionalFlag,
   billWithdrawn: optionalDate,
-  currentStage: v.nullish(v.object({ description: optionalText, house: houseSchema })),
+  currentStage: v.nullish(
+    v.object({ description: optionalText, house: houseSchema, stageSittings: sittingDatesSchema }),
+  ),
 });
 
-const billDetailSchema = v.object({ billId: v.number(), longTitle: optionalText });
+const sponsorSchema = v.object({
+  member: v.nullish(v.object({ memberId: optionalNumber, name: optionalText })),
+  organisation: v.nullish(v.object({ name: optionalTitle })),
+});
+
+const billDetailSchema = v.object({
+  ...billSchema.entries,
+  longTitle: optionalTitle,
+  sponsors: createOptionalRowsSchema(sponsorSchema),
+});
 
 const stageSchema = v.object({
   id: v.number(),
   description: optionalText,
   house: houseSchema,
   sortOrder: optionalNumber,
-  stageSittings: createOptionalRowsSchema(v.object({ date: optionalDate })),
+  stageSittings: sittingDatesSchema,
 });
 
 const billTypeSchema = v.object({ id: v.number(), name: requiredText });
@@ -74,7 +91,15 @@ export async function getBillPage(
 export async function getBillDetail(client: Client, billId: number): Promise<BillDetail> {
   const path = `/api/v1/Bills/${billId}`;
   const bill = await client.fetchJson({ host: HOSTS.bills, path, schema: billDetailSchema });
-  return { longTitle: bill.longTitle };
+  return {
+    longTitle: bill.longTitle,
+    summary: toBillSummary(bill),
+    sponsors: bill.sponsors.map(({ member, organisation }) => ({
+      memberId: member?.memberId ?? null,
+      name: member?.name ?? null,
+      organisation: organisation?.name ?? null,
+    })),
+  };
 }
 
 export async function getBillStages(client: Client, billId: number): Promise<BillStage[]> {
@@ -85,7 +110,7 @@ export async function getBillStages(client: Client, billId: number): Promise<Bil
       id: stage.id,
       name: stage.description ?? NOT_RECORDED,
       house: stage.house,
-      sittingDates: [...new Set(stage.stageSittings.flatMap(({ date }) => date ?? []))].sort(),
+      sittingDates: stage.stageSittings,
     }));
 }
 
@@ -114,14 +139,21 @@ function toBillItem(memberId: number, bill: Bill): BillItem {
     type: 'bill',
     id: `bill-${bill.billId}`,
     memberId,
-    date: getDatePart(bill.lastUpdate),
-    title: bill.shortTitle ?? NOT_RECORDED,
     sourceUrl: getBillUrl(bill.billId),
     billId: bill.billId,
+    ...toBillSummary(bill),
+  };
+}
+
+function toBillSummary(bill: Bill): BillSummary {
+  return {
+    title: bill.shortTitle ?? NOT_RECORDED,
+    date: getDatePart(bill.lastUpdate),
     billTypeId: bill.billTypeId,
     status: getBillStatus(bill),
     stageName: bill.currentStage?.description ?? null,
     stageHouse: bill.currentStage?.house ?? null,
+    stageDates: bill.currentStage?.stageSittings ?? [],
   };
 }
 

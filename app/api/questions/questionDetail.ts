@@ -8,6 +8,7 @@ import {
   optionalNumber,
   optionalText,
 } from '@/api/http/schemas';
+import { optionalTitle } from '@/api/http/titleSchema';
 import type { Answer, Attachment, QuestionDetail } from '@/model/activity/question';
 import { toWebUrl } from '@/model/recordUrls';
 import { NOT_RECORDED } from '@/model/text/messages';
@@ -17,7 +18,7 @@ const ministerSchema = v.nullish(v.object({ name: optionalText }));
 
 const attachmentSchema = v.object({
   url: optionalText,
-  title: optionalText,
+  title: optionalTitle,
   fileType: optionalText,
   fileSizeBytes: optionalNumber,
 });

@@ -1,13 +1,15 @@
 import * as v from 'valibot';
 
-import { optionalDate, optionalFlag, optionalRawText, optionalText } from '@/api/http/schemas';
+import { optionalDate, optionalFlag, optionalRawText } from '@/api/http/schemas';
+import { optionalTitle } from '@/api/http/titleSchema';
+import { getLapsedState } from '@/model/activity/lapsedQuestion';
 import type { QuestionState } from '@/model/activity/question';
 
 /** The fields that a written question has both in a list and in its detail response. */
 export const questionFieldsSchema = v.object({
   id: v.number(),
   questionText: optionalRawText,
-  answeringBodyName: optionalText,
+  answeringBodyName: optionalTitle,
   isWithdrawn: optionalFlag,
   answerText: optionalRawText,
   answerIsHolding: optionalFlag,
@@ -24,6 +26,8 @@ export function isCorrected(question: QuestionFields): boolean {
 
 export function getQuestionState(question: QuestionFields): QuestionState {
   if (question.isWithdrawn) return 'withdrawn';
+  const lapsedState = getLapsedState(question.answerText ?? '');
+  if (lapsedState) return lapsedState;
   if (question.answerIsHolding) return 'holding';
   if (isCorrected(question)) return 'corrected';
   return question.answerText === null && question.dateAnswered === null ? 'awaiting' : 'answered';

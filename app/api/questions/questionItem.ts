@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 
 import { createEnvelopeSchema, optionalText, requiredDate } from '@/api/http/schemas';
+import { optionalTitle } from '@/api/http/titleSchema';
 import { createAnswerExcerpt, createListExcerpt } from '@/api/listExcerpts';
 import type { QuestionItem } from '@/model/activity/question';
 import { getMemberPageUrl, getQuestionUrl } from '@/model/recordUrls';
@@ -14,7 +15,7 @@ export const questionSchema = createEnvelopeSchema(
     house: v.string(),
     dateTabled: requiredDate,
     uin: optionalText,
-    heading: optionalText,
+    heading: optionalTitle,
   }),
 );
 

@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 
 import { getDatePart, optionalNumber, optionalText, timestamp } from '@/api/http/schemas';
+import { optionalTitle } from '@/api/http/titleSchema';
 import { getDivisionOutcome } from '@/model/activity/divisionOutcome';
 import type { MemberVote, VoteItem } from '@/model/activity/vote';
 import type { CalendarDate } from '@/model/dates/calendarDate';
@@ -13,8 +14,10 @@ export const divisionSchema = v.object({
   DivisionId: v.number(),
   Date: timestamp,
   Number: optionalNumber,
-  Title: optionalText,
-  FriendlyDescription: optionalText,
+  Title: optionalTitle,
+  FriendlyDescription: optionalTitle,
+  EVELType: optionalText,
+  EVELCountry: optionalText,
   AyeCount: v.number(),
   NoCount: v.number(),
   DoubleMajorityAyeCount: optionalNumber,
@@ -50,5 +53,6 @@ export function toVoteItem(memberId: number, division: Division, memberVote: Mem
     }),
     memberVote,
     description: division.FriendlyDescription,
+    restrictedTo: division.EVELType === 'Country' ? (division.EVELCountry ?? 'some nations') : null,
   };
 }

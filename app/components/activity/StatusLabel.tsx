@@ -19,6 +19,8 @@ const STATUS_COLORS: Record<DivisionOutcome | QuestionState | BillItem['status']
   awaiting: 'textSecondary',
   holding: 'warning',
   answered: 'positive',
+  prorogued: 'textSecondary',
+  dissolved: 'textSecondary',
   corrected: 'positive',
   withdrawn: 'textSecondary',
   act: 'positive',

@@ -1,6 +1,6 @@
-import { NOT_RECORDED } from '@/model/text/messages';
 import type { ActivityItem, ActivityType } from './activity';
 import type { BillItem } from './bill';
+import { describeBillStage } from './billStage';
 import type { QuestionState } from './question';
 import type { DivisionOutcome, MemberVote, VoteItem } from './vote';
 import { getVoteKind } from './voteKind';
@@ -32,6 +32,8 @@ export const QUESTION_STATE_LABELS: Record<QuestionState, string> = {
   awaiting: 'Awaiting answer',
   holding: 'Holding answer',
   answered: 'Answered',
+  prorogued: 'Not answered before prorogation',
+  dissolved: 'Not answered before dissolution',
   corrected: 'Answer corrected',
   withdrawn: 'Withdrawn',
 };
@@ -48,10 +50,7 @@ export function getVoteNote(item: VoteItem): VoteNote | null {
   return kind && VOTE_NOTES[kind];
 }
 
-export function describeBillStage({ stageName, stageHouse }: BillItem): string {
-  if (!stageName) return `Last recorded stage: ${NOT_RECORDED}`;
-  return `Last recorded stage: ${stageName}${stageHouse ? ` in the ${stageHouse}` : ''}`;
-}
+export { describeBillStage };
 
 /** Prefixes a formatted date with what it means, where that is not the day of the event. */
 export function labelItemDate(item: ActivityItem, formattedDate: string): string {

@@ -1,7 +1,9 @@
 import type { CalendarDate } from '@/model/dates/calendarDate';
 import type { ActivityFields } from './activityFields';
 
-export type QuestionState = 'awaiting' | 'holding' | 'answered' | 'corrected' | 'withdrawn';
+/** `prorogued` and `dissolved` mean that the question lapsed without an answer. */
+export type QuestionState =
+  'awaiting' | 'holding' | 'answered' | 'prorogued' | 'dissolved' | 'corrected' | 'withdrawn';
 
 /** Dated by the day it was tabled. */
 export interface QuestionItem extends ActivityFields {
@@ -13,7 +15,7 @@ export interface QuestionItem extends ActivityFields {
   /** The member's words only. */
   excerpt: string;
   answerDate: CalendarDate | null;
-  /** The minister's words only. */
+  /** The minister's words only. Also null for an answer that starts with a table. */
   answerExcerpt: string | null;
 }
 

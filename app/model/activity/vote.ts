@@ -14,4 +14,6 @@ export interface VoteItem extends ActivityFields {
   memberVote: MemberVote;
   /** The source's `FriendlyDescription`. */
   description: string | null;
+  /** The nations whose MPs alone could vote (2015–2021): "England", "England and Wales". */
+  restrictedTo: string | null;
 }

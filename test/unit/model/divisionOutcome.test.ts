@@ -13,6 +13,9 @@ it.each([
   { title: 'Closure motion', ayeCount: 40, noCount: 60, expected: 'failed' },
   { title: 'Disclosure Bill: Second Reading', ayeCount: 60, noCount: 15, expected: 'passed' },
   { title: 'Early Parliamentary General Election', ayeCount: 290, noCount: 50, expected: 'none' },
+  { title: 'Early Parliamentary General Election', ayeCount: 433, noCount: 13, expected: 'none' },
+  { title: 'Early Parliamentary General Election', ayeCount: 434, noCount: 13, expected: 'passed' },
+  { title: 'Early Parliamentary General Election', ayeCount: 50, noCount: 290, expected: 'failed' },
   {
     title: 'Early Parliamentary General Election Bill',
     ayeCount: 400,

@@ -80,8 +80,9 @@ function toDetailJson(request: RouteRequest, question: QuestionRecord): JsonObje
   };
 }
 
+/** The real list leaves no space in place of a tag, so table cells run together. */
 function truncateAnswer(answer: AnswerRecord): string {
-  const text = stripTags(answer.html, ' ');
+  const text = stripTags(answer.html, '');
   return text.length > MAX_LIST_TEXT_LENGTH ? `${text.slice(0, MAX_LIST_TEXT_LENGTH)}...` : text;
 }
 

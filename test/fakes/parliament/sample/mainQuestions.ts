@@ -97,6 +97,18 @@ type AnsweredRow = [
   answer: string,
 ];
 
+/** One row for each of 650 invented seats. */
+function createSeatTable(): string {
+  const prefixes = 'Ald Brack Cold Dun Elms Fen Gart Hol Kel Lang Marl Nether Oak'.split(' ');
+  const suffixes = 'bourne bridge combe dale field gate holme mere stead wick'.split(' ');
+  const divisions = ['Central', 'East', 'North', 'South', 'West'];
+  const rows = prefixes
+    .flatMap((prefix) => suffixes.map((suffix) => prefix + suffix))
+    .flatMap((town) => divisions.map((division) => `${town} ${division}`))
+    .map((seat, index) => `<tr><td>${seat}</td><td>${index % 4}</td><td>${index % 3}</td></tr>`);
+  return `<table><tr><th>Constituency</th><th>Shops</th><th>Pubs</th></tr>${rows.join('')}</table>`;
+}
+
 const EARLIER_ROWS: AnsweredRow[] = [
   [
     'health',
@@ -162,7 +174,7 @@ const EARLIER_ROWS: AnsweredRow[] = [
     'transport',
     'Railway Stations: Northwold',
     'when she expects the lifts at Northwold station to enter service.',
-    'Design work is complete, and construction is expected to take fourteen months once a contractor has been appointed.',
+    'It has not proved possible to respond to the hon. Member in the time available before Prorogation.',
   ],
   [
     'health',
@@ -173,8 +185,8 @@ const EARLIER_ROWS: AnsweredRow[] = [
   [
     'communities',
     'Community Assets',
-    'how many village shops and pubs have been bought by community groups in the last three years.',
-    'The Department has supported 187 such purchases. It does not hold figures for those made without a grant.',
+    'how many village shops and pubs have been bought by community groups in each constituency.',
+    `<p>The following table shows the purchases that the Department has supported:</p>${createSeatTable()}`,
   ],
   [
     'education',
@@ -196,6 +208,6 @@ export const EARLIER_MAIN_QUESTIONS: QuestionText[] = EARLIER_ROWS.map(
     departmentKey,
     heading,
     request,
-    answerHtml: `<p>${answer}</p>`,
+    answerHtml: answer.startsWith('<p>') ? answer : `<p>${answer}</p>`,
   }),
 );
