@@ -29,17 +29,20 @@ export function getDivisionUrl(divisionId: number): string {
   return `https://votes.parliament.uk/Votes/Commons/Division/${divisionId}`;
 }
 
-export function getSpeechUrl(speech: {
+interface DebateLink {
   date: CalendarDate;
   debateId: string;
   debateTitle: string | null;
-  contributionId: string;
-}): string {
+}
+
+export function getDebateUrl({ date, debateId, debateTitle }: DebateLink): string {
   // Hansard requires a slug and ignores its value.
-  const slug = speech.debateTitle?.replace(/[^A-Za-z0-9]/g, '') || 'Debate';
-  const debateId = encodeURIComponent(speech.debateId);
-  const contributionId = encodeURIComponent(speech.contributionId);
-  return `https://hansard.parliament.uk/Commons/${speech.date}/debates/${debateId}/${slug}#contribution-${contributionId}`;
+  const slug = debateTitle?.replace(/[^A-Za-z0-9]/g, '') || 'Debate';
+  return `https://hansard.parliament.uk/Commons/${date}/debates/${encodeURIComponent(debateId)}/${slug}`;
+}
+
+export function getSpeechUrl(speech: DebateLink & { contributionId: string }): string {
+  return `${getDebateUrl(speech)}#contribution-${encodeURIComponent(speech.contributionId)}`;
 }
 
 export function getQuestionUrl(tabledDate: CalendarDate, uin: string): string {

@@ -3,7 +3,7 @@ import * as v from 'valibot';
 import { type Client, HOSTS } from '@/api/http/client';
 import { optionalNumber, optionalText, requiredDate, requiredText } from '@/api/http/schemas';
 import { findColumns } from '@/model/debate/columns';
-import type { Debate, DebateItem, DivisionItem } from '@/model/debate/debate';
+import type { Attribution, Debate, DebateItem, DivisionItem } from '@/model/debate/debate';
 import { NOT_RECORDED } from '@/model/text/messages';
 import { collapseWhitespace } from '@/model/text/whitespace';
 
@@ -52,17 +52,17 @@ export async function getDebate(client: Client, debateId: string): Promise<Debat
     date,
     venue: Location,
     volume: VolumeNo || null,
-    items: listItems(section),
+    items: listItems(client, section),
   };
 }
 
-function listItems(root: Section): DebateItem[] {
+function listItems(client: Client, root: Section): DebateItem[] {
   const items: DebateItem[] = [];
   let column: string | null = null;
 
   function addSection({ Items, ChildDebates }: Section): void {
     for (const row of Items) {
-      const item = toDebateItem(row, column);
+      const item = toDebateItem(client, row, column);
       if (item) items.push(item);
       column = findColumns(row.Value).at(-1) ?? column;
     }
@@ -77,7 +77,7 @@ function listItems(root: Section): DebateItem[] {
   return items;
 }
 
-function toDebateItem(row: ItemRow, column: string | null): DebateItem | null {
+function toDebateItem(client: Client, row: ItemRow, column: string | null): DebateItem | null {
   if (row.ItemType === 'Division') return toDivisionItem(row);
   if (row.ItemType === 'Timestamp') {
     const time = /\d\d:\d\d/.exec(row.Value)?.[0];
@@ -85,16 +85,20 @@ function toDebateItem(row: ItemRow, column: string | null): DebateItem | null {
   }
   if (row.HRSTag === 'hs_ColumnNumber') return null;
 
-  const memberId = row.MemberId || null;
-  const text = collapseWhitespace(row.AttributedTo ?? '');
   return {
     kind: 'text',
     id: row.ExternalId || null,
     tag: row.HRSTag || null,
     markup: row.Value,
-    attribution: memberId === null && text === '' ? null : { memberId, text },
+    attribution: toAttribution(client, row),
     column,
   };
+}
+
+function toAttribution(client: Client, { MemberId, AttributedTo }: ItemRow): Attribution | null {
+  const text = collapseWhitespace(AttributedTo ?? '');
+  if (MemberId) return { memberId: MemberId, text, portraitUrl: client.getPortraitUrl(MemberId) };
+  return text === '' ? null : { memberId: null, text, portraitUrl: null };
 }
 
 /** `Value` is `number|time|ayes|noes|text before|text after|…`. */

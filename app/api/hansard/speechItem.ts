@@ -9,6 +9,7 @@ import {
 } from '@/api/http/schemas';
 import { createListExcerpt, createMarkupExcerpt } from '@/api/listExcerpts';
 import type { SpeechItem } from '@/model/activity/speech';
+import { getSpokenMarkup } from '@/model/debate/passages';
 import { getMemberPageUrl, getSpeechUrl } from '@/model/recordUrls';
 import { NOT_RECORDED } from '@/model/text/messages';
 
@@ -32,7 +33,7 @@ export type Contribution = v.InferOutput<typeof contributionSchema>;
 export function toSpeechItem(row: Contribution): SpeechItem {
   const fullText = row.ContributionTextFull;
   const excerpt = fullText
-    ? createMarkupExcerpt(fullText)
+    ? createMarkupExcerpt(getSpokenMarkup(fullText) || fullText)
     : createListExcerpt(row.ContributionText ?? '');
   return {
     type: 'speech',

@@ -1,25 +1,40 @@
 import type { ReactNode } from 'react';
 
 import { AppText } from '@/components/primitives/AppText';
-import { IconBox } from '@/components/primitives/Icon';
+import { IconBox, type IconName } from '@/components/primitives/Icon';
 import { Row, Stack } from '@/components/primitives/Stack';
 import { Portrait } from '@/components/profile/Portrait';
 import type { Member } from '@/model/member/member';
 
 interface Props {
-  /** Null for a government department. */
-  member: Member | null;
+  /** Null for an author without a portrait, who is drawn as `icon`. */
+  member: Pick<Member, 'displayName' | 'thumbnailUrl'> | null;
+  icon?: IconName;
   title: string;
-  subtitle: string;
+  subtitle: string | null;
+  /** Limits the title and the subtitle, each to this many lines. */
+  numberOfLines?: number;
 }
 
-export function Byline({ member, title, subtitle }: Props): ReactNode {
+export function Byline({
+  member,
+  icon = 'business-outline',
+  title,
+  subtitle,
+  numberOfLines,
+}: Props): ReactNode {
   return (
     <Row accessible gap="md">
-      {member ? <Portrait person={member} size={40} /> : <IconBox name="business-outline" />}
+      {member ? <Portrait person={member} size={40} /> : <IconBox name={icon} />}
       <Stack isFlexible>
-        <AppText variant="strong">{title}</AppText>
-        <AppText variant="secondary">{subtitle}</AppText>
+        <AppText variant="strong" numberOfLines={numberOfLines}>
+          {title}
+        </AppText>
+        {!!subtitle && (
+          <AppText variant="secondary" numberOfLines={numberOfLines}>
+            {subtitle}
+          </AppText>
+        )}
       </Stack>
     </Row>
   );

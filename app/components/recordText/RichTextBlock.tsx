@@ -7,20 +7,37 @@ import type { TextBlock } from '@/model/text/richText';
 import type { SearchPatterns } from '@/model/text/textSearch';
 import { layoutStyles } from '@/theme/layoutStyles';
 import { SPACING } from '@/theme/metrics';
+import { SERIF_FONTS } from '@/theme/typography';
 import { RecordTable } from './RecordTable';
 import { TextSpans } from './TextSpans';
 
 interface Props {
   block: TextBlock;
   patterns: SearchPatterns;
+  variant?: 'reading' | 'quote';
+  /** Sets text that nobody spoke apart from speech. */
+  isProcedural?: boolean;
 }
 
 /** One block of the record, set for reading. */
-export function RichTextBlock({ block, patterns }: Props): ReactNode {
+export function RichTextBlock({
+  block,
+  patterns,
+  variant = 'reading',
+  isProcedural,
+}: Props): ReactNode {
+  const color = isProcedural ? 'textSecondary' : 'textPrimary';
+  const fontStyle = isProcedural && styles.procedural;
   switch (block.kind) {
     case 'paragraph':
       return (
-        <AppText selectable testID="record-paragraph" variant="reading">
+        <AppText
+          selectable
+          testID="record-paragraph"
+          variant={variant}
+          color={color}
+          style={fontStyle}
+        >
           <TextSpans isSerif spans={block.spans} patterns={patterns} />
         </AppText>
       );
@@ -29,10 +46,15 @@ export function RichTextBlock({ block, patterns }: Props): ReactNode {
         <Stack gap="sm">
           {block.items.map(({ marker, depth, spans }, index) => (
             <Row key={index} style={[layoutStyles.alignTop, { paddingLeft: depth * SPACING.lg }]}>
-              <AppText variant="reading" style={styles.marker}>
+              <AppText variant={variant} color={color} style={styles.marker}>
                 {marker}
               </AppText>
-              <AppText selectable variant="reading" style={layoutStyles.fill}>
+              <AppText
+                selectable
+                variant={variant}
+                color={color}
+                style={[layoutStyles.fill, fontStyle]}
+              >
                 <TextSpans isSerif spans={spans} patterns={patterns} />
               </AppText>
             </Row>
@@ -44,4 +66,7 @@ export function RichTextBlock({ block, patterns }: Props): ReactNode {
   }
 }
 
-const styles = StyleSheet.create({ marker: { minWidth: SPACING.gutter, textAlign: 'right' } });
+const styles = StyleSheet.create({
+  marker: { minWidth: SPACING.gutter, textAlign: 'right' },
+  procedural: { fontFamily: SERIF_FONTS.italic },
+});

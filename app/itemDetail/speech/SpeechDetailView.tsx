@@ -1,46 +1,94 @@
-import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { type ReactElement, type ReactNode, useState } from 'react';
 
-import { CardSegment } from '@/components/primitives/CardSegment';
+import { ContributionSegment } from '@/components/debate/ContributionSegment';
+import type { PassageDisplay } from '@/components/debate/passageDisplay';
+import { ProceduralParagraph } from '@/components/debate/ProceduralParagraph';
+import { SpeakerByline } from '@/components/debate/SpeakerByline';
+import { ListCard } from '@/components/primitives/Card';
+import { ListRow } from '@/components/primitives/ListRow';
 import { ListScreen } from '@/components/primitives/ListScreen';
-import { Stack } from '@/components/primitives/Stack';
+import { Note } from '@/components/primitives/Note';
 import { Byline } from '@/components/recordText/Byline';
-import { RichTextBlock } from '@/components/recordText/RichTextBlock';
 import { OfflineBanner } from '@/components/states/OfflineBanner';
 import { UnlockBanner } from '@/components/states/UnlockBanner';
-import { GlossaryCard } from '@/itemDetail/GlossaryCard';
 import type { ItemDetailProps } from '@/itemDetail/itemDetailProps';
 import { ItemHeading } from '@/itemDetail/ItemHeading';
 import type { SpeechItem } from '@/model/activity/speech';
 import { formatLongDate } from '@/model/dates/formatDate';
-import { joinDetails } from '@/model/text/formatText';
-import { getReadableText } from '@/model/text/readableText';
-import { SPACING } from '@/theme/metrics';
+import {
+  createPassageRows,
+  getSpokenParagraphs,
+  type PassageRow,
+  readParagraphs,
+} from '@/model/debate/passageRows';
+import { formatCount, joinDetails } from '@/model/text/formatText';
+import { useAppNavigation } from '@/services/useAppNavigation';
+import { FollowingContribution } from './FollowingContribution';
+import { PrecedingContribution } from './PrecedingContribution';
+import { useSpeechContext } from './useSpeechContext';
 
 /** Virtualised, because a speech can run to hundreds of paragraphs. */
 export function SpeechDetailView(props: ItemDetailProps<SpeechItem>): ReactNode {
   const { item, member, isUnlocked, fetchedAt, patterns } = props;
-  const { blocks, isExcerpt } = getReadableText(item.fullText, item.excerpt, isUnlocked);
+  const navigation = useAppNavigation();
+  const [selectedKey, setSelectedKey] = useState<string | null>(null);
+  const context = useSpeechContext(item, member);
+  const { status, passages, debate } = context;
+
+  const speech = passages.find((passage) => passage.kind === 'contribution');
+  const isExcerpt =
+    (item.fullText === null && status !== 'ready' && item.excerpt.endsWith('…')) ||
+    (!!speech && !isUnlocked && readParagraphs(getSpokenParagraphs(speech), false).isExcerpt);
   const caption = isExcerpt ? 'Excerpt, in their own words' : 'In their own words';
+  const display: PassageDisplay = {
+    debate: {
+      ...item,
+      volume: status === 'ready' ? (debate?.volume ?? null) : null,
+      getUrl: () => item.sourceUrl,
+    },
+    isUnlocked,
+    patterns,
+    selectedKey,
+    onSelect: setSelectedKey,
+  };
+
+  function openDebate(itemId: string | null): void {
+    if (item.debateId === null) return;
+    navigation.push('Debate', { member, debateId: item.debateId, itemId: itemId ?? undefined });
+  }
+
+  function renderRow(row: PassageRow): ReactElement | null {
+    if (row.kind === 'procedure') return <ProceduralParagraph passage={row} display={display} />;
+    if (row.kind !== 'contribution') return null;
+    const { speaker } = row.contribution;
+    const isOwn = speaker.memberId === member.id;
+    const byline = isOwn ? (
+      <Byline member={member} title={member.displayName} subtitle={caption} />
+    ) : (
+      <SpeakerByline speaker={speaker} subtitle={speaker.detail} />
+    );
+    return <ContributionSegment row={row} byline={byline} isEmphasized={isOwn} display={display} />;
+  }
 
   return (
     <ListScreen
-      data={blocks}
-      getItemType={(block) => block.kind}
-      renderItem={({ item: block, index }) => (
-        <CardSegment isFirst={index === 0} isLast={index === blocks.length - 1}>
-          <Stack gap="md" style={[styles.block, index === 0 && styles.firstBlock]}>
-            {index === 0 && (
-              <Byline member={member} title={member.displayName} subtitle={caption} />
-            )}
-            <RichTextBlock block={block} patterns={patterns} />
-          </Stack>
-        </CardSegment>
-      )}
+      data={createPassageRows(isUnlocked || !speech ? passages : [speech], isUnlocked)}
+      keyExtractor={(row) => row.key}
+      getItemType={(row) => row.kind}
+      renderItem={({ item: row }) => renderRow(row)}
       header={
         <>
           <OfflineBanner fetchedAt={fetchedAt} />
           <ItemHeading item={item} details={joinDetails([formatLongDate(item.date), item.venue])} />
+          {item.debateId !== null && (
+            <PrecedingContribution
+              status={status}
+              contribution={context.before}
+              isUnlocked={isUnlocked}
+              onOpen={openDebate}
+              onRetry={context.refetch}
+            />
+          )}
         </>
       }
       footer={
@@ -50,14 +98,32 @@ export function SpeechDetailView(props: ItemDetailProps<SpeechItem>): ReactNode 
               title={isExcerpt ? 'Read the whole speech here' : 'Get the complete record'}
             />
           )}
-          <GlossaryCard texts={['Hansard', item.venue]} />
+          {context.after && (
+            <FollowingContribution
+              contribution={context.after}
+              isUnlocked={isUnlocked}
+              onOpen={openDebate}
+            />
+          )}
+          {debate && (
+            <>
+              <ListCard>
+                <ListRow
+                  icon="chatbubbles-outline"
+                  title="Read the whole debate"
+                  subtitle={formatCount(context.contributionCount, 'contribution')}
+                  destination="screen"
+                  onPress={() => openDebate(item.contributionId)}
+                />
+              </ListCard>
+              <Note
+                icon="copy-outline"
+                text="Tap a paragraph to copy or share it with its citation."
+              />
+            </>
+          )}
         </>
       }
     />
   );
 }
-
-const styles = StyleSheet.create({
-  block: { paddingBottom: SPACING.card },
-  firstBlock: { paddingTop: SPACING.card },
-});

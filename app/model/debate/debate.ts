@@ -6,6 +6,7 @@ export interface Attribution {
   memberId: number | null;
   /** Has the seat and party, or the post, on first mention only. */
   text: string;
+  portraitUrl: string | null;
 }
 
 /** A speech, a heading or procedural text. A speech can end in lines that nobody spoke. */

@@ -11,7 +11,7 @@ export interface ReadableText {
 }
 
 /** Blocks that lie wholly inside the excerpt keep their form, so that a small table stays a table. */
-function cutToExcerpt(blocks: TextBlock[]): ReadableText {
+export function cutToExcerpt(blocks: TextBlock[]): ReadableText {
   let remainingText = createExcerpt(blocks.map(getBlockText).join(' '));
   for (const [index, block] of blocks.entries()) {
     const text = collapseWhitespace(getBlockText(block));
