@@ -8,8 +8,10 @@ import type { TableCell } from '@/model/text/richText';
 import type { SearchPatterns } from '@/model/text/textSearch';
 import { RADIUS, SPACING } from '@/theme/metrics';
 import { createStyleHook } from '@/theme/theme';
+import { TableControls } from './TableControls';
 import { layOutTable } from './tableLayout';
 import { TextSpans } from './TextSpans';
+import { useTablePage } from './useTablePage';
 
 interface Props {
   rows: TableCell[][];
@@ -22,10 +24,12 @@ export function RecordTable({ rows, patterns }: Props): ReactNode {
   const { fontScale } = useWindowDimensions();
   const [frameWidth, setFrameWidth] = useState(Infinity);
   const cellRows = layOutTable(rows);
+  const page = useTablePage(cellRows, patterns);
   const tableWidth = (cellRows[0] ?? []).reduce((total, { width }) => total + width * fontScale, 0);
 
   return (
     <Stack gap="sm" onLayout={({ nativeEvent }) => setFrameWidth(nativeEvent.layout.width)}>
+      {page.isPaged && <TableControls page={page} />}
       {tableWidth > frameWidth && (
         <Note icon="swap-horizontal" text="Scroll sideways to see the whole table." />
       )}
@@ -36,7 +40,7 @@ export function RecordTable({ rows, patterns }: Props): ReactNode {
         contentContainerStyle={styles.content}
       >
         <View role="table" style={styles.content}>
-          {cellRows.map((row, rowIndex) => (
+          {page.rows.map((row, rowIndex) => (
             <View key={rowIndex} role="row" style={[styles.row, rowIndex > 0 && styles.ruledRow]}>
               {row.map(({ spans, isHeader, isNumeric, width }, cellIndex) => (
                 <View

@@ -10,7 +10,7 @@ export interface PositionedCell extends TableCell {
   isNumeric: boolean;
 }
 
-function getCellText({ spans }: TableCell): string {
+export function getCellText({ spans }: TableCell): string {
   return spans.map(({ text }) => text).join('');
 }
 

@@ -15,14 +15,15 @@ const FUSED_FIGURE = new RegExp(
 /** Cells that hold only digits leave no sign, so a sentence that announces a table also counts. */
 const TABLE_INTRODUCTION = /\b(following tables?|tables? below|as follows)\b[^.:]*[.:](?=.*\d)/i;
 
-const WEB_ADDRESS = /\b(https?:\/\/|www\.)\S+/g;
+/** Web addresses and question numbers mix letters and digits by themselves. */
+const REFERENCE = /\b(https?:\/\/|www\.)\S+|\b(PQ|HL|UIN)\d+/g;
 
 /**
  * A list's answer joins table cells without a space, so that 17, 42 and 50,821.78 read as one
  * figure. Returns `excerpt` cut before any such table, or null when nothing precedes it.
  */
 export function cutBeforeFusedFigures(excerpt: string): string | null {
-  const prose = excerpt.replace(WEB_ADDRESS, (address) => '_'.repeat(address.length));
+  const prose = excerpt.replace(REFERENCE, (reference) => '_'.repeat(reference.length));
   const introduction = TABLE_INTRODUCTION.exec(prose);
   const introductionEnd = introduction ? introduction.index + introduction[0].length : Infinity;
   const fusedIndex = prose.search(FUSED_FIGURE);

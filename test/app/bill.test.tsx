@@ -1,0 +1,39 @@
+import { screen } from '@testing-library/react-native';
+
+import { pressControl, queryControls } from '../support/actions';
+import { getCardLabels } from '../support/lists';
+import { REQUESTS, SERVER_ERROR } from '../support/requests';
+import { device } from '../support/testDevice';
+
+async function openBill() {
+  await device.launchProfile();
+  await pressControl('Bills', /Community Transport/);
+}
+
+describe('a bill', () => {
+  it('shows its long title and its type', async () => {
+    await openBill();
+
+    expect(screen.getByText(/^A Bill to /)).toBeOnTheScreen();
+    expect(screen.getByText(/^Private Members' Bill/)).toBeOnTheScreen();
+  });
+
+  it('lists its stages in both Houses, with future sittings marked', async () => {
+    await openBill();
+
+    expect(getCardLabels(/^(\d\w\w reading|\w+ stage)\. /).slice(-4)).toEqual([
+      '3rd reading. Commons · 27 Oct 2026.',
+      '1st reading. Lords · 16 Nov 2026.',
+      '2nd reading. Lords · 21 Dec 2026.',
+      'Committee stage. Lords. Scheduled for 25 Jan 2027 and 15 Feb 2027.',
+    ]);
+  });
+
+  it('offers a retry when its stages fail', async () => {
+    device.parliament.addRule({ match: REQUESTS.billStages, response: SERVER_ERROR });
+
+    await openBill();
+
+    expect(queryControls('Try again: The stages')).toHaveLength(1);
+  });
+});
