@@ -29,9 +29,11 @@ export function StoreControls(): ReactNode {
         options={[
           { value: 'normal', label: 'Succeeds' },
           { value: 'slow', label: 'Answers slowly' },
+          { value: 'unresponsive', label: 'Never answers' },
           { value: 'failing', label: 'Fails' },
           { value: 'cancelling', label: 'Cancels' },
           { value: 'pending', label: 'Stays pending' },
+          { value: 'askToBuy', label: 'Ask to Buy' },
         ]}
         selectedValue={behavior}
         onSelect={(nextBehavior) => {
@@ -45,6 +47,7 @@ export function StoreControls(): ReactNode {
           'Expire membership': testStore.expireAnnual,
           Refund: testStore.refund,
           'Approve pending': testStore.approvePending,
+          'Decline pending': testStore.declinePending,
         }}
         onAction={readStoreState}
       />

@@ -1,62 +1,51 @@
-import type { Entitlement } from '@/model/entitlement';
 import type { StoreBillingModule, StorePurchase } from '../../modules/store-billing';
 import type { Billing, ProductId, PurchaseResult } from './billing';
 import { resolveEntitlement } from './resolveEntitlement';
 import { RestoreCancelledError } from './restoreCancelledError';
-import { PRODUCT_IDS, STORE_PRODUCTS } from './storeProducts';
+import { includesProduct, PRODUCT_IDS, STORE_PRODUCTS } from './storeProducts';
+import { addStoreTimeout } from './storeTimeout';
+
+/** The outcome that `purchases` already decide for `productId`, or null when it can be bought. */
+function findPurchaseResult(
+  productId: ProductId,
+  purchases: StorePurchase[],
+): PurchaseResult | null {
+  const entitlement = resolveEntitlement(purchases);
+  if (includesProduct(entitlement.level, productId)) return { status: 'purchased', entitlement };
+  const { pendingProductId } = entitlement;
+  return pendingProductId && { status: 'pending', productId: pendingProductId, isListed: true };
+}
 
 function getPurchaseResult(productId: ProductId, purchases: StorePurchase[]): PurchaseResult {
-  const productPurchases = purchases.filter(
-    (purchase) => purchase.productId === STORE_PRODUCTS[productId].id,
-  );
-  if (resolveEntitlement(productPurchases).level === productId) {
-    return { status: 'purchased', entitlement: resolveEntitlement(purchases) };
-  }
-  if (productPurchases.some((purchase) => purchase.state === 'pending')) {
-    return { status: 'pending' };
-  }
-  throw new Error(`The store reported no active purchase of product "${productId}"`);
+  const result = findPurchaseResult(productId, purchases);
+  if (!result) throw new Error(`The store reported no active purchase of product "${productId}"`);
+  return result;
+}
+
+function queryPurchases(nativeModule: StoreBillingModule): Promise<StorePurchase[]> {
+  return addStoreTimeout(nativeModule.getPurchases());
 }
 
 async function purchaseProduct(
   nativeModule: StoreBillingModule,
   productId: ProductId,
 ): Promise<PurchaseResult> {
+  // The stores treat the two products as unrelated, and would charge for both.
+  const earlierPurchases = await queryPurchases(nativeModule);
+  const earlierResult = findPurchaseResult(productId, earlierPurchases);
+  if (earlierResult) return earlierResult;
+
   const result = await nativeModule.purchase(STORE_PRODUCTS[productId]);
   switch (result.status) {
-    case 'completed': {
-      // The user has paid, so a failed or stale query must not fail the purchase.
-      const otherPurchases = await nativeModule.getPurchases().catch(() => []);
-      return getPurchaseResult(productId, [result.purchase, ...otherPurchases]);
-    }
+    case 'completed':
+      return getPurchaseResult(productId, [result.purchase, ...earlierPurchases]);
     case 'alreadyOwned':
-      return getPurchaseResult(productId, await nativeModule.getPurchases());
+      return getPurchaseResult(productId, await queryPurchases(nativeModule));
     case 'pending':
+      return { status: 'pending', productId, isListed: false };
     case 'cancelled':
       return result;
   }
-}
-
-function subscribeToChanges(
-  nativeModule: StoreBillingModule,
-  listener: (entitlement: Entitlement) => void,
-): () => void {
-  // Only the newest query may call `listener`, so that a slow response never replaces a newer one.
-  let newestQuery: Promise<StorePurchase[]> | null = null;
-
-  const subscription = nativeModule.addListener('onPurchasesChanged', async () => {
-    const query = nativeModule.getPurchases();
-    newestQuery = query;
-    const purchases = await query.catch(() => null);
-    if (purchases && query === newestQuery) {
-      listener(resolveEntitlement(purchases));
-    }
-  });
-
-  return () => {
-    newestQuery = null;
-    subscription.remove();
-  };
 }
 
 /** With a null `nativeModule`, each store call rejects and the other methods do nothing. */
@@ -70,7 +59,9 @@ export function createStoreBilling(nativeModule: StoreBillingModule | null): Bil
 
   return {
     async getProducts() {
-      const storeProducts = await getNativeModule().getProducts(Object.values(STORE_PRODUCTS));
+      const storeProducts = await addStoreTimeout(
+        getNativeModule().getProducts(Object.values(STORE_PRODUCTS)),
+      );
       const products = PRODUCT_IDS.flatMap((id) =>
         storeProducts
           .filter((storeProduct) => storeProduct.id === STORE_PRODUCTS[id].id)
@@ -95,11 +86,12 @@ export function createStoreBilling(nativeModule: StoreBillingModule | null): Bil
     },
 
     async currentEntitlement() {
-      return resolveEntitlement(await getNativeModule().getPurchases());
+      return resolveEntitlement(await queryPurchases(getNativeModule()));
     },
 
     subscribe(listener) {
-      return nativeModule ? subscribeToChanges(nativeModule, listener) : () => undefined;
+      const subscription = nativeModule?.addListener('onPurchasesChanged', listener);
+      return () => subscription?.remove();
     },
 
     async manageSubscription() {

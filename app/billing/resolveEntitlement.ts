@@ -1,6 +1,6 @@
-import { type Entitlement, FREE_ENTITLEMENT } from '@/model/entitlement';
 import type { StorePurchase } from '../../modules/store-billing';
-import { STORE_PRODUCTS } from './storeProducts';
+import type { ProductId, StoreEntitlement } from './billing';
+import { includesProduct, PRODUCT_IDS, STORE_PRODUCTS } from './storeProducts';
 
 function getAccessExpiry(purchase: StorePurchase): number {
   return purchase.gracePeriodExpiresAt ?? purchase.expiresAt ?? Infinity;
@@ -10,21 +10,24 @@ function getAccessExpiry(purchase: StorePurchase): number {
  * Derives the entitlement from the purchases that the store reports. A subscription with no expiry
  * is active: Play Billing exposes no date and stops reporting a subscription once it expires.
  */
-export function resolveEntitlement(purchases: StorePurchase[]): Entitlement {
-  const paidPurchases = purchases.filter((purchase) => purchase.state === 'purchased');
-  if (paidPurchases.some((purchase) => purchase.productId === STORE_PRODUCTS.oneOff.id)) {
-    return { level: 'oneOff', expiresAt: null, source: 'store' };
-  }
+export function resolveEntitlement(purchases: StorePurchase[]): StoreEntitlement {
+  const findPurchases = (id: ProductId, state: StorePurchase['state']): StorePurchase[] =>
+    purchases.filter(
+      (purchase) => purchase.productId === STORE_PRODUCTS[id].id && purchase.state === state,
+    );
 
-  const activeExpiries = paidPurchases
-    .filter((purchase) => purchase.productId === STORE_PRODUCTS.annual.id)
-    .map(getAccessExpiry)
-    .filter((expiry) => expiry > Date.now());
-  if (activeExpiries.length === 0) {
-    return FREE_ENTITLEMENT;
-  }
-
-  const latestExpiry = Math.max(...activeExpiries);
-  const expiresAt = Number.isFinite(latestExpiry) ? latestExpiry : null;
-  return { level: 'annual', expiresAt, source: 'store' };
+  const expiry = Math.max(...findPurchases('annual', 'purchased').map(getAccessExpiry));
+  const hasSubscription = expiry > Date.now();
+  const subscriptionLevel = hasSubscription ? 'annual' : 'free';
+  const level = findPurchases('oneOff', 'purchased').length > 0 ? 'oneOff' : subscriptionLevel;
+  const pendingProductId = PRODUCT_IDS.find(
+    (id) => findPurchases(id, 'pending').length > 0 && !includesProduct(level, id),
+  );
+  return {
+    level,
+    expiresAt: level === 'annual' && Number.isFinite(expiry) ? expiry : null,
+    source: 'store',
+    hasSubscription,
+    pendingProductId: pendingProductId ?? null,
+  };
 }

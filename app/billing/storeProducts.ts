@@ -1,3 +1,4 @@
+import type { Entitlement } from '@/model/entitlement';
 import type { StoreProductReference } from '../../modules/store-billing';
 import type { ProductId } from './billing';
 
@@ -8,3 +9,8 @@ export const STORE_PRODUCTS: Record<ProductId, StoreProductReference> = {
 };
 
 export const PRODUCT_IDS: ProductId[] = ['oneOff', 'annual'];
+
+/** True when buying `productId` would add nothing to `level`. */
+export function includesProduct(level: Entitlement['level'], productId: ProductId): boolean {
+  return level === 'oneOff' || level === productId;
+}

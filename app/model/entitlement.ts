@@ -13,6 +13,6 @@ export const ENTITLEMENT_LABELS: Record<Entitlement['level'], string> = {
   annual: 'You have the annual membership',
 };
 
-export function hasExpired({ expiresAt }: Entitlement, now: number): boolean {
+export function hasExpired({ expiresAt }: { expiresAt: number | null }, now: number): boolean {
   return expiresAt !== null && expiresAt <= now;
 }

@@ -1,10 +1,11 @@
 import { AccessibilityInfo } from 'react-native';
 import Toast from 'react-native-toast-message';
 
-const DURATION_MS = 4_000;
-const DURATION_WITH_ACTION_MS = 10_000;
+const MIN_DURATION_MS = 4_000;
+const DURATION_PER_CHARACTER_MS = 80;
+const MIN_DURATION_WITH_ACTION_MS = 10_000;
 
-type ToastType = 'success' | 'error' | 'info';
+export type ToastType = 'success' | 'error' | 'info';
 
 export interface ToastAction {
   label: string;
@@ -16,10 +17,11 @@ export function showToast(
   type: ToastType = 'success',
   action?: ToastAction,
 ): void {
+  const minDurationMs = action ? MIN_DURATION_WITH_ACTION_MS : MIN_DURATION_MS;
   Toast.show({
     type,
     text1: message,
-    visibilityTime: action ? DURATION_WITH_ACTION_MS : DURATION_MS,
+    visibilityTime: Math.max(minDurationMs, message.length * DURATION_PER_CHARACTER_MS),
     props: { action },
   });
   AccessibilityInfo.announceForAccessibility(message);

@@ -1,20 +1,19 @@
 import * as v from 'valibot';
 import { useStore } from 'zustand';
 
-import { type Entitlement, FREE_ENTITLEMENT, hasExpired } from '@/model/entitlement';
+import type { PurchaseState, PurchaseTransition } from '@/billing/purchaseState';
+import { PRODUCT_IDS } from '@/billing/storeProducts';
+import { type Entitlement, FREE_ENTITLEMENT } from '@/model/entitlement';
 import {
   createPersistedStore,
   type PersistedStore,
   type UserStorage,
 } from './createPersistedStore';
+import { showPurchaseEventToast } from './purchaseToasts';
 import { useStores } from './storesContext';
 
-export interface EntitlementState {
-  /** The last entitlement that the store reported, which applies while it is unreachable. */
-  entitlement: Entitlement;
-  setEntitlement: (entitlement: Entitlement) => void;
-  applyExpiry: () => void;
-}
+export type EntitlementState = PurchaseState;
+export type EntitlementStore = PersistedStore<EntitlementState>;
 
 const schema = v.object({
   entitlement: v.object({
@@ -22,26 +21,41 @@ const schema = v.object({
     expiresAt: v.nullable(v.number()),
     source: v.picklist(['store', 'restored']),
   }),
+  hasSubscription: v.boolean(),
+  pendingPurchase: v.nullable(
+    v.object({
+      productId: v.picklist(PRODUCT_IDS),
+      status: v.picklist(['processing', 'unconfirmed', 'awaitingApproval']),
+      expiresAt: v.nullable(v.number()),
+    }),
+  ),
 });
 
-export function createEntitlementStore(storage: UserStorage): PersistedStore<EntitlementState> {
-  return createPersistedStore<EntitlementState>(
-    { name: 'entitlement', schema, storage },
-    (set, get) => ({
-      entitlement: FREE_ENTITLEMENT,
-      setEntitlement: (entitlement) =>
-        set({ entitlement: hasExpired(entitlement, Date.now()) ? FREE_ENTITLEMENT : entitlement }),
-      applyExpiry: () => {
-        if (hasExpired(get().entitlement, Date.now())) set({ entitlement: FREE_ENTITLEMENT });
-      },
-    }),
+function addPurchaseFields(version1State: unknown): PurchaseState {
+  const { entitlement } = v.parse(v.pick(schema, ['entitlement']), version1State);
+  return { entitlement, hasSubscription: entitlement.level === 'annual', pendingPurchase: null };
+}
+
+export function createEntitlementStore(storage: UserStorage): EntitlementStore {
+  return createPersistedStore<PurchaseState>(
+    { name: 'entitlement', schema, storage, migrations: [addPurchaseFields] },
+    () => ({ entitlement: FREE_ENTITLEMENT, hasSubscription: false, pendingPurchase: null }),
   );
 }
 
-export function useEntitlement(): Entitlement {
-  return useEntitlementStore().entitlement;
+/** Stores the result of a transition, and tells the user of its event. */
+export function commitTransition(
+  store: EntitlementStore,
+  { state, event }: PurchaseTransition,
+): void {
+  store.setState(state);
+  if (event) showPurchaseEventToast(event);
 }
 
-export function useEntitlementStore(): EntitlementState {
+export function usePurchaseState(): PurchaseState {
   return useStore(useStores().entitlement);
+}
+
+export function useEntitlement(): Entitlement {
+  return useStore(useStores().entitlement, ({ entitlement }) => entitlement);
 }

@@ -1,6 +1,7 @@
 import { nativeApplicationVersion } from 'expo-application';
 import type { ReactNode } from 'react';
 
+import type { PurchaseState } from '@/billing/purchaseState';
 import { AppText } from '@/components/primitives/AppText';
 import { ListCard } from '@/components/primitives/Card';
 import { ListRow } from '@/components/primitives/ListRow';
@@ -14,7 +15,7 @@ import type { ScreenProps } from '@/services/useAppNavigation';
 import { Attribution } from '@/settings/components/Attribution';
 import { StorageSettings } from '@/settings/components/StorageSettings';
 import { INDEPENDENCE_STATEMENT } from '@/settings/legalDocuments';
-import { useEntitlement } from '@/store/entitlementStore';
+import { usePurchaseState } from '@/store/entitlementStore';
 import { type AppearancePreference, usePreferences } from '@/store/preferenceStore';
 import { useRestorePurchases } from '@/store/useRestorePurchases';
 import { layoutStyles } from '@/theme/layoutStyles';
@@ -25,9 +26,16 @@ const APPEARANCE_OPTIONS: { value: AppearancePreference; label: string }[] = [
   { value: 'dark', label: 'Dark' },
 ];
 
+function describePurchaseState({ entitlement, pendingPurchase }: PurchaseState): string {
+  if (!pendingPurchase) return ENTITLEMENT_LABELS[entitlement.level];
+  return pendingPurchase.status === 'awaitingApproval'
+    ? 'Your purchase is waiting for approval'
+    : 'Your purchase is waiting for the store';
+}
+
 export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNode {
   const { appearance, setAppearance } = usePreferences();
-  const { level } = useEntitlement();
+  const purchaseState = usePurchaseState();
   const { restorePurchases, isRestoring } = useRestorePurchases();
 
   return (
@@ -43,9 +51,11 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNo
       <SectionHeading title="Purchases" />
       <ListCard>
         <ListRow
-          icon={level === 'free' ? 'lock-closed-outline' : 'lock-open-outline'}
+          icon={
+            purchaseState.entitlement.level === 'free' ? 'lock-closed-outline' : 'lock-open-outline'
+          }
           title="The complete record"
-          subtitle={ENTITLEMENT_LABELS[level]}
+          subtitle={describePurchaseState(purchaseState)}
           destination="screen"
           onPress={() => navigation.navigate('Upgrade')}
         />

@@ -8,6 +8,7 @@ import { formatLongDate } from '@/model/dates/formatDate';
 import type { Entitlement } from '@/model/entitlement';
 import { useServices } from '@/services/services';
 import { showToast } from '@/services/toast';
+import { usePurchaseState } from '@/store/entitlementStore';
 import { useTheme } from '@/theme/theme';
 
 function describeOwnership({ level, expiresAt }: Entitlement): string {
@@ -16,7 +17,8 @@ function describeOwnership({ level, expiresAt }: Entitlement): string {
   return `Your membership is active until ${formatLongDate(getUkDate(expiresAt))}.`;
 }
 
-export function OwnershipCard({ entitlement }: { entitlement: Entitlement }): ReactNode {
+export function OwnershipCard(): ReactNode {
+  const { entitlement, hasSubscription } = usePurchaseState();
   const { billing } = useServices();
   const { colors } = useTheme();
   const isMember = entitlement.level === 'annual';
@@ -30,12 +32,16 @@ export function OwnershipCard({ entitlement }: { entitlement: Entitlement }): Re
   return (
     <Card edgeColor={colors.positive}>
       <AppText variant="cardTitle">{describeOwnership(entitlement)}</AppText>
-      <AppText variant="secondary">
-        {isMember
-          ? 'If you switch to the one-off purchase, cancel your membership too: the store does not do it for you.'
-          : 'If you also had the annual membership, check that it is cancelled.'}
-      </AppText>
-      <Button variant="tinted" label="Manage subscription" onPress={manageSubscription} />
+      {hasSubscription && (
+        <>
+          <AppText variant="secondary">
+            {isMember
+              ? 'If you switch to the one-off purchase, cancel your membership too: the store does not do it for you.'
+              : 'You also have the annual membership, which you no longer need. It renews unless you have cancelled it.'}
+          </AppText>
+          <Button variant="tinted" label="Manage subscription" onPress={manageSubscription} />
+        </>
+      )}
     </Card>
   );
 }

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import type { Product, ProductId } from '@/billing/billing';
+import type { Product } from '@/billing/billing';
 import { AppText } from '@/components/primitives/AppText';
 import { Button } from '@/components/primitives/Button';
 import { Card } from '@/components/primitives/Card';
@@ -9,15 +9,7 @@ import { Row, Stack } from '@/components/primitives/Stack';
 import { layoutStyles } from '@/theme/layoutStyles';
 import { SPACING } from '@/theme/metrics';
 import { createStyleHook } from '@/theme/theme';
-
-const PRODUCT_TEXTS: Record<ProductId, Record<'name' | 'terms' | 'action', string>> = {
-  oneOff: { name: 'One-off purchase', terms: 'Pay once. Not a subscription.', action: 'Buy once' },
-  annual: {
-    name: 'Annual membership',
-    terms: 'Renews yearly until you cancel.',
-    action: 'Become a member',
-  },
-};
+import { PRODUCT_TEXTS } from '@/upgrade/productTexts';
 
 interface Props {
   product: Product;
@@ -45,7 +37,7 @@ export function ProductCard({ product, onPurchase, ...buttonState }: Props): Rea
       <Button
         {...buttonState}
         variant={isOneOff ? 'filled' : 'tinted'}
-        label={action}
+        label={buttonState.isBusy ? 'Waiting for the store…' : action}
         onPress={onPurchase}
       />
     </Card>

@@ -1,40 +1,18 @@
-import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 
+import { includesProduct } from '@/billing/storeProducts';
 import { Button } from '@/components/primitives/Button';
-import { Banner } from '@/components/primitives/Note';
 import { MessageCard } from '@/components/states/MessageCard';
 import { Skeleton } from '@/components/states/Skeleton';
-import { useServices } from '@/services/services';
-import { useAnnouncement } from '@/services/useAnnouncement';
-import { type PurchaseNotice, usePurchase } from '@/upgrade/hooks/usePurchase';
+import { usePurchaseState } from '@/store/entitlementStore';
+import { useProducts } from '@/upgrade/hooks/useProducts';
+import { usePurchase } from '@/upgrade/hooks/usePurchase';
 import { ProductCard } from './ProductCard';
 
-const NOTICES: Record<PurchaseNotice, string> = {
-  pending: 'Your purchase is waiting for approval. Everything unlocks when the store confirms it.',
-  cancelled: 'Purchase cancelled. You have not been charged.',
-  failed:
-    'The store could not complete the purchase. Try again, or use Restore Purchases if you were charged.',
-};
-
-interface Props {
-  isMember: boolean;
-  onPurchased: () => void;
-}
-
-export function ProductOffers({ isMember, onPurchased }: Props): ReactNode {
-  const { billing } = useServices();
-  const { purchaseProduct, activeProductId, notice } = usePurchase(onPurchased);
-  const {
-    data: products,
-    isFetching,
-    refetch,
-  } = useQuery({
-    queryKey: ['products'],
-    queryFn: () => billing.getProducts(),
-    networkMode: 'always',
-  });
-  useAnnouncement(notice && NOTICES[notice]);
+export function ProductOffers(): ReactNode {
+  const { entitlement, pendingPurchase } = usePurchaseState();
+  const { data: products, isFetching, refetch } = useProducts();
+  const startPurchase = usePurchase();
 
   if (!products) {
     if (isFetching) return <Skeleton label="Loading prices" cardCount={2} />;
@@ -48,20 +26,15 @@ export function ProductOffers({ isMember, onPurchased }: Props): ReactNode {
       </MessageCard>
     );
   }
-  return (
-    <>
-      {notice && <Banner text={NOTICES[notice]} />}
-      {products
-        .filter(({ id }) => !isMember || id === 'oneOff')
-        .map((product) => (
-          <ProductCard
-            key={product.id}
-            product={product}
-            isBusy={activeProductId === product.id}
-            isDisabled={activeProductId !== null}
-            onPurchase={() => purchaseProduct(product.id)}
-          />
-        ))}
-    </>
-  );
+  return products
+    .filter(({ id }) => !includesProduct(entitlement.level, id))
+    .map((product) => (
+      <ProductCard
+        key={product.id}
+        product={product}
+        isBusy={pendingPurchase?.productId === product.id}
+        isDisabled={pendingPurchase !== null}
+        onPurchase={() => startPurchase(product.id)}
+      />
+    ));
 }

@@ -1,60 +1,89 @@
 import { focusManager } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
-import type { Billing } from '@/billing/billing';
+import type { Billing, StoreEntitlement } from '@/billing/billing';
+import { applyExpiry, applyStoreEntitlement, getNextExpiry } from '@/billing/purchaseState';
+import { STORE_TIMEOUT_MS } from '@/billing/storeTimeout';
 import { useServices } from '@/services/services';
 import { showToast } from '@/services/toast';
-import type { Stores } from '@/store/stores';
+import { commitTransition, type EntitlementStore } from '@/store/entitlementStore';
 import { useStores } from '@/store/storesContext';
 
 // setTimeout overflows beyond 24 days, so a distant expiry is approached in steps.
 const MAX_TIMER_DELAY_MS = 20 * 24 * 3_600_000;
 
-/** Keeps the stored entitlement current until the returned function is called. */
-function startEntitlementSync(billing: Billing, store: Stores['entitlement']): () => void {
+/** Keeps the purchase state current until the returned function is called. */
+function startEntitlementSync(billing: Billing, store: EntitlementStore): () => void {
+  let newestQuery: Promise<StoreEntitlement> | null = null;
   let hasReportedFailure = false;
+  let evaluationTimer: ReturnType<typeof setTimeout> | undefined;
   let expiryTimer: ReturnType<typeof setTimeout> | undefined;
 
-  async function evaluateEntitlement(): Promise<void> {
-    store.getState().applyExpiry();
-    const known = store.getState().entitlement;
-    try {
-      const current = await billing.currentEntitlement();
-      // A purchase or a store event that arrived meanwhile is newer than this answer.
-      if (store.getState().entitlement === known) store.getState().setEntitlement(current);
-    } catch {
-      if (hasReportedFailure) return;
+  async function queryStore(): Promise<void> {
+    const initialState = store.getState();
+    const query = billing.currentEntitlement();
+    newestQuery = query;
+    const result = await query.catch(() => null);
+    if (query !== newestQuery) return;
+
+    if (result === null) {
+      if (!hasReportedFailure) {
+        showToast('The store could not be reached to check your purchases.', 'info');
+      }
       hasReportedFailure = true;
-      showToast('The store could not be reached to check your purchases.', 'info');
+    } else if (store.getState() === initialState) {
+      commitTransition(store, applyStoreEntitlement(initialState, result, Date.now()));
+    } else {
+      // A purchase or a restore changed the state meanwhile, so `result` can be older than it.
+      await queryStore();
     }
   }
 
+  /** An expiry applies only after the store has had `STORE_TIMEOUT_MS` to report a renewal or approval. */
   function scheduleExpiry(): void {
-    clearTimeout(expiryTimer);
-    const { expiresAt } = store.getState().entitlement;
-    if (expiresAt === null) return;
-    const delayMs = expiresAt - Date.now();
-    if (delayMs <= 0) void evaluateEntitlement();
-    else expiryTimer = setTimeout(scheduleExpiry, Math.min(delayMs, MAX_TIMER_DELAY_MS));
+    clearTimeout(evaluationTimer);
+    const delayMs = getNextExpiry(store.getState()) - Date.now();
+    if (delayMs === Infinity) return;
+    if (delayMs > 0) {
+      evaluationTimer = setTimeout(evaluateEntitlement, Math.min(delayMs, MAX_TIMER_DELAY_MS));
+      return;
+    }
+    expiryTimer ??= setTimeout(() => {
+      expiryTimer = undefined;
+      commitTransition(store, applyExpiry(store.getState(), Date.now()));
+    }, STORE_TIMEOUT_MS);
   }
 
-  function handleEntitlementChange(): void {
+  function evaluateEntitlement(): void {
+    void queryStore();
     scheduleExpiry();
+  }
+
+  function publishEntitlement(): void {
     // A failed publication is repeated at the next evaluation.
     billing.publishEntitlement(store.getState().entitlement).catch(() => undefined);
   }
 
+  // The store call of an earlier launch can no longer return.
+  const { pendingPurchase } = store.getState();
+  if (pendingPurchase?.status === 'processing') {
+    store.setState({ pendingPurchase: { ...pendingPurchase, status: 'unconfirmed' } });
+  }
+
   const unsubscribers = [
-    store.subscribe(handleEntitlementChange),
-    billing.subscribe(store.getState().setEntitlement),
+    store.subscribe(scheduleExpiry),
+    store.subscribe(publishEntitlement),
+    billing.subscribe(evaluateEntitlement),
     focusManager.subscribe((isFocused) => {
-      if (isFocused) void evaluateEntitlement();
+      if (isFocused) evaluateEntitlement();
     }),
   ];
-  handleEntitlementChange();
-  void evaluateEntitlement();
+  publishEntitlement();
+  evaluateEntitlement();
 
   return () => {
+    newestQuery = null;
+    clearTimeout(evaluationTimer);
     clearTimeout(expiryTimer);
     unsubscribers.forEach((unsubscribe) => unsubscribe());
   };

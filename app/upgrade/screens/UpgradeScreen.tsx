@@ -11,16 +11,18 @@ import { Row, Stack } from '@/components/primitives/Stack';
 import { FREE_WINDOW_DAYS } from '@/model/access';
 import { ENTITLEMENT_LABELS } from '@/model/entitlement';
 import type { ScreenProps } from '@/services/useAppNavigation';
-import { useEntitlement } from '@/store/entitlementStore';
+import { usePurchaseState } from '@/store/entitlementStore';
 import { useRestorePurchases } from '@/store/useRestorePurchases';
 import { layoutStyles } from '@/theme/layoutStyles';
 import { OwnershipCard } from '@/upgrade/components/OwnershipCard';
+import { PendingPurchaseCard } from '@/upgrade/components/PendingPurchaseCard';
 import { ProductOffers } from '@/upgrade/components/ProductOffers';
+import { useGoBackOnUnlock } from '@/upgrade/hooks/useGoBackOnUnlock';
 
 const BENEFITS = [
-  'Speeches and written answers in full',
-  `Every year of activity, not only ${FREE_WINDOW_DAYS} days`,
-  'Search within an MP’s contributions',
+  'Speeches, debates and written answers in full',
+  `Activity older than ${FREE_WINDOW_DAYS} days, with votes back to 2016 and written questions back to 2014`,
+  'Search within an MP’s speeches and answers',
   'A summary made on your phone',
   'Also covers our House of Lords app',
 ];
@@ -31,16 +33,15 @@ const RENEWAL_TERMS =
   'The membership is charged to your store account, and renews each year unless you cancel at least 24 hours before it ends.';
 
 export function UpgradeScreen({ navigation }: ScreenProps<'Upgrade'>): ReactNode {
-  const entitlement = useEntitlement();
+  const { entitlement, pendingPurchase } = usePurchaseState();
   const { level } = entitlement;
-
-  function returnToReading(): void {
-    if (navigation.isFocused()) navigation.goBack();
-  }
-  const { restorePurchases, isRestoring } = useRestorePurchases(returnToReading);
+  const { restorePurchases, isRestoring } = useRestorePurchases();
+  const isWaiting = pendingPurchase !== null && pendingPurchase.status !== 'processing';
+  useGoBackOnUnlock();
 
   return (
-    <ScrollScreen>
+    // A new key scrolls to the top, where the card that explains the new state is.
+    <ScrollScreen key={isWaiting ? 'waiting' : level}>
       <Row gap="md">
         <Logo size={52} />
         <Stack isFlexible>
@@ -50,6 +51,8 @@ export function UpgradeScreen({ navigation }: ScreenProps<'Upgrade'>): ReactNode
           <AppText variant="secondary">{ENTITLEMENT_LABELS[level]}</AppText>
         </Stack>
       </Row>
+      {isWaiting && <PendingPurchaseCard purchase={pendingPurchase} />}
+      {level !== 'free' && <OwnershipCard />}
       <Card>
         {BENEFITS.map((benefit) => (
           <Row key={benefit}>
@@ -58,10 +61,7 @@ export function UpgradeScreen({ navigation }: ScreenProps<'Upgrade'>): ReactNode
           </Row>
         ))}
       </Card>
-      {level !== 'free' && <OwnershipCard entitlement={entitlement} />}
-      {level !== 'oneOff' && (
-        <ProductOffers key={level} isMember={level === 'annual'} onPurchased={returnToReading} />
-      )}
+      {level !== 'oneOff' && !isWaiting && <ProductOffers />}
       <Stack>
         <Button
           variant="plain"

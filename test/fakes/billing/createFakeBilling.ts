@@ -10,13 +10,20 @@ import type {
 } from '../../../modules/store-billing';
 
 const SLOW_RESPONSE_DELAY_MS = 3_000;
+const SHEET_DISMISSAL_DELAY_MS = 5;
 const SUBSCRIPTION_PERIOD_MS = 365 * 24 * 60 * 60 * 1_000;
 const FAKE_PRODUCTS = [
   { id: STORE_PRODUCTS.oneOff.id, displayPrice: '£9.99' },
   { id: STORE_PRODUCTS.annual.id, displayPrice: '£3.99' },
 ];
 
-type FakeStoreBehavior = 'normal' | 'failing' | 'cancelling' | 'pending' | 'slow';
+/**
+ * - `slow` delays each native call by 3 seconds, and `unresponsive` never answers it.
+ * - `pending` lists the unpaid purchase in each query, as Play Billing does.
+ * - `askToBuy` reports it only as the result of `purchase`, as StoreKit does.
+ */
+type FakeStoreBehavior =
+  'normal' | 'slow' | 'unresponsive' | 'failing' | 'cancelling' | 'pending' | 'askToBuy';
 
 interface FakeStoreState {
   /** What the store account owns, whether or not the device reports it. */
@@ -33,7 +40,8 @@ export interface FakeBilling {
   expireAnnual(): void;
   refund(): void;
   approvePending(): void;
-  /** `slow` delays each native call by 3 seconds. A completed purchase makes two calls. */
+  /** Emits no event, so the device finds out at its next query. */
+  declinePending(): void;
   setBehavior(behavior: FakeStoreBehavior): void;
   /** The account keeps its purchases, and the device reports none until `restore()`. */
   simulateReinstall(): void;
@@ -48,10 +56,15 @@ function buildPaidPurchase(
   return { productId, state: 'purchased', expiresAt: hasExpiry ? expiresAt : undefined };
 }
 
+function waitForDelay(delayMs: number): Promise<void> {
+  return new Promise((resolve) => setTimeout(resolve, delayMs));
+}
+
 /** The real billing adapter over an in-memory store. */
 export function createFakeBilling(): FakeBilling {
   const changeListeners = new Set<() => void>();
   let accountPurchases: StorePurchase[] = [];
+  const unlistedPendingIds = new Set<string>();
   let isDeviceSynced = true;
   let behavior: FakeStoreBehavior = 'normal';
   let chargeCount = 0;
@@ -85,7 +98,10 @@ export function createFakeBilling(): FakeBilling {
       throw new Error('The fake store is unreachable');
     }
     if (behavior === 'slow') {
-      await new Promise((resolve) => setTimeout(resolve, SLOW_RESPONSE_DELAY_MS));
+      await waitForDelay(SLOW_RESPONSE_DELAY_MS);
+    }
+    if (behavior === 'unresponsive') {
+      await new Promise(() => undefined);
     }
   }
 
@@ -104,9 +120,16 @@ export function createFakeBilling(): FakeBilling {
       if (isOwned(id)) {
         return { status: 'alreadyOwned' };
       }
+      if (behavior === 'askToBuy') {
+        unlistedPendingIds.add(id);
+        return { status: 'pending' };
+      }
       const purchase: StorePurchase =
         behavior === 'pending' ? { productId: id, state: 'pending' } : chargeAccount(id);
-      accountPurchases = [...getOtherPurchases(id), purchase];
+      updateAccount([...getOtherPurchases(id), purchase]);
+      // On a device, React renders a new entitlement before the caller of `purchase` continues.
+      // The test renderer renders only between timers, so this delay gives it the same order.
+      await waitForDelay(SHEET_DISMISSAL_DELAY_MS);
       return { status: 'completed', purchase };
     },
 
@@ -155,11 +178,18 @@ export function createFakeBilling(): FakeBilling {
     },
 
     approvePending() {
-      updateAccount(
-        accountPurchases.map((purchase) =>
+      updateAccount([
+        ...accountPurchases.map((purchase) =>
           purchase.state === 'pending' ? chargeAccount(purchase.productId) : purchase,
         ),
-      );
+        ...[...unlistedPendingIds].map(chargeAccount),
+      ]);
+      unlistedPendingIds.clear();
+    },
+
+    declinePending() {
+      accountPurchases = accountPurchases.filter(({ state }) => state !== 'pending');
+      unlistedPendingIds.clear();
     },
 
     setBehavior(nextBehavior) {

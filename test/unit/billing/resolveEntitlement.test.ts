@@ -12,7 +12,7 @@ beforeEach(() => jest.useFakeTimers({ now: NOW }));
 afterEach(() => jest.useRealTimers());
 
 it('is free without purchases', () => {
-  expect(resolveEntitlement([])).toEqual({ level: 'free', expiresAt: null, source: 'store' });
+  expect(resolveEntitlement([])).toMatchObject({ level: 'free', expiresAt: null, source: 'store' });
 });
 
 it('ranks the one-off purchase above an active subscription', () => {
@@ -86,4 +86,22 @@ it.each(['pending', 'suspended', 'revoked'])('grants nothing for %s purchases', 
 
 it('grants nothing for an unknown product', () => {
   expect(resolveEntitlement([{ productId: 'other', state: 'purchased' }]).level).toBe('free');
+});
+
+it.each([
+  { input: NOW + DAY_MS, expected: true },
+  { input: NOW - DAY_MS, expected: false },
+])('has hasSubscription $expected beside a one-off purchase', ({ input, expected }) => {
+  const purchases = [buildPurchase('annual', { expiresAt: input }), buildPurchase('oneOff')];
+
+  expect(resolveEntitlement(purchases).hasSubscription).toBe(expected);
+});
+
+it('reports a pending one-off purchase of a member', () => {
+  const purchases = [buildPurchase('annual'), buildPurchase('oneOff', { state: 'pending' })];
+
+  expect(resolveEntitlement(purchases)).toMatchObject({
+    level: 'annual',
+    pendingProductId: 'oneOff',
+  });
 });
