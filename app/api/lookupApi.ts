@@ -1,6 +1,8 @@
+import type { Post } from '@/model/member/lookup';
 import type { Member, Seat } from '@/model/member/member';
 import type { CreateClient } from './http/client';
 import { searchMembers } from './members/members';
+import { getCabinetPosts } from './members/posts';
 import { getAllSeats, getLastMemberOfSeat, searchSeats } from './members/seats';
 
 export const MAX_MATCH_COUNT = 200;
@@ -16,6 +18,8 @@ export interface LookupApi {
   getLastMemberOfSeat(seatId: number, signal?: AbortSignal): Promise<Member | null>;
   /** Returns sitting and former MPs, and no peers. */
   searchMembers(name: string, signal?: AbortSignal): Promise<SearchResult<Member>>;
+  /** The Cabinet, then its shadows. A post appears once for each current holder. */
+  getCabinetPosts(signal?: AbortSignal): Promise<Post[]>;
 }
 
 export function createLookupApi(createClient: CreateClient): LookupApi {
@@ -24,5 +28,6 @@ export function createLookupApi(createClient: CreateClient): LookupApi {
     getAllSeats: (signal) => getAllSeats(createClient(signal)),
     getLastMemberOfSeat: (seatId, signal) => getLastMemberOfSeat(createClient(signal), seatId),
     searchMembers: (name, signal) => searchMembers(createClient(signal), name),
+    getCabinetPosts: (signal) => getCabinetPosts(createClient(signal)),
   };
 }

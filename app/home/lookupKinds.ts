@@ -22,7 +22,11 @@ export const LOOKUP_KINDS: Record<LookupKind, LookupKindStyle> = {
   name: {
     label: 'Name',
     icon: 'person-outline',
-    inputProps: { placeholder: 'The MP’s name', autoCapitalize: 'words', autoComplete: 'off' },
+    inputProps: {
+      placeholder: 'An MP’s name or post',
+      autoCapitalize: 'words',
+      autoComplete: 'off',
+    },
   },
   constituency: {
     label: 'Constituency',

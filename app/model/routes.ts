@@ -1,11 +1,11 @@
 import type { ActivityItem } from './activity/activity';
-import type { Lookup, LookupMatch } from './member/lookup';
+import type { Lookup, LookupResult } from './member/lookup';
 import type { Member } from './member/member';
 
 export type RootStackParams = {
   /** `searchKind` selects the form's mode. Home runs `lookup` on arrival. */
   Home: { searchKind?: Lookup['kind']; lookup?: Lookup } | undefined;
-  Results: { lookup: Lookup; matches: LookupMatch[] };
+  Results: { lookup: Lookup; result: LookupResult };
   /** `memberId` is text because a deep link can hold anything. */
   Profile: { memberId?: string; vacantSeatName?: string };
   ItemDetail: { member: Member; item: ActivityItem; searchText?: string };

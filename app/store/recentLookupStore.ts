@@ -1,8 +1,12 @@
 import * as v from 'valibot';
 import { useStore } from 'zustand';
 
-import { getLookupId, type Lookup, type SavedLookup } from '@/model/member/lookup';
-import type { Member } from '@/model/member/member';
+import {
+  getLookupId,
+  type Lookup,
+  type LookupMatch,
+  type SavedLookup,
+} from '@/model/member/lookup';
 import {
   createPersistedStore,
   type PersistedStore,
@@ -15,7 +19,7 @@ const MAX_LOOKUP_COUNT = 10;
 export interface RecentLookupState {
   /** Newest first. */
   lookups: SavedLookup[];
-  addLookup: (lookup: Lookup, onlyMatch: Member | null) => void;
+  addLookup: (lookup: Lookup, certainMatch: LookupMatch | null) => void;
   removeLookup: (lookupId: string) => void;
   removePostcodes: () => void;
   clearLookups: () => void;
@@ -29,23 +33,30 @@ const schema = v.object({
       query: v.string(),
       memberId: v.nullable(v.number()),
       memberName: v.nullable(v.string()),
+      vacantSeatName: v.nullable(v.string()),
       createdAt: v.number(),
     }),
   ),
 });
 
+function addVacantSeatNames(state: unknown): unknown {
+  const { lookups } = v.parse(v.object({ lookups: v.array(v.looseObject({})) }), state);
+  return { lookups: lookups.map((lookup) => ({ ...lookup, vacantSeatName: null })) };
+}
+
 export function createRecentLookupStore(storage: UserStorage): PersistedStore<RecentLookupState> {
   return createPersistedStore<RecentLookupState>(
-    { name: 'lookups', schema, storage },
+    { name: 'lookups', schema, storage, migrations: [addVacantSeatNames] },
     (set, get) => ({
       lookups: [],
-      addLookup: ({ kind, query }, onlyMatch) => {
+      addLookup: ({ kind, query }, certainMatch) => {
         const added: SavedLookup = {
           id: getLookupId({ kind, query }),
           kind,
           query,
-          memberId: onlyMatch?.id ?? null,
-          memberName: onlyMatch?.displayName ?? null,
+          memberId: certainMatch?.member?.id ?? null,
+          memberName: certainMatch?.member?.displayName ?? null,
+          vacantSeatName: certainMatch?.vacantSeatName ?? null,
           createdAt: Date.now(),
         };
         const others = get().lookups.filter(({ id }) => id !== added.id);

@@ -86,7 +86,7 @@ export async function getServicePeriods(
   return sortDescending(periods, (period) => [period.startDate]);
 }
 
-function isLastInCommons(row: MemberRow): boolean {
+export function isLastInCommons(row: MemberRow): boolean {
   return row.latestHouseMembership.house === COMMONS_HOUSE_ID;
 }
 

@@ -18,6 +18,8 @@ interface Props extends TextInputProps {
   errorMessage?: string | null;
   /** Gives the field a background that stands out from a card. */
   isInsideCard?: boolean;
+  /** A control beside the field. */
+  action?: ReactNode;
 }
 
 export function TextField({
@@ -25,6 +27,7 @@ export function TextField({
   icon,
   errorMessage = null,
   isInsideCard = false,
+  action,
   ...inputProps
 }: Props): ReactNode {
   const styles = useStyles();
@@ -34,38 +37,45 @@ export function TextField({
 
   return (
     <Stack gap="sm">
-      <Row
-        style={[
-          styles.field,
-          isInsideCard && styles.inset,
-          isFocused && styles.focused,
-          !!errorMessage && styles.invalid,
-        ]}
-      >
-        <Icon name={icon} color="textSecondary" />
-        <TextInput
-          aria-label={label}
-          autoCapitalize="none"
-          autoCorrect={false}
-          enterKeyHint="search"
-          placeholderTextColor={colors.textSecondary}
-          style={styles.input}
-          {...inputProps}
-          onBlur={() => setIsFocused(false)}
-          onFocus={(event) => {
-            setIsFocused(true);
-            inputProps.onFocus?.(event);
-          }}
-        />
-        {inputProps.value !== '' && (
-          <IconButton
-            icon="close-circle"
-            label="Clear text"
-            color="textSecondary"
-            size={18}
-            onPress={() => inputProps.onChangeText('')}
+      <Row>
+        <Row
+          isFlexible
+          style={[
+            styles.field,
+            isInsideCard && styles.inset,
+            isFocused && styles.focused,
+            !!errorMessage && styles.invalid,
+          ]}
+        >
+          <Icon name={icon} color="textSecondary" />
+          <TextInput
+            aria-label={label}
+            autoCapitalize="none"
+            autoCorrect={false}
+            enterKeyHint="search"
+            placeholderTextColor={colors.textSecondary}
+            style={styles.input}
+            {...inputProps}
+            onBlur={(event) => {
+              setIsFocused(false);
+              inputProps.onBlur?.(event);
+            }}
+            onFocus={(event) => {
+              setIsFocused(true);
+              inputProps.onFocus?.(event);
+            }}
           />
-        )}
+          {inputProps.value !== '' && (
+            <IconButton
+              icon="close-circle"
+              label="Clear text"
+              color="textSecondary"
+              size={18}
+              onPress={() => inputProps.onChangeText('')}
+            />
+          )}
+        </Row>
+        {action}
       </Row>
       {errorMessage && (
         <Row>

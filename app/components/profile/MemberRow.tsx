@@ -6,7 +6,7 @@ import { TouchableCard } from '@/components/primitives/Card';
 import { Icon } from '@/components/primitives/Icon';
 import { Row, Stack } from '@/components/primitives/Stack';
 import { describePartyAndSeat, type Member } from '@/model/member/member';
-import { joinSentences } from '@/model/text/formatText';
+import { joinDetails, joinSentences } from '@/model/text/formatText';
 import { useTheme } from '@/theme/theme';
 import { Portrait } from './Portrait';
 
@@ -18,24 +18,40 @@ type Person = Pick<
 interface Props {
   person: Person;
   badges: string[];
+  /** Replaces the person's name. */
+  title?: string;
+  /** Replaces the party and seat. */
+  details?: (string | null)[];
 }
 
-export function describeMemberRow({ person, badges }: Props): string {
-  return joinSentences([person.displayName, person.party, person.constituencyName, ...badges]);
+export function describeMemberRow({
+  person,
+  badges,
+  title = person.displayName,
+  details = [person.party, person.constituencyName],
+}: Props): string {
+  return joinSentences([title, ...details, ...badges]);
 }
 
 export function getStatusBadges({ status }: Member): string[] {
   return status === 'former' ? ['Former MP'] : [];
 }
 
-export function MemberRow({ person, badges }: Props): ReactNode {
+export function MemberRow({
+  person,
+  badges,
+  title = person.displayName,
+  details,
+}: Props): ReactNode {
   return (
     <Row gap="md">
       <Portrait person={person} size={56} />
       <Stack isFlexible gap="xs">
         <Stack>
-          <AppText variant="cardTitle">{person.displayName}</AppText>
-          <AppText variant="secondary">{describePartyAndSeat(person)}</AppText>
+          <AppText variant="cardTitle">{title}</AppText>
+          <AppText variant="secondary">
+            {details ? joinDetails(details) : describePartyAndSeat(person)}
+          </AppText>
         </Stack>
         {badges.length > 0 && (
           <Row canWrap>

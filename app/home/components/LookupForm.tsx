@@ -1,5 +1,5 @@
 import { type ReactNode, useState } from 'react';
-import { Keyboard } from 'react-native';
+import { Keyboard, useWindowDimensions } from 'react-native';
 
 import { AppText } from '@/components/primitives/AppText';
 import { Button } from '@/components/primitives/Button';
@@ -7,72 +7,105 @@ import { Card } from '@/components/primitives/Card';
 import { Note } from '@/components/primitives/Note';
 import { SegmentedControl } from '@/components/primitives/SegmentedControl';
 import { TextField } from '@/components/primitives/TextField';
+import type { LookupControls } from '@/home/hooks/useLookup';
+import type { LookupFormState } from '@/home/hooks/useLookupForm';
 import { LOOKUP_KINDS } from '@/home/lookupKinds';
-import { type Lookup, type LookupKind, parseLookup } from '@/model/member/lookup';
+import { type ParsedLookup, parseLookup } from '@/model/member/lookup';
+import { LookupFailure } from './LookupFailure';
 
 const KIND_OPTIONS = (['postcode', 'name', 'constituency'] as const).map((kind) => ({
   value: kind,
   label: LOOKUP_KINDS[kind].label,
 }));
 
+/** The window width, at the default text size, that fits the field and a labelled button. */
+const MIN_WIDTH_FOR_BUTTON_LABEL = 360;
+
+type InputError = Extract<ParsedLookup, { status: 'invalid' }>;
+
 interface Props {
-  kind: LookupKind;
-  onChangeKind: (kind: LookupKind) => void;
-  isLoading: boolean;
-  /** Why the last valid lookup was refused. */
-  errorMessage: string | null;
-  onSubmit: (lookup: Lookup) => void;
-  onEdit: () => void;
+  form: LookupFormState;
+  controls: LookupControls;
+  isCompact: boolean;
 }
 
-export function LookupForm(props: Props): ReactNode {
-  const { kind, onChangeKind, isLoading, errorMessage, onSubmit, onEdit } = props;
-  const [texts, setTexts] = useState({ postcode: '', name: '', constituency: '' });
-  const [formatMessage, setFormatMessage] = useState<string | null>(null);
+export function LookupForm({ form, controls, isCompact }: Props): ReactNode {
+  const { kind, text, updateValues } = form;
+  const { runLookup, cancelLookup } = controls;
+  const state = controls.state?.origin === 'form' ? controls.state : null;
+  const [inputError, setInputError] = useState<InputError | null>(null);
+  const { width, fontScale } = useWindowDimensions();
   const { label, icon, inputProps } = LOOKUP_KINDS[kind];
+  const suggestedPostcode = inputError?.suggestedPostcode;
+  const isIconOnly = isCompact && width / fontScale < MIN_WIDTH_FOR_BUTTON_LABEL;
 
-  function clearMessages(): void {
-    setFormatMessage(null);
-    onEdit();
+  function editValues(values: Parameters<typeof updateValues>[0]): void {
+    setInputError(null);
+    cancelLookup();
+    updateValues(values);
   }
 
-  function submitLookup(): void {
-    const parsed = parseLookup(kind, texts[kind]);
-    if (parsed.status === 'invalid') return setFormatMessage(parsed.message);
+  function submitText(submittedText: string): void {
+    const parsed = parseLookup(kind, submittedText);
+    if (parsed.status === 'invalid') return setInputError(parsed);
     Keyboard.dismiss();
-    onSubmit(parsed.lookup);
+    runLookup(parsed.lookup, 'form');
   }
+
+  const searchButton = (
+    <Button
+      label="Search"
+      icon={isIconOnly ? 'search' : undefined}
+      isLabelHidden={isIconOnly}
+      isBusy={state?.status === 'loading'}
+      onPress={() => submitText(text)}
+    />
+  );
 
   return (
-    <Card gap="md">
-      <AppText role="heading" variant="title">
-        Find your MP
-      </AppText>
-      <SegmentedControl
-        label="Search by"
-        options={KIND_OPTIONS}
-        selectedValue={kind}
-        onSelect={(nextKind) => {
-          clearMessages();
-          onChangeKind(nextKind);
-        }}
-      />
-      <TextField
-        {...inputProps}
-        isInsideCard
-        label={label}
-        icon={icon}
-        value={texts[kind]}
-        errorMessage={formatMessage ?? errorMessage}
-        submitBehavior="submit"
-        onSubmitEditing={submitLookup}
-        onChangeText={(text) => {
-          clearMessages();
-          setTexts({ ...texts, [kind]: text });
-        }}
-      />
-      <Button label="Search" isBusy={isLoading} onPress={submitLookup} />
-      <Note icon="lock-closed-outline" text="Sent only to Parliament. Never to us." />
-    </Card>
+    <>
+      <Card gap={isCompact ? 'sm' : 'md'}>
+        {!isCompact && (
+          <AppText role="heading" variant="title">
+            Find your MP
+          </AppText>
+        )}
+        <SegmentedControl
+          label="Search by"
+          options={KIND_OPTIONS}
+          selectedValue={kind}
+          onSelect={(nextKind) => editValues({ kind: nextKind })}
+        />
+        <TextField
+          {...inputProps}
+          isInsideCard
+          label={label}
+          icon={icon}
+          value={text}
+          errorMessage={inputError?.message}
+          action={isCompact && searchButton}
+          submitBehavior="submit"
+          onSubmitEditing={() => submitText(text)}
+          onChangeText={(nextText) => editValues({ text: nextText })}
+        />
+        {suggestedPostcode && (
+          <Button
+            variant="tinted"
+            label={`Did you mean ${suggestedPostcode}?`}
+            onPress={() => {
+              editValues({ text: suggestedPostcode });
+              submitText(suggestedPostcode);
+            }}
+          />
+        )}
+        {!isCompact && (
+          <>
+            {searchButton}
+            <Note icon="lock-closed-outline" text="Sent only to Parliament. Never to us." />
+          </>
+        )}
+      </Card>
+      {state && <LookupFailure state={state} onRetry={runLookup} />}
+    </>
   );
 }

@@ -5,11 +5,13 @@ import { Button } from '@/components/primitives/Button';
 import { Card, Divider } from '@/components/primitives/Card';
 import { Touchable } from '@/components/primitives/Touchable';
 import { describeMemberRow, getStatusBadges, MemberRow } from '@/components/profile/MemberRow';
+import type { LookupControls } from '@/home/hooks/useLookup';
 import type { Lookup } from '@/model/member/lookup';
 import { useMember } from '@/queries/useMember';
 import { useOpenMember } from '@/queries/useOpenMember';
 import type { MyMp } from '@/store/myMpStore';
 import { useTheme } from '@/theme/theme';
+import { LookupFailure } from './LookupFailure';
 
 /** A postcode finds the right seat even after a boundary change. */
 function getSeatLookup({ postcode, member }: MyMp): Lookup | null {
@@ -19,15 +21,16 @@ function getSeatLookup({ postcode, member }: MyMp): Lookup | null {
 
 interface Props {
   myMp: MyMp;
-  onLookup: (lookup: Lookup) => void;
+  controls: LookupControls;
 }
 
-export function MyMpCard({ myMp, onLookup }: Props): ReactNode {
+export function MyMpCard({ myMp, controls }: Props): ReactNode {
   const { colors } = useTheme();
   const openMember = useOpenMember();
   const member = useMember(myMp.member.id).data ?? myMp.member;
   const row = { person: member, badges: getStatusBadges(member) };
   const seatLookup = getSeatLookup(myMp);
+  const state = controls.state?.origin === 'myMp' ? controls.state : null;
 
   return (
     <Card edgeColor={member.partyColor ?? colors.divider} gap="md">
@@ -42,9 +45,11 @@ export function MyMpCard({ myMp, onLookup }: Props): ReactNode {
             <Button
               variant="tinted"
               label="Find the current MP"
-              onPress={() => onLookup(seatLookup)}
+              isBusy={state?.status === 'loading'}
+              onPress={() => controls.runLookup(seatLookup, 'myMp')}
             />
           )}
+          {state && <LookupFailure state={state} onRetry={controls.runLookup} />}
         </>
       )}
     </Card>

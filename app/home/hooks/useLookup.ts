@@ -1,42 +1,48 @@
 import { onlineManager } from '@tanstack/react-query';
 import { useEffect, useRef, useState } from 'react';
 
-import type { SearchResult } from '@/api/lookupApi';
-import { findMatches } from '@/home/findMatches';
+import { findMatches, type LookupOutcome } from '@/home/lookup/findMatches';
+import { isAnswerFresh, isAnswerValid } from '@/home/lookup/savedAnswer';
 import {
+  countMatches,
+  getCertainMatch,
   getLookupId,
   type Lookup,
-  type LookupMatch,
   type SavedLookup,
 } from '@/model/member/lookup';
-import type { Member } from '@/model/member/member';
-import { ALL_SEATS } from '@/queries/allSeats';
 import { useQueryRuntime } from '@/queries/queryRuntime';
-import { fetchResource, readResource } from '@/queries/resource';
+import { readResource } from '@/queries/resource';
+import { useLookupApi } from '@/queries/useLookupApi';
 import { defineMember } from '@/queries/useMember';
 import { useOpenMember } from '@/queries/useOpenMember';
 import { useAppNavigation } from '@/services/useAppNavigation';
 import { useRecentLookups } from '@/store/recentLookupStore';
 
-export type LookupState =
-  | { status: 'idle' | 'loading' | 'offline' | 'tooMany' }
-  | { status: 'failed'; lookup: Lookup; error: Error | null };
+/** The control that started a lookup, beside which its progress and failure are shown. */
+export type LookupOrigin = 'form' | 'myMp' | 'recent';
 
-interface LookupControls {
-  state: LookupState;
-  /** Asks Parliament, then opens the only match or the list of results. */
-  runLookup: (lookup: Lookup) => void;
-  /** Opens the saved match without a request if they are still an MP. */
+export type LookupState = { lookup: Lookup; origin: LookupOrigin } & (
+  { status: 'loading' | 'offline' | 'tooMany' } | { status: 'failed'; error: Error | null }
+);
+
+export interface LookupControls {
+  /** Null while no lookup is in progress or has failed. */
+  state: LookupState | null;
+  /** Asks Parliament, then opens the certain match or the list of results. */
+  runLookup: (lookup: Lookup, origin: LookupOrigin) => void;
+  /** Opens the saved answer without a request while it is fresh. */
   repeatLookup: (lookup: SavedLookup) => void;
   cancelLookup: () => void;
 }
 
-export function useLookup(): LookupControls {
+/** Calls `onFormAnswered` when a lookup from the form has found what was typed. */
+export function useLookup(onFormAnswered: () => void): LookupControls {
   const runtime = useQueryRuntime();
+  const api = useLookupApi();
   const { lookups, addLookup } = useRecentLookups();
   const navigation = useAppNavigation();
   const openMember = useOpenMember();
-  const [state, setState] = useState<LookupState>({ status: 'idle' });
+  const [state, setState] = useState<LookupState | null>(null);
   const activeRequest = useRef<AbortController>(null);
 
   // An answer that arrives after the user has moved on must not navigate.
@@ -44,65 +50,66 @@ export function useLookup(): LookupControls {
     () =>
       navigation.addListener('blur', () => {
         activeRequest.current?.abort();
-        setState({ status: 'idle' });
+        setState(null);
       }),
     [navigation],
   );
 
   function cancelLookup(): void {
     activeRequest.current?.abort();
-    setState({ status: 'idle' });
+    setState(null);
   }
 
-  function getSavedMatch(lookup: Lookup): Member | null | undefined {
-    const memberId = lookups.find(({ id }) => id === getLookupId(lookup))?.memberId;
-    if (!memberId) return null;
-    return readResource(runtime, defineMember(memberId));
+  function findSavedLookup(lookup: Lookup): SavedLookup | undefined {
+    return lookups.find(({ id }) => id === getLookupId(lookup));
   }
 
-  function showResult(lookup: Lookup, matches: SearchResult<LookupMatch>): void {
-    if (matches === 'tooMany') return setState({ status: 'tooMany' });
-    setState({ status: 'idle' });
-    const onlyMatch = matches.length === 1 ? matches[0] : undefined;
-    if (matches.length > 0) {
-      addLookup(lookup, onlyMatch?.member ?? null);
-    }
-    if (onlyMatch?.member) openMember(onlyMatch.member, onlyMatch.vacantSeatName);
-    else navigation.navigate('Results', { lookup, matches });
-  }
-
-  function runLookup(lookup: Lookup): void {
+  /** Returns false if there is no answer to open. */
+  function openSavedAnswer(lookup: SavedLookup | undefined): boolean {
+    if (!lookup?.memberId) return false;
+    const member = readResource(runtime, defineMember(lookup.memberId));
+    if (!member || !isAnswerValid(lookup, member)) return false;
     cancelLookup();
-    if (!onlineManager.isOnline()) {
-      const member = getSavedMatch(lookup);
-      if (member) showResult(lookup, [{ member, vacantSeatName: null }]);
-      else setState({ status: 'offline' });
-      return;
-    }
+    openMember(member, lookup.vacantSeatName);
+    return true;
+  }
 
+  function showResult(lookup: Lookup, origin: LookupOrigin, result: LookupOutcome): void {
+    if (result === 'tooMany') return setState({ lookup, origin, status: 'tooMany' });
+    setState(null);
+    const match = getCertainMatch(result);
+    if (countMatches(result) > 0 || findSavedLookup(lookup)) addLookup(lookup, match);
+    if (origin === 'form' && result.exactMatches.length + result.posts.length > 0) onFormAnswered();
+    if (match?.member) openMember(match.member, match.vacantSeatName);
+    else navigation.navigate('Results', { lookup, result });
+  }
+
+  function showFailure(lookup: Lookup, origin: LookupOrigin, error: unknown): void {
+    if (onlineManager.isOnline()) {
+      setState({ lookup, origin, status: 'failed', error: error instanceof Error ? error : null });
+    } else if (!openSavedAnswer(findSavedLookup(lookup))) {
+      setState({ lookup, origin, status: 'offline' });
+    }
+  }
+
+  function runLookup(lookup: Lookup, origin: LookupOrigin): void {
+    activeRequest.current?.abort();
     activeRequest.current = new AbortController();
     const { signal } = activeRequest.current;
-    setState({ status: 'loading' });
-    runtime
-      .callApi((api) =>
-        findMatches(lookup, { api, getAllSeats: () => fetchResource(runtime, ALL_SEATS), signal }),
-      )
-      .then(
-        (matches) => {
-          if (!signal.aborted) showResult(lookup, matches);
-        },
-        (error: unknown) => {
-          if (signal.aborted) return;
-          setState({ status: 'failed', lookup, error: error instanceof Error ? error : null });
-        },
-      );
+    setState({ lookup, origin, status: 'loading' });
+    findMatches(lookup, { api, signal }).then(
+      (result) => {
+        if (!signal.aborted) showResult(lookup, origin, result);
+      },
+      (error: unknown) => {
+        if (!signal.aborted) showFailure(lookup, origin, error);
+      },
+    );
   }
 
   function repeatLookup(lookup: SavedLookup): void {
-    const member = getSavedMatch(lookup);
-    if (member?.status !== 'current') return runLookup(lookup);
-    cancelLookup();
-    showResult(lookup, [{ member, vacantSeatName: null }]);
+    const isOpened = isAnswerFresh(lookup, Date.now()) && openSavedAnswer(lookup);
+    if (!isOpened) runLookup(lookup, 'recent');
   }
 
   return { state, runLookup, repeatLookup, cancelLookup };

@@ -1,84 +1,73 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { AppText } from '@/components/primitives/AppText';
-import { Button } from '@/components/primitives/Button';
-import { Card } from '@/components/primitives/Card';
 import { ListScreen } from '@/components/primitives/ListScreen';
 import { Note } from '@/components/primitives/Note';
-import { ScrollScreen } from '@/components/primitives/ScrollScreen';
 import { SectionHeading } from '@/components/primitives/SectionHeading';
-import { getStatusBadges, MemberCard } from '@/components/profile/MemberRow';
-import { MessageCard } from '@/components/states/MessageCard';
-import type { Lookup, LookupMatch } from '@/model/member/lookup';
+import { RetryCard } from '@/components/states/RetryCard';
+import { MatchCard, PostCard } from '@/home/components/MatchCard';
+import { describeInexactResult, NoExactMatchCard } from '@/home/components/NoExactMatchCard';
+import {
+  countMatches,
+  type LookupMatch,
+  type LookupResult,
+  type Post,
+} from '@/model/member/lookup';
 import { formatCount } from '@/model/text/formatText';
-import { useOpenMember } from '@/queries/useOpenMember';
 import { useAnnouncement } from '@/services/useAnnouncement';
-import { type ScreenProps, useAppNavigation } from '@/services/useAppNavigation';
+import type { ScreenProps } from '@/services/useAppNavigation';
 import { layoutStyles } from '@/theme/layoutStyles';
 
-const NO_MATCH = 'No MP found for that search.';
+type ResultRow =
+  | { type: 'heading'; title: string }
+  | { type: 'match'; match: LookupMatch }
+  | { type: 'post'; post: Post };
 
-function MatchCard({ match: { member, vacantSeatName } }: { match: LookupMatch }): ReactNode {
-  const openMember = useOpenMember();
-  if (!member) {
-    return (
-      <Card>
-        <AppText variant="cardTitle">{vacantSeatName}</AppText>
-        <AppText variant="secondary">This seat is vacant. No earlier member is recorded.</AppText>
-      </Card>
-    );
-  }
-  return (
-    <MemberCard
-      person={vacantSeatName ? { ...member, constituencyName: vacantSeatName } : member}
-      badges={vacantSeatName ? ['Seat vacant', 'Last member'] : getStatusBadges(member)}
-      onPress={() => openMember(member, vacantSeatName)}
-    />
-  );
+function listRows({ posts, exactMatches, similarMatches }: LookupResult): ResultRow[] {
+  const toRow = (match: LookupMatch): ResultRow => ({ type: 'match', match });
+  const similarRows: ResultRow[] = [
+    { type: 'heading', title: 'Similar names' },
+    ...similarMatches.map(toRow),
+  ];
+  return [
+    ...posts.map((post): ResultRow => ({ type: 'post', post })),
+    ...exactMatches.map(toRow),
+    ...(similarMatches.length > 0 ? similarRows : []),
+  ];
 }
 
-function NoMatchCard({ lookup }: { lookup: Lookup }): ReactNode {
-  const navigation = useAppNavigation();
-  const searchKind = lookup.kind === 'postcode' ? 'constituency' : 'postcode';
-  const detail =
-    lookup.kind === 'postcode'
-      ? `Parliament does not list ${lookup.query}. A new postcode can take time to appear, and the Channel Islands and the Isle of Man have no MP.`
-      : `Check the spelling of “${lookup.query}”, or try part of the name.`;
-  return (
-    <MessageCard icon="search-outline" title={NO_MATCH} detail={detail}>
-      <Button
-        label={`Search by ${searchKind}`}
-        onPress={() => navigation.popTo('Home', { searchKind })}
-      />
-    </MessageCard>
-  );
-}
+export function ResultsScreen({ navigation, route }: ScreenProps<'Results'>): ReactNode {
+  const { lookup, result } = route.params;
+  const exactCount = result.exactMatches.length + result.posts.length;
+  const heading = `${formatCount(countMatches(result), 'match', 'matches')} for “${lookup.query}”`;
+  useAnnouncement(exactCount > 0 ? heading : describeInexactResult(lookup, result));
 
-export function ResultsScreen({ route }: ScreenProps<'Results'>): ReactNode {
-  const { lookup, matches } = route.params;
-  const heading = `${formatCount(matches.length, 'match', 'matches')} for “${lookup.query}”`;
-  useAnnouncement(matches.length === 0 ? NO_MATCH : heading);
-
-  if (matches.length === 0) {
-    return (
-      <ScrollScreen>
-        <NoMatchCard lookup={lookup} />
-      </ScrollScreen>
-    );
-  }
   return (
     <ListScreen
-      data={matches}
-      renderItem={({ item }) => (
+      data={listRows(result)}
+      getItemType={(row) => row.type}
+      renderItem={({ item: row }) => (
         <View style={layoutStyles.listItem}>
-          <MatchCard match={item} />
+          {row.type === 'heading' && <SectionHeading title={row.title} />}
+          {row.type === 'match' && <MatchCard match={row.match} isSeat={lookup.kind !== 'name'} />}
+          {row.type === 'post' && <PostCard post={row.post} />}
         </View>
       )}
       header={
         <>
-          <SectionHeading title={heading} />
-          {lookup.kind === 'postcode' && matches.length > 1 && (
+          {exactCount > 0 ? (
+            <SectionHeading title={heading} />
+          ) : (
+            <NoExactMatchCard lookup={lookup} result={result} />
+          )}
+          {result.isIncomplete && (
+            <RetryCard
+              subject="Other names"
+              error={null}
+              onRetry={() => navigation.popTo('Home', { lookup })}
+            />
+          )}
+          {lookup.kind === 'postcode' && exactCount > 1 && (
             <Note text="This postcode covers more than one constituency. Choose yours: it is on your poll card." />
           )}
         </>

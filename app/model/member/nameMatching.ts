@@ -1,49 +1,52 @@
-const TITLES = new Set(['mr', 'mrs', 'ms', 'miss', 'dr', 'sir', 'dame', 'rt', 'hon', 'mp']);
+/** Forms of address and honours, which are no part of a name. */
+const TITLES = new Set(
+  `the rt right hon honourable mr mrs ms miss mx dr prof professor rev revd reverend sir dame
+   mp kc qc pc mbe obe cbe dbe kbe gbe kcb dcb gcb kcmg ch td vr dl frs`.split(/\s+/),
+);
 
 /** Removes the differences that people do not type: case, accents and punctuation. */
 function normalizeName(name: string): string {
   return name
     .normalize('NFD')
-    .replace(/[\p{M}'‘’]/gu, '')
+    .replace(/[\u0300-\u036f'‘’]/g, '')
     .toLowerCase()
     .replaceAll('&', ' and ')
-    .replace(/[^\p{L}\p{N}]+/gu, ' ')
+    .replace(/[^\p{L}\d]+/gu, ' ')
     .replace(/\bsaint\b/g, 'st')
     .trim();
 }
 
-/** Returns a test for names that hold every word of `query`, in any order. Titles are optional. */
-export function createNameMatcher(query: string): (name: string) => boolean {
-  const words = normalizeName(query).split(' ');
-  const wordsWithoutTitles = words.filter((word) => !TITLES.has(word));
-  const requiredWords = wordsWithoutTitles.length > 0 ? wordsWithoutTitles : words;
-  return (name) => {
-    const normalizedName = normalizeName(name);
-    return requiredWords.every((word) => normalizedName.includes(word));
-  };
+/** Returns `words` without titles, unless it holds nothing else. */
+export function removeTitles(words: string[]): string[] {
+  const nameWords = words.filter((word) => !TITLES.has(word.toLowerCase()));
+  return nameWords.length > 0 ? nameWords : words;
 }
 
-/** Orders by the exact name, then whole words, then the start of a word: Bath, Bathgate, Corbath. */
-export function rankByName<Item>(
-  items: Item[],
-  query: string,
-  getName: (item: Item) => string,
-): Item[] {
-  const text = normalizeName(query);
-  const getRank = (item: Item): number => {
-    const name = ` ${normalizeName(getName(item))} `;
-    return [
-      name === ` ${text} `,
-      name.includes(` ${text} `),
-      name.includes(` ${text}`),
-      true,
-    ].indexOf(true);
+/** Returns the normalised words of `name`, without titles. */
+export function splitName(name: string): string[] {
+  return removeTitles(normalizeName(name).split(' '));
+}
+
+export function isSameName(queryWords: string[], nameWords: string[]): boolean {
+  return queryWords.join(' ') === nameWords.join(' ');
+}
+
+/** True if each of `queryWords` is one of `nameWords`, in any order. */
+export function hasWholeWords(queryWords: string[], nameWords: string[]): boolean {
+  return queryWords.every((word) => nameWords.includes(word));
+}
+
+/** Returns a test for names that hold every word of `query` anywhere, for filtering while typing. */
+export function createNameMatcher(query: string): (name: string) => boolean {
+  const words = splitName(query);
+  return (name) => {
+    const normalizedName = normalizeName(name);
+    return words.every((word) => normalizedName.includes(word));
   };
-  return [...items].sort((first, second) => getRank(first) - getRank(second));
 }
 
 export function getInitials(name: string): string {
-  const words = name.split(/\s+/).filter((word) => !TITLES.has(word.toLowerCase()));
+  const words = removeTitles(name.split(/\s+/));
   const outerWords = words.length > 1 ? [words[0], words.at(-1)] : words;
   return outerWords.map((word) => word?.charAt(0).toUpperCase()).join('');
 }

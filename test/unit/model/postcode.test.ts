@@ -1,11 +1,11 @@
 import * as fc from 'fast-check';
 
 import { parseLookup } from '@/model/member/lookup';
-import { parsePostcode } from '@/model/member/postcode';
+import { parsePostcode, suggestPostcode } from '@/model/member/postcode';
 
 const SEEDED = { seed: 20270110, numRuns: 500 };
 
-const outwardCode = fc.stringMatching(/^[A-Z]{1,2}[0-9][A-Z0-9]?$/);
+const outwardCode = fc.stringMatching(/^[A-Z]{1,2}[1-9][A-HJ-NP-Z0-9]?$/);
 const inwardCode = fc.stringMatching(/^[0-9][A-Z]{2}$/);
 const padding = fc.constantFrom('', ' ', '  ', '\u00a0', '\n', '\t', '\u200b');
 
@@ -42,10 +42,29 @@ it.each([
   { input: 'ＳＷ１Ａ　１ＡＡ', expected: 'SW1A 1AA' },
   { input: '4 Corn Street, Northwold NW9 4ZZ', expected: 'NW9 4ZZ' },
   { input: 'NW9 4ZZ or BA1 1AA', expected: null },
+  { input: 'Flat B2 1st Floor, 4 Corn Street, NW9 4TH', expected: 'NW9 4TH' },
+  { input: 'Flat B2, 1st floor', expected: null },
+  { input: 'NW9 4ZZ\nnw94zz', expected: 'NW9 4ZZ' },
+  { input: 'CR0 1AA', expected: 'CR0 1AA' },
+  { input: 'N1O 3AA', expected: null },
+  { input: 'C01 1AA', expected: null },
   { input: 'E1 1', expected: null },
   { input: 'SW1A 1A', expected: null },
 ])('parses "$input" as $expected', ({ input, expected }) => {
   expect(parsePostcode(input)).toBe(expected);
+});
+
+it.each([
+  { input: 'N1O 3AA', expected: 'N10 3AA' },
+  { input: 'nw10 obr', expected: 'NW10 0BR' },
+  { input: 'NW1O OBR', expected: 'NW10 0BR' },
+  { input: 'S016 7AA', expected: 'SO16 7AA' },
+  { input: '0X1 1AA', expected: 'OX1 1AA' },
+  { input: 'SWIA 1AA', expected: 'SW1A 1AA' },
+  { input: '12345', expected: null },
+  { input: 'ZZ', expected: null },
+])('suggests $expected for "$input"', ({ input, expected }) => {
+  expect(suggestPostcode(input)).toBe(expected);
 });
 
 it('refuses a mistyped postcode as a name', () => {

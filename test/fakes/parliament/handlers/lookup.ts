@@ -2,6 +2,7 @@ import type { Dataset } from '../dataset';
 import { getCyclicItem, getTextHash } from '../hash';
 import { getLatestMembership } from '../membership';
 import type { SeatRecord } from '../records/member';
+import { CABINET_POST_NAMES } from '../sample/cabinet';
 import { getHouseId, toMemberJson, toMembershipJson } from './memberJson';
 import {
   compareText,
@@ -13,6 +14,7 @@ import {
   matchesParameter,
   type Route,
   type RouteRequest,
+  toTimestamp,
   wrapValue,
 } from './route';
 import { includesText } from './textSearch';
@@ -108,8 +110,34 @@ function listRepresentations({ dataset, id }: RouteRequest): FakeResponse {
   return createJsonResponse(wrapValue(getRepresentations(dataset, id).map(({ json }) => json)));
 }
 
+/** Lists each of the Cabinet's posts, or of its shadows, with every member who has held it. */
+function listPosts(dataset: Dataset, kind: keyof typeof CABINET_POST_NAMES): FakeResponse {
+  const posts = CABINET_POST_NAMES[kind].map((name, index) => ({
+    id: index + 1,
+    name,
+    postHolders: dataset.members.flatMap((member) =>
+      member.roles
+        .filter((role) => role.kind === kind && role.name === name)
+        .map((role) => ({
+          member: wrapValue(toMemberJson(member)),
+          startDate: toTimestamp(role.startDate),
+          endDate: toTimestamp(role.endDate),
+        })),
+    ),
+  }));
+  return createJsonResponse(posts.map(wrapValue));
+}
+
 export const LOOKUP_ROUTES: Route[] = [
   { path: /^\/api\/Location\/Constituency\/Search$/, handle: searchSeats },
   { path: /^\/api\/Location\/Constituency\/(\d+)\/Representations$/, handle: listRepresentations },
   { path: /^\/api\/Members\/Search$/, handle: searchMembers },
+  {
+    path: /^\/api\/Posts\/GovernmentPosts$/,
+    handle: ({ dataset }) => listPosts(dataset, 'government'),
+  },
+  {
+    path: /^\/api\/Posts\/OppositionPosts$/,
+    handle: ({ dataset }) => listPosts(dataset, 'opposition'),
+  },
 ];

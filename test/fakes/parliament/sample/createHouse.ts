@@ -3,6 +3,7 @@ import type { Dataset } from '../dataset';
 import { getCyclicItem, getHash } from '../hash';
 import type { MemberRecord, PartyRecord, SeatRecord } from '../records/member';
 import { SAMPLE_MEMBER_IDS } from '../sampleMemberIds';
+import { assignCabinetPosts } from './cabinet';
 import { FIRST_DIVISION_DATE, type SampleCalendar } from './calendar';
 import { createMemberFactory } from './createMember';
 import { createFeaturedMembers } from './featuredMembers';
@@ -92,6 +93,7 @@ export function createHouse(calendar: SampleCalendar): Pick<Dataset, 'members' |
       memberships: [term],
     });
   });
+  assignCabinetPosts(fillerMembers, namedMembers);
   return {
     members: [...namedMembers, ...fillerMembers],
     seats: [...namedSeats.map(({ seat }) => seat), ...fillerSeats],
