@@ -1,52 +1,60 @@
 import * as v from 'valibot';
 
-import type { DivisionApi } from '@/api/divisionApi';
+import { removeDuplicates } from '@/api/collections';
 import { type Client, HOSTS, prefixQuery } from '@/api/http/client';
-import { createRowsSchema, optionalRawText, requiredDate } from '@/api/http/schemas';
+import { createRowsSchema, optionalRawText, requiredText } from '@/api/http/schemas';
+import { addCalendarDays, type CalendarDate } from '@/model/dates/calendarDate';
+import { isSameHansardId } from '@/model/debate/debate';
+import type { HansardDivision } from '@/model/subject/hansardDivision';
 import { getPlainText } from '@/model/text/markup';
 
 /** Hansard answers a larger `take` with status 500. */
 const MAX_DIVISION_COUNT = 100;
 
-const divisionSearchSchema = v.object({
-  Results: createRowsSchema(
-    v.object({
-      Date: requiredDate,
-      Number: v.nullish(v.union([v.string(), v.number()])),
-      House: v.string(),
-      IsCommitteeDivision: v.boolean(),
-      AyesCount: v.number(),
-      NoesCount: v.number(),
-      TextAfterVote: optionalRawText,
-    }),
-  ),
+const divisionSchema = v.object({
+  ExternalId: requiredText,
+  DebateSectionExtId: requiredText,
+  Number: v.nullish(v.union([v.string(), v.number()])),
+  House: v.string(),
+  IsCommitteeDivision: v.boolean(),
+  AyesCount: v.number(),
+  NoesCount: v.number(),
+  TextBeforeVote: optionalRawText,
+  TextAfterVote: optionalRawText,
 });
 
-/** Hansard and Commons Votes share no id, so every common field must match. */
-export async function getDivisionResultText(
+const divisionSearchSchema = v.object({ Results: createRowsSchema(divisionSchema) });
+
+export async function getHansardDivisions(
   client: Client,
-  division: Parameters<DivisionApi['getDivisionResultText']>[0],
-): Promise<string | null> {
-  const { date, number, ayeCount, noCount } = division;
+  date: CalendarDate,
+): Promise<HansardDivision[]> {
   const { Results: rows } = await client.fetchJson({
     host: HOSTS.hansard,
     path: '/search/divisions.json',
     query: prefixQuery({
       house: 'Commons',
       startDate: date,
-      endDate: date,
+      // Hansard files a division under the next day when its lists were published late.
+      endDate: addCalendarDays(date, 1),
       take: MAX_DIVISION_COUNT,
     }),
     schema: divisionSearchSchema,
   });
-  const match = rows.find(
-    (row) =>
-      row.House === 'Commons' &&
-      !row.IsCommitteeDivision &&
-      row.Date === date &&
-      Number(row.Number ?? NaN) === number &&
-      row.AyesCount === ayeCount &&
-      row.NoesCount === noCount,
-  );
-  return getPlainText(match?.TextAfterVote ?? '') || null;
+  return removeDuplicates(rows, (row) => row.ExternalId)
+    .filter((row) => row.House === 'Commons' && !row.IsCommitteeDivision && Number(row.Number) > 0)
+    .map(toHansardDivision);
+}
+
+function toHansardDivision(row: v.InferOutput<typeof divisionSchema>): HansardDivision {
+  const isDeferred = isSameHansardId(row.DebateSectionExtId, row.ExternalId);
+  return {
+    itemId: row.ExternalId,
+    debateId: isDeferred ? null : row.DebateSectionExtId,
+    number: Number(row.Number),
+    ayeCount: row.AyesCount,
+    noCount: row.NoesCount,
+    motionText: (isDeferred && getPlainText(row.TextBeforeVote ?? '')) || null,
+    resultText: getPlainText(row.TextAfterVote ?? '') || null,
+  };
 }

@@ -4,15 +4,22 @@ import { TallyBar } from '@/components/activity/TallyBar';
 import { AppText } from '@/components/primitives/AppText';
 import { DotLabel } from '@/components/primitives/Badge';
 import { Card } from '@/components/primitives/Card';
+import { Note } from '@/components/primitives/Note';
 import { SectionHeading } from '@/components/primitives/SectionHeading';
 import { Row, Stack } from '@/components/primitives/Stack';
 import type { Voter } from '@/model/activity/voter';
-import { countVotes, tallyByParty } from './voters';
+import { countVotes, describeTallyMismatch, tallyByParty, type VoteCounts } from './voters';
 
-export function PartyBreakdown({ voters }: { voters: Voter[] }): ReactNode {
+interface Props {
+  voters: Voter[];
+  officialCounts: VoteCounts;
+}
+
+export function PartyBreakdown({ voters, officialCounts }: Props): ReactNode {
   const tallies = tallyByParty(voters);
   const [largestTally] = tallies;
   if (!largestTally) return null;
+  const mismatchNote = describeTallyMismatch(tallies, officialCounts);
   return (
     <>
       <SectionHeading title="By party" />
@@ -31,6 +38,7 @@ export function PartyBreakdown({ voters }: { voters: Voter[] }): ReactNode {
             <TallyBar ayeCount={ayeCount} noCount={noCount} scaleCount={countVotes(largestTally)} />
           </Stack>
         ))}
+        {mismatchNote && <Note text={mismatchNote} />}
       </Card>
     </>
   );

@@ -2,9 +2,9 @@ import type { FlashListRef } from '@shopify/flash-list';
 import { type ReactNode, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { ExplainedText } from '@/components/glossary/ExplainedText';
 import { ChipBar } from '@/components/primitives/ChipGroup';
 import { ListScreen } from '@/components/primitives/ListScreen';
-import { Note } from '@/components/primitives/Note';
 import { SectionHeading } from '@/components/primitives/SectionHeading';
 import { Stack } from '@/components/primitives/Stack';
 import { TextField } from '@/components/primitives/TextField';
@@ -12,47 +12,46 @@ import { OfflineBanner } from '@/components/states/OfflineBanner';
 import { ResourceStatus } from '@/components/states/ResourceStatus';
 import { Skeleton } from '@/components/states/Skeleton';
 import { UnlockBanner } from '@/components/states/UnlockBanner';
-import { GlossaryCard } from '@/itemDetail/GlossaryCard';
 import type { ItemDetailProps } from '@/itemDetail/itemDetailProps';
-import { MEMBER_VOTE_LABELS, OUTCOME_LABELS } from '@/model/activity/activityLabels';
-import { getNonVotingNote } from '@/model/activity/nonVoting';
+import { ItemHeading } from '@/itemDetail/ItemHeading';
+import { getVoterNote } from '@/model/activity/nonVoting';
 import type { VoteItem } from '@/model/activity/vote';
 import type { Voter } from '@/model/activity/voter';
+import { formatLongDate } from '@/model/dates/formatDate';
+import { joinDetails } from '@/model/text/formatText';
 import { MAX_SEARCH_LENGTH } from '@/model/text/searchText';
-import { useNonVotingNotes } from '@/queries/useNonVotingNotes';
 import { useVoters } from '@/queries/useVoters';
 import { useAnnouncement } from '@/services/useAnnouncement';
+import { useBookmarks } from '@/store/bookmarkStore';
 import { useMyMp } from '@/store/myMpStore';
 import { SPACING } from '@/theme/metrics';
 import { PartyBreakdown } from './PartyBreakdown';
+import { SubjectSection } from './SubjectSection';
 import { useVoterFilter } from './useVoterFilter';
+import { VoteLinks } from './VoteLinks';
 import { VoteResultCard } from './VoteResultCard';
 import { VoterRow } from './VoterRow';
+import { selectPinnedVoters } from './voters';
 
 export function VoteDetailView(props: ItemDetailProps<VoteItem>): ReactNode {
   const { item, member, isUnlocked, fetchedAt } = props;
   const listRef = useRef<FlashListRef<Voter>>(null);
   const filterHeight = useRef(0);
   const myMpId = useMyMp().myMp?.member.id;
+  const bookmarkIds = useBookmarks().members.map(({ id }) => id);
   const votersState = useVoters(item.divisionId);
-  const voters = votersState.data ?? [];
-  const filter = useVoterFilter(item, voters);
-  const getMemberNote = useNonVotingNotes(member);
+  // `item` is the one source of the member's own vote, so the header and the list never disagree.
+  const voters = (votersState.data ?? []).map((voter) =>
+    voter.memberId === member.id ? { ...voter, vote: item.memberVote } : voter,
+  );
+  const pins = selectPinnedVoters(voters, myMpId, bookmarkIds);
+  const filter = useVoterFilter(
+    item,
+    voters,
+    pins.map(({ voter }) => voter),
+  );
   useAnnouncement(filter.group ? null : filter.note);
-
-  // The division's own list has the member's party and seat on that day, and is the better source.
-  const memberVoter: Voter = voters.find(({ memberId }) => memberId === member.id) ?? {
-    ...member,
-    memberId: member.id,
-    vote: item.memberVote,
-  };
-  const myMpVoter = voters.find(({ memberId }) => memberId === myMpId);
-  const hasBothLobbyVoter = voters.some(({ vote }) => vote === 'both');
-
-  function renderVoter(voter: Voter): ReactNode {
-    const note = getNonVotingNote({ ...item, memberVote: voter.vote }, voter, undefined);
-    return <VoterRow voter={voter} isMyMp={voter.memberId === myMpId} note={note} />;
-  }
+  const division = item.divisionNumber !== null && `Division ${item.divisionNumber}`;
 
   /** Leaves room for the matches between the field and the keyboard. */
   function scrollFilterToTop(): void {
@@ -64,34 +63,36 @@ export function VoteDetailView(props: ItemDetailProps<VoteItem>): ReactNode {
   return (
     <ListScreen
       ref={listRef}
-      data={filter.matchingVoters}
+      data={filter.listedVoters}
       keyExtractor={(voter) => String(voter.memberId)}
-      renderItem={({ item: voter }) => <View style={styles.voter}>{renderVoter(voter)}</View>}
+      renderItem={({ item: voter }) => (
+        <View style={styles.voter}>
+          <VoterRow voter={voter} note={getVoterNote(item, voter)} />
+        </View>
+      )}
       header={
         <>
           <OfflineBanner fetchedAt={votersState.fetchedAt ?? fetchedAt} />
-          <VoteResultCard item={item} />
-          <VoterRow
-            voter={memberVoter}
-            note={getMemberNote({ ...item, memberVote: memberVoter.vote })}
-          />
-          <PartyBreakdown voters={voters} />
-          <GlossaryCard
-            texts={[
-              'Division, teller',
-              item.title,
-              OUTCOME_LABELS[item.outcome],
-              hasBothLobbyVoter ? MEMBER_VOTE_LABELS.both : null,
-              MEMBER_VOTE_LABELS.notRecorded,
-            ]}
-          />
+          <ItemHeading item={item} details={joinDetails([formatLongDate(item.date), division])} />
+          <VoteResultCard item={item} member={member} />
+          <SubjectSection item={item} />
+          <VoteLinks item={item} member={member} />
+          <PartyBreakdown voters={voters} officialCounts={item} />
           <SectionHeading title="How every MP voted" />
           <ResourceStatus
             state={votersState}
             subject="The list of MPs"
+            offlineTitle="Connect to the internet to see how every MP voted."
             skeleton={<Skeleton label="Loading how every MP voted" squareSize={44} />}
           />
-          {myMpVoter && renderVoter(myMpVoter)}
+          {pins.map(({ voter, label }) => (
+            <VoterRow
+              key={voter.memberId}
+              voter={voter}
+              pinLabel={label}
+              note={getVoterNote(item, voter)}
+            />
+          ))}
           {votersState.data && (
             <Stack
               gap="sm"
@@ -113,12 +114,14 @@ export function VoteDetailView(props: ItemDetailProps<VoteItem>): ReactNode {
                 selectedValue={filter.group}
                 onSelect={filter.setGroup}
               />
-              {filter.note && <Note text={filter.note} />}
+              {filter.note && (
+                <ExplainedText icon="information-circle-outline" text={filter.note} />
+              )}
             </Stack>
           )}
         </>
       }
-      footer={!isUnlocked && <UnlockBanner title="See votes from every year" />}
+      footer={!isUnlocked && <UnlockBanner title="See votes back to 2016" />}
     />
   );
 }

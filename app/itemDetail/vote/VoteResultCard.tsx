@@ -1,45 +1,72 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { StatusLabel } from '@/components/activity/StatusLabel';
 import { TallyBar } from '@/components/activity/TallyBar';
+import { ExplainedText } from '@/components/glossary/ExplainedText';
 import { AppText } from '@/components/primitives/AppText';
-import { Card, Divider } from '@/components/primitives/Card';
+import { Card } from '@/components/primitives/Card';
 import { Note } from '@/components/primitives/Note';
 import { Row, Stack } from '@/components/primitives/Stack';
-import { StatTile } from '@/components/primitives/StatTile';
-import { ItemHeading } from '@/itemDetail/ItemHeading';
-import { getVoteNote } from '@/model/activity/activityLabels';
+import { Portrait } from '@/components/profile/Portrait';
+import { getVoteNote, MEMBER_VOTE_LABELS, OUTCOME_LABELS } from '@/model/activity/activityLabels';
 import type { VoteItem } from '@/model/activity/vote';
-import { formatLongDate } from '@/model/dates/formatDate';
-import { joinDetails } from '@/model/text/formatText';
-import { useDivisionResultText } from '@/queries/useDivisionResultText';
+import type { Member } from '@/model/member/member';
+import { useHansardDivision } from '@/queries/useHansardDivision';
+import { useNonVotingNotes } from '@/queries/useNonVotingNotes';
+import { layoutStyles } from '@/theme/layoutStyles';
+import { SPACING } from '@/theme/metrics';
 
-export function VoteResultCard({ item }: { item: VoteItem }): ReactNode {
-  // Hansard's wording is an addition that many divisions lack, so its failure shows nothing.
-  const resultText = useDivisionResultText(item).data;
-  const note = getVoteNote(item);
-  const division = item.divisionNumber !== null && `Division ${item.divisionNumber}`;
+const PORTRAIT_SIZE = 48;
+
+/** The member's own vote, in a neutral colour, then the result and what an Aye decided. */
+export function VoteResultCard({ item, member }: { item: VoteItem; member: Member }): ReactNode {
+  const resultText = useHansardDivision(item)?.resultText;
+  const nonVotingNote = useNonVotingNotes(member)(item);
+  const voteNote = getVoteNote(item);
+  const { ayeCount, noCount } = item;
 
   return (
     <Card gap="md">
-      <ItemHeading item={item} details={joinDetails([formatLongDate(item.date), division])} />
-      <StatusLabel status={item.outcome} />
-      {item.description && <AppText variant="quote">{item.description}</AppText>}
-      <Row>
-        <StatTile label="Ayes" count={item.ayeCount} color="positive" />
-        <StatTile label="Noes" count={item.noCount} color="negative" />
-      </Row>
-      <TallyBar ayeCount={item.ayeCount} noCount={item.noCount} />
-      {note && <Note text={note.explanation} />}
-      {!!resultText && (
-        <>
-          <Divider />
-          <Stack accessible>
-            <AppText variant="secondary">Hansard records</AppText>
-            <AppText variant="quote">{resultText}</AppText>
+      <Row isSpaceBetween canWrap gap="md" style={styles.summary}>
+        <Row gap="md" style={layoutStyles.shrink}>
+          <Portrait person={member} size={PORTRAIT_SIZE} />
+          <Stack style={layoutStyles.shrink}>
+            <AppText variant="secondary">{member.displayName}</AppText>
+            <ExplainedText
+              role="heading"
+              variant="title"
+              text={MEMBER_VOTE_LABELS[item.memberVote]}
+            />
           </Stack>
-        </>
+        </Row>
+        <Stack gap="xs" style={styles.result}>
+          {item.outcome === 'none' ? (
+            <ExplainedText variant="secondaryStrong" text={OUTCOME_LABELS.none} />
+          ) : (
+            <StatusLabel status={item.outcome} />
+          )}
+          <AppText variant="secondary" aria-label={`Ayes: ${ayeCount}. Noes: ${noCount}.`}>
+            {`${ayeCount} to ${noCount}`}
+          </AppText>
+        </Stack>
+      </Row>
+      <TallyBar ayeCount={ayeCount} noCount={noCount} />
+      {nonVotingNote && <Note text={nonVotingNote} />}
+      {voteNote && <ExplainedText variant="secondary" text={voteNote.explanation} />}
+      {item.description && (
+        <AppText selectable variant="quote">
+          {item.description}
+        </AppText>
+      )}
+      {!!resultText && (
+        <ExplainedText variant="secondary" text={`Hansard records: “${resultText}”`} />
       )}
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  summary: { rowGap: SPACING.md },
+  result: { flexShrink: 1 },
+});

@@ -13,14 +13,15 @@ import { useAppNavigation } from '@/services/useAppNavigation';
 import { layoutStyles } from '@/theme/layoutStyles';
 import { SPACING } from '@/theme/metrics';
 import { useTheme } from '@/theme/theme';
+import type { PinnedVoter } from './voters';
 
 interface Props {
   voter: Voter;
-  isMyMp?: boolean;
+  pinLabel?: PinnedVoter['label'];
   note?: string | null;
 }
 
-export function VoterRow({ voter, isMyMp = false, note }: Props): ReactNode {
+export function VoterRow({ voter, pinLabel, note }: Props): ReactNode {
   const navigation = useAppNavigation();
   const { colors } = useTheme();
   const { memberId, displayName, party, constituencyName } = voter;
@@ -28,7 +29,7 @@ export function VoterRow({ voter, isMyMp = false, note }: Props): ReactNode {
 
   return (
     <TouchableCard
-      label={joinSentences([isMyMp && 'My MP', displayName, party, constituencyName, vote, note])}
+      label={joinSentences([pinLabel, displayName, party, constituencyName, vote, note])}
       edgeColor={voter.partyColor ?? colors.divider}
       style={styles.card}
       onPress={() => navigation.push('Profile', { memberId: String(memberId) })}
@@ -42,9 +43,7 @@ export function VoterRow({ voter, isMyMp = false, note }: Props): ReactNode {
             </AppText>
             <Badge label={vote} />
           </Row>
-          <AppText variant="secondary">
-            {joinDetails([isMyMp && 'My MP', party, constituencyName])}
-          </AppText>
+          <AppText variant="secondary">{joinDetails([pinLabel, party, constituencyName])}</AppText>
         </Stack>
       </Row>
       {!!note && <AppText variant="secondary">{note}</AppText>}

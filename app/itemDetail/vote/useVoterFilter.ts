@@ -4,7 +4,7 @@ import { NON_VOTING_MEMBERS_NOTE } from '@/model/activity/nonVoting';
 import type { VoteItem } from '@/model/activity/vote';
 import type { Voter } from '@/model/activity/voter';
 import { createNameMatcher } from '@/model/member/nameMatching';
-import { formatCount } from '@/model/text/formatText';
+import { formatCount, joinSentences, joinWords } from '@/model/text/formatText';
 import { selectVoters, type VoterGroup } from './voters';
 
 export interface VoterFilter {
@@ -14,11 +14,16 @@ export interface VoterFilter {
   setGroup: (group: VoterGroup) => void;
   nameText: string;
   setNameText: (text: string) => void;
-  matchingVoters: Voter[];
+  /** The matches that are not already pinned above the list. */
+  listedVoters: Voter[];
   note: string | null;
 }
 
-export function useVoterFilter(item: VoteItem, voters: Voter[]): VoterFilter {
+export function useVoterFilter(
+  item: VoteItem,
+  voters: Voter[],
+  pinnedVoters: Voter[],
+): VoterFilter {
   const [selectedGroup, setSelectedGroup] = useState<VoterGroup>('aye');
   const [nameText, setNameText] = useState('');
   const group = nameText.trim() === '' ? selectedGroup : null;
@@ -33,13 +38,20 @@ export function useVoterFilter(item: VoteItem, voters: Voter[]): VoterFilter {
   const matchingVoters = group
     ? selectVoters(voters, group)
     : voters.filter((voter) => matchesName(`${voter.displayName} ${voter.constituencyName ?? ''}`));
+  const pinnedMatches = matchingVoters.filter((voter) => pinnedVoters.includes(voter));
 
   function describeList(): string | null {
     const nameCount = matchingVoters.length;
     if (!group) return `${formatCount(nameCount, 'MP matches', 'MPs match')} that name.`;
     if (group === 'notRecorded' && nameCount > 0) return NON_VOTING_MEMBERS_NOTE;
+    if (group === 'tellers' && nameCount > 0) return 'Tellers are in neither count.';
     if (nameCount === counts[group]) return nameCount === 0 ? 'No MPs are listed here.' : null;
     return `Parliament lists ${formatCount(nameCount, 'name')} here. The official count is ${counts[group]}.`;
+  }
+
+  function describePinnedMatches(): string | null {
+    if (pinnedMatches.length === 0) return null;
+    return `Pinned above: ${joinWords(pinnedMatches.map(({ displayName }) => displayName))}`;
   }
 
   return {
@@ -56,7 +68,7 @@ export function useVoterFilter(item: VoteItem, voters: Voter[]): VoterFilter {
     },
     nameText,
     setNameText,
-    matchingVoters,
-    note: describeList(),
+    listedVoters: matchingVoters.filter((voter) => !pinnedMatches.includes(voter)),
+    note: joinSentences([describeList(), describePinnedMatches()]) || null,
   };
 }

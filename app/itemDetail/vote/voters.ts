@@ -1,4 +1,4 @@
-import type { MemberVote } from '@/model/activity/vote';
+import type { MemberVote, VoteItem } from '@/model/activity/vote';
 import type { Voter } from '@/model/activity/voter';
 
 export type VoterGroup = 'aye' | 'no' | 'tellers' | 'notRecorded';
@@ -10,11 +10,11 @@ const GROUP_VOTES: Record<VoterGroup, MemberVote[]> = {
   notRecorded: ['notRecorded'],
 };
 
-export interface PartyTally {
+export type VoteCounts = Pick<VoteItem, 'ayeCount' | 'noCount'>;
+
+interface PartyTally extends VoteCounts {
   party: string;
   partyColor: string | null;
-  ayeCount: number;
-  noCount: number;
 }
 
 export function selectVoters(voters: Voter[], group: VoterGroup): Voter[] {
@@ -41,9 +41,31 @@ export function tallyByParty(voters: Voter[]): PartyTally[] {
     .sort((first, second) => countVotes(second) - countVotes(first));
 }
 
-export function countVotes({
-  ayeCount,
-  noCount,
-}: Pick<PartyTally, 'ayeCount' | 'noCount'>): number {
+export function countVotes({ ayeCount, noCount }: VoteCounts): number {
   return ayeCount + noCount;
+}
+
+/** Returns null when the party rows add up to the official counts. */
+export function describeTallyMismatch(tallies: PartyTally[], official: VoteCounts): string | null {
+  const ayeCount = tallies.reduce((total, tally) => total + tally.ayeCount, 0);
+  const noCount = tallies.reduce((total, tally) => total + tally.noCount, 0);
+  if (ayeCount === official.ayeCount && noCount === official.noCount) return null;
+  return `These rows count the names that Parliament lists: ${ayeCount} Aye and ${noCount} No. The official count is ${official.ayeCount} to ${official.noCount}.`;
+}
+
+export interface PinnedVoter {
+  voter: Voter;
+  label: 'My MP' | 'Bookmarked';
+}
+
+/** Returns My MP, then the bookmarks, each once. Anyone who was not then an MP is left out. */
+export function selectPinnedVoters(
+  voters: Voter[],
+  myMpId: number | undefined,
+  bookmarkIds: number[],
+): PinnedVoter[] {
+  return [...new Set([myMpId, ...bookmarkIds])].flatMap((pinnedId) => {
+    const voter = voters.find(({ memberId }) => memberId === pinnedId);
+    return voter ? [{ voter, label: pinnedId === myMpId ? 'My MP' : 'Bookmarked' }] : [];
+  });
 }

@@ -1,13 +1,14 @@
 import { BILL_TYPES } from '../billTypes';
 import { getTextHash } from '../hash';
 import type { BillRecord } from '../records/bill';
+import { AMENDMENT_ROUTES } from './billsAmendments';
+import { createListResponse, getStageId, toSponsorJson } from './billsJson';
 import {
   compareNewestFirst,
   compareText,
   createJsonResponse,
   createNotFoundResponse,
   type FakeResponse,
-  getPageRange,
   getParameter,
   type JsonObject,
   matchesParameter,
@@ -15,21 +16,13 @@ import {
   type RouteRequest,
   toTimestamp,
 } from './route';
+import { splitWords } from './textSearch';
 
 const SESSION_ID = 900;
 
-function createListResponse(query: URLSearchParams, rows: JsonObject[]): FakeResponse {
-  const { skip, take } = getPageRange(query, { defaultTake: 30 });
-  return createJsonResponse({
-    items: rows.slice(skip, skip + take),
-    totalResults: rows.length,
-    itemsPerPage: take,
-  });
-}
-
 function toStagesJson(bill: BillRecord): JsonObject[] {
   return bill.stages.map(({ name, house, sittingDates }, index) => {
-    const id = bill.id * 100 + index;
+    const id = getStageId(bill, index);
     const stageId = getTextHash(house + name) % 1000;
     return {
       id,
@@ -68,11 +61,18 @@ function toListRowJson(bill: BillRecord): JsonObject {
   };
 }
 
+/** The search is loose: a row needs each word, in its title or long title, in any order. */
+function matchesSearchTerm(bill: BillRecord, searchTerm: string | null): boolean {
+  const words = splitWords(`${bill.title} ${bill.longTitle ?? ''}`);
+  return splitWords(searchTerm ?? '').every((word) => words.includes(word));
+}
+
 function listBills({ dataset, query }: RouteRequest): FakeResponse {
   const memberId = getParameter(query, 'MemberId');
   const isNewestFirst = getParameter(query, 'SortOrder') === 'DateUpdatedDescending';
   const bills = dataset.bills
     .filter((bill) => matchesParameter(memberId, bill.memberId))
+    .filter((bill) => matchesSearchTerm(bill, getParameter(query, 'SearchTerm')))
     .sort(
       isNewestFirst
         ? compareNewestFirst
@@ -81,22 +81,22 @@ function listBills({ dataset, query }: RouteRequest): FakeResponse {
   return createListResponse(query, bills.map(toListRowJson));
 }
 
-function createDetailResponse(bill: BillRecord): FakeResponse {
+function createDetailResponse(bill: BillRecord, { dataset }: RouteRequest): FakeResponse {
   return createJsonResponse({
     longTitle: bill.longTitle,
     summary: null,
-    sponsors: [{ member: { memberId: bill.memberId }, organisation: null, sortOrder: 1 }],
+    sponsors: [{ member: toSponsorJson(dataset, bill.memberId), organisation: null, sortOrder: 1 }],
     promoters: [],
     ...toListRowJson(bill),
   });
 }
 
 function createBillHandler(
-  createResponse: (bill: BillRecord, query: URLSearchParams) => FakeResponse,
+  createResponse: (bill: BillRecord, request: RouteRequest) => FakeResponse,
 ): Route['handle'] {
-  return ({ dataset, query, id }) => {
-    const bill = dataset.bills.find((candidate) => candidate.id === id);
-    return bill ? createResponse(bill, query) : createNotFoundResponse(id);
+  return (request) => {
+    const bill = request.dataset.bills.find(({ id }) => id === request.id);
+    return bill ? createResponse(bill, request) : createNotFoundResponse(request.id);
   };
 }
 
@@ -112,7 +112,8 @@ export const BILLS_ROUTES: Route[] = [
   { path: /^\/api\/v1\/Bills\/(\d+)$/, handle: createBillHandler(createDetailResponse) },
   {
     path: /^\/api\/v1\/Bills\/(\d+)\/Stages$/,
-    handle: createBillHandler((bill, query) => createListResponse(query, toStagesJson(bill))),
+    handle: createBillHandler((bill, { query }) => createListResponse(query, toStagesJson(bill))),
   },
+  ...AMENDMENT_ROUTES,
   { path: /^\/api\/v1\/BillTypes$/, handle: listBillTypes },
 ];

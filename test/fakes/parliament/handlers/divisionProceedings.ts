@@ -1,5 +1,5 @@
 import type { Dataset } from '../dataset';
-import type { DivisionRecord } from '../records/division';
+import type { DivisionRecord, QuestionPutRecord } from '../records/division';
 import type { DebateItemRecord } from '../records/speech';
 import type { DebateKey } from './hansardRoute';
 
@@ -13,7 +13,27 @@ export function getDivisionDebate(division: DivisionRecord): DebateKey | null {
 /** Returns the items that stand just before and just after `division` in its debate. */
 export function listDivisionProceedings(
   _dataset: Dataset,
-  _division: DivisionRecord,
+  { question }: DivisionRecord,
 ): { itemsBefore: DebateItemRecord[]; itemsAfter: DebateItemRecord[] } {
-  return { itemsBefore: [{ text: '<em>Question put.</em>' }], itemsAfter: [] };
+  const itemsBefore = question ? listQuestionItems(question) : [{ text: '<em>Question put.</em>' }];
+  return { itemsBefore, itemsAfter: [] };
+}
+
+function listQuestionItems(question: QuestionPutRecord): DebateItemRecord[] {
+  const { location, heading, amendmentText, text, mover } = question;
+  const moverMarkup = mover ? `—<em>(${mover}.)</em>` : '';
+  const headingItems =
+    location && heading
+      ? [
+          { tag: 'hs_8Clause', text: location },
+          { tag: 'hs_7SmCapsHdg', text: heading },
+        ]
+      : [];
+  const questionItems = amendmentText
+    ? [
+        { text: `<em>Amendment proposed</em>: ${amendmentText}${moverMarkup}` },
+        { text: `<em>Question put</em>, ${text}` },
+      ]
+    : [{ text: `<em>Motion made, and Question put</em>, ${text}${moverMarkup}` }];
+  return [...headingItems, ...questionItems];
 }

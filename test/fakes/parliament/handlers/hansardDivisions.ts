@@ -1,5 +1,6 @@
 import type { DivisionRecord } from '../records/division';
-import { createDateFilter, createGuid, PAGE_OPTIONS } from './hansardRoute';
+import { getDivisionDebate } from './divisionProceedings';
+import { createDateFilter, createDebateId, createGuid, PAGE_OPTIONS } from './hansardRoute';
 import {
   compareNewestFirst,
   createJsonResponse,
@@ -12,21 +13,25 @@ import {
 } from './route';
 
 function toDivisionJson(division: DivisionRecord): JsonObject {
+  const debate = getDivisionDebate(division);
+  const externalId = createGuid(division.id, 2);
   return {
     Id: division.id,
     Time: division.isDeferred ? null : '19:00:00',
     Date: toTimestamp(division.date),
     DivisionHasTime: !division.isDeferred,
-    ExternalId: createGuid(division.id, 2),
+    ExternalId: externalId,
     AyesCount: division.ayeCount,
     NoesCount: division.noCount,
     House: 'Commons',
-    DebateSection: division.title,
+    DebateSection: debate?.title ?? division.title,
     DebateSectionSource: 'RollingHansard',
     Number: String(division.number),
-    DebateSectionExtId: createGuid(division.id, 3),
+    DebateSectionExtId: debate ? createDebateId(debate) : externalId,
     MemberVotedAye: null,
-    TextBeforeVote: 'Question put.',
+    TextBeforeVote: debate
+      ? '<em><em>The House divided:</em></em>'
+      : (division.question?.text ?? null),
     TextAfterVote: division.resultText,
     EVELType: null,
     EVELInfo: null,

@@ -1,10 +1,22 @@
 import type { House } from '@/model/activity/bill';
 import type { CalendarDate } from '@/model/dates/calendarDate';
 
+export interface AmendmentRecord {
+  /** `NC4`, `NS1` or `12`. */
+  marshalledNumber: string;
+  /** A new clause or new schedule has one. */
+  heading?: string;
+  /** A line can start with its number or letter: "(1) …", "(a) …". */
+  lines: string[];
+  explanatoryText?: string;
+  sponsorId: number;
+}
+
 export interface BillStageRecord {
   name: string;
   house: House | 'Unassigned';
   sittingDates: CalendarDate[];
+  amendments?: AmendmentRecord[];
 }
 
 export interface BillRecord {

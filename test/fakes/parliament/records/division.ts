@@ -2,6 +2,18 @@ import type { CalendarDate } from '@/model/dates/calendarDate';
 
 export type LobbyVote = 'aye' | 'no' | 'both' | 'notRecorded';
 
+/** What Hansard prints before a division. */
+export interface QuestionPutRecord {
+  /** "Clause 9" or "After Clause 9". Printed with `heading`. */
+  location?: string;
+  heading?: string;
+  /** The words after "Amendment proposed:". */
+  amendmentText?: string;
+  /** Starts with "That". */
+  text: string;
+  mover?: string;
+}
+
 export interface DivisionRecord {
   id: number;
   number: number;
@@ -21,4 +33,8 @@ export interface DivisionRecord {
   description: string | null;
   /** Served as Hansard's `TextAfterVote`. With null, Hansard does not list the division. */
   resultText: string | null;
+  /** Without it, Hansard has a bare "Question put." */
+  question?: QuestionPutRecord;
+  /** Served as `EVELCountry`, with the `EVELType` "Country". */
+  restrictedTo?: string;
 }

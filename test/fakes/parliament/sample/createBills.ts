@@ -3,7 +3,7 @@ import { BILL_TYPES } from '../billTypes';
 import { buildBill } from '../builders';
 import { getCyclicItem } from '../hash';
 import type { BillRecord, BillStageRecord } from '../records/bill';
-import { MINISTER_IDS, SAMPLE_MEMBER_IDS as IDS } from '../sampleMemberIds';
+import { SAMPLE_MEMBER_IDS as IDS } from '../sampleMemberIds';
 import { getSittingDate, type SampleCalendar } from './calendar';
 
 const FIRST_BILL_ID = 990_001;
@@ -56,20 +56,6 @@ function listRecentBills({ today, recentDates }: SampleCalendar): Partial<BillRe
       typeId: BILL_TYPES.tenMinuteRule.id,
       date: getSittingDate(today, -48),
       stages: createStages('Commons', getDates(-48), getDates(40)),
-    },
-    {
-      memberId: MINISTER_IDS.transport,
-      title: 'Bus Services Bill',
-      longTitle: 'A Bill to make provision about local bus services; and for connected purposes.',
-      typeId: BILL_TYPES.government.id,
-      date: getCyclicItem(recentDates, 0),
-      stages: createStages(
-        'Commons',
-        getDates(-80),
-        getDates(-52),
-        getDates(-38, -31),
-        getDates(-3),
-      ),
     },
     {
       memberId: IDS.accented,

@@ -8,12 +8,13 @@ import { PARTIES } from './parties';
 import {
   type DivisionRow,
   EARLIER_DIVISIONS,
-  NEWEST_DIVISION,
+  NEWEST_DIVISIONS,
   RECENT_DIVISIONS,
 } from './recentDivisions';
+import { SAMPLE_QUESTIONS_PUT } from './sampleQuestionsPut';
 
-const NEWEST_DIVISION_ID = 929_999;
-const NEWEST_DIVISION_NUMBER = 184;
+const NEWEST_DIVISION_ID = 930_000;
+const NEWEST_DIVISION_NUMBER = 185;
 const DIVISIONS_PER_SESSION = 200;
 
 // The largest lobby that the Union Party fills without the smaller parties.
@@ -25,6 +26,14 @@ const HISTORIC_BILLS = `Rural Broadband, Community Pharmacies, Drainage Boards, 
   Marine Conservation, Leasehold Charges, Postal Services, Mental Health Services, Export Finance,
   Animal Health, Sports Grounds, Childcare, Space Industry Licensing, Victims (Compensation),
   High Streets, Research Funding, Cycling and Walking`.split(/,\s+/);
+
+const ENGLAND_ONLY_DATE = '2020-02-05';
+const ENGLAND_ONLY_DIVISION: DivisionRow = [
+  'Hospital Funding Bill: Legislative Grand Committee (England) Amendment 2',
+  163,
+  286,
+  { restrictedTo: 'England', mainVote: 'notRecorded' },
+];
 
 interface DatedRow {
   row: DivisionRow;
@@ -42,6 +51,7 @@ function listHistoricRows(date: CalendarDate, index: number): DatedRow[] {
           [`${title}: Third Reading`, majority, minority],
           [`${title} Report Stage: Amendment ${1 + (index % 23)}`, minority + 6, majority - 4],
         ];
+  if (date === ENGLAND_ONLY_DATE) rows.push(ENGLAND_ONLY_DIVISION);
   return rows.map((row) => ({ row, date }));
 }
 
@@ -59,7 +69,7 @@ function createDivision({ row, date }: DatedRow, index: number): DivisionRecord 
   const [title, ayeCount, noCount, options = {}] = row;
   const isCivicAye = ayeCount >= noCount;
   const { mainVote = isCivicAye ? 'aye' : 'no', ...fields } = options;
-  const juniorWhipId = index % 2 === 0 ? SAMPLE_MEMBER_IDS.teller : WHIP_IDS.civicJunior;
+  const juniorWhipId = index % 2 === 1 ? SAMPLE_MEMBER_IDS.teller : WHIP_IDS.civicJunior;
   const civicTellerIds = [
     mainVote === 'ayeTeller' ? SAMPLE_MEMBER_IDS.main : juniorWhipId,
     WHIP_IDS.civicChief,
@@ -79,6 +89,7 @@ function createDivision({ row, date }: DatedRow, index: number): DivisionRecord 
     ayeTellerIds: isCivicAye ? civicTellerIds : unionTellerIds,
     noTellerIds: isCivicAye ? unionTellerIds : civicTellerIds,
     resultText: `Question accordingly ${isCivicAye ? 'agreed to' : 'negatived'}.`,
+    question: SAMPLE_QUESTIONS_PUT[title],
     ...fields,
   });
 }
@@ -92,7 +103,7 @@ export function createDivisions(calendar: SampleCalendar): DivisionRecord[] {
     );
   const { today, recentDates, earlierDates, historyDates } = calendar;
   return [
-    { row: NEWEST_DIVISION, date: addCalendarDays(today, -3) },
+    ...distributeRows(NEWEST_DIVISIONS, [addCalendarDays(today, -3)]),
     ...distributeRows(RECENT_DIVISIONS, recentDates),
     ...distributeRows(EARLIER_DIVISIONS, earlierDates),
     // Indexed from the oldest, so that the division of a past date does not depend on `today`.

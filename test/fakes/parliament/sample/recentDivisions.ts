@@ -1,7 +1,7 @@
 import type { DivisionRecord, LobbyVote } from '../records/division';
 
 export interface DivisionOptions extends Partial<
-  Pick<DivisionRecord, 'description' | 'isDeferred' | 'resultText'>
+  Pick<DivisionRecord, 'description' | 'isDeferred' | 'restrictedTo' | 'resultText'>
 > {
   /** The vote of the `main` member, who otherwise follows her party. */
   mainVote?: LobbyVote | 'ayeTeller';
@@ -9,14 +9,11 @@ export interface DivisionOptions extends Partial<
 
 export type DivisionRow = [title: string, ayeCount: number, noCount: number, DivisionOptions?];
 
-export const NEWEST_DIVISION: DivisionRow = [
-  'Bus Services Bill Report Stage: New Clause 4',
-  312,
-  198,
-  {
-    resultText:
-      'Question accordingly agreed to. New clause 4 read a Second time, and added to the Bill.',
-  },
+/** The last sitting day, newest first. */
+export const NEWEST_DIVISIONS: DivisionRow[] = [
+  ['Bus Services Bill: Third Reading', 341, 172],
+  ['Bus Services Bill Report Stage: New Clause 4', 312, 198],
+  ['Bus Services Bill Report Stage: New Clause 2', 164, 329],
 ];
 
 /** The last 30 days, newest first. */
@@ -104,13 +101,13 @@ export const EARLIER_DIVISIONS: DivisionRow[] = [
   ['Energy Networks Bill Report Stage: Amendment 44', 227, 308, { mainVote: 'notRecorded' }],
   ['Opposition Day: Farm Incomes', 268, 303],
   ['Draft Local Elections (Polling Hours) Order', 311, 158],
-  ['Courts (Remote Hearings) Bill Committee: New Clause 1', 214, 297],
   ['Courts (Remote Hearings) Bill: Third Reading', 379, 66],
+  ['Courts (Remote Hearings) Bill Committee: New Schedule 1', 214, 297],
   ['Public Libraries Bill: Second Reading', 366, 91],
   ['Draft Medical Devices (Registration Fees) Regulations', 317, 174, { isDeferred: true }],
   ['Opposition Day: Neighbourhood Policing', 240, 316],
-  ['Ports and Harbours Bill Report Stage: Amendment 2', 271, 295],
   ['Ports and Harbours Bill: Third Reading', 320, 199],
+  ['Ports and Harbours Bill Report Stage: Amendment 2', 271, 295],
   ['Business of the House (Today)', 299, 221],
   ['Apprenticeships and Skills Bill: Third Reading', 344, 168],
   ['Apprenticeships and Skills Bill Report Stage: New Clause 6', 235, 310],
