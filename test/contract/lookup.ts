@@ -169,6 +169,7 @@ for (const [kind, input, expected] of FIRST_EXACT_MATCHES) {
 const FIRST_SIMILAR_MATCHES: [LookupKind, string, string][] = [
   ['name', 'Kier Starmer', 'Sir Keir Starmer'],
   ['name', 'Edward Davey', 'Ed Davey'],
+  ['name', 'Elizabeth Kendall', 'Liz Kendall'],
   ['name', 'Emma Lewell-Buck', 'Emma Lewell'],
   ['name', 'Ian Smith', 'Sir Iain Duncan Smith'],
   ['constituency', 'Bristol West', 'Bristol North West'],

@@ -1,3 +1,4 @@
+import { sortDescending } from '@/api/collections';
 import type { LookupApi } from '@/api/lookupApi';
 import {
   countMatches,
@@ -54,6 +55,7 @@ async function findBySeatName(query: string, context: LookupContext): Promise<Lo
     search: (searchText) => api.searchSeats(searchText, signal),
     listAll: () => api.getAllSeats(signal),
     getName: (seat) => seat.name,
+    sortWords: (words) => sortDescending(words, (word) => [word.length]),
   });
   if (search === 'tooMany') return search;
 
@@ -74,6 +76,7 @@ async function findByMemberName(
     search: (searchText) => api.searchMembers(searchText, signal),
     listAll: async () => (await api.getAllSeats(signal)).flatMap(({ member }) => member ?? []),
     getName: (member) => member.displayName,
+    sortWords: (words) => [...words].reverse(),
   });
   if (search === 'tooMany') return search;
 

@@ -34,13 +34,19 @@ function getWordSimilarity(queryWord: string, nameWord: string): number {
   return isShortForm || nameWord.includes(queryWord) ? SIMILARITY.substring : 0;
 }
 
-/** The mean, weighted by length, of each query word's best similarity. It lies between 0 and 1. */
+/** The last word is usually a surname, which varies less between the forms of a name. */
+function getWordWeight(word: string, isLast: boolean): number {
+  if (COMMON_WORDS.has(word)) return 0.2;
+  return isLast ? 1.5 : 1;
+}
+
+/** The weighted mean of each query word's best similarity. It lies between 0 and 1. */
 export function getNameSimilarity(queryWords: string[], nameWords: string[]): number {
   if (queryWords.join('') === nameWords.join('')) return SIMILARITY.equal;
   let weightedSum = 0;
   let totalWeight = 0;
-  for (const queryWord of queryWords) {
-    const weight = COMMON_WORDS.has(queryWord) ? 1 : queryWord.length;
+  for (const [index, queryWord] of queryWords.entries()) {
+    const weight = getWordWeight(queryWord, index === queryWords.length - 1);
     weightedSum +=
       weight * Math.max(...nameWords.map((word) => getWordSimilarity(queryWord, word)));
     totalWeight += weight;

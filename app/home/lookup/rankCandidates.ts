@@ -3,7 +3,8 @@ import { isSameName } from '@/model/member/nameMatching';
 import { getNameSimilarity } from './nameSimilarity';
 import type { Candidate } from './searchByName';
 
-const MIN_SIMILARITY = 0.5;
+/** Admits a surname with one typing error, and not a first name alone. */
+const MIN_SIMILARITY = 0.44;
 const MAX_SIMILAR_COUNT = 10;
 
 /**

@@ -1,4 +1,4 @@
-import { removeDuplicates, sortDescending } from '@/api/collections';
+import { removeDuplicates } from '@/api/collections';
 import type { SearchResult } from '@/api/lookupApi';
 import { splitName } from '@/model/member/nameMatching';
 import { RequestError } from '@/model/requestError';
@@ -8,6 +8,8 @@ export interface NameSource<Item> {
   search: (text: string) => Promise<SearchResult<Item>>;
   listAll: () => Promise<Item[]>;
   getName: (item: Item) => string;
+  /** Orders the words of a search text from the most distinctive. */
+  sortWords: (words: string[]) => string[];
 }
 
 export interface Candidate<Item> {
@@ -25,13 +27,12 @@ export interface NameSearch<Item> {
 
 const MAX_WORD_SEARCH_COUNT = 2;
 
-/** Any one word finds a name whose words are in another order, and the longest finds fewest others. */
+/** Any one word finds a name whose words are in another order, or hold a typing error. */
 async function searchByOneWord<Item>(text: string, source: NameSource<Item>): Promise<Item[]> {
   const words = text.split(/[ ,-]+/).filter((word) => word.length > 1 && word !== text);
-  const longestWords = sortDescending(words, (word) => [word.length]);
-  for (const word of longestWords.slice(0, MAX_WORD_SEARCH_COUNT)) {
+  for (const word of source.sortWords(words).slice(0, MAX_WORD_SEARCH_COUNT)) {
     const items = await source.search(word);
-    if (items !== 'tooMany') return items;
+    if (items !== 'tooMany' && items.length > 0) return items;
   }
   return [];
 }
