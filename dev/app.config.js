@@ -1,6 +1,7 @@
 const { expo } = require('../app.json');
 
-// Paths resolve against dev/. The plugins and the adaptive icon serve native builds, which use the root.
+// This project only serves JavaScript, and its paths resolve against dev/. A development build is
+// made from the root project, with its plugins, and can load either entry point.
 module.exports = {
   ...expo,
   icon: '../assets/icon.png',

@@ -31,6 +31,10 @@ const EXPECTED_FRAGMENTS_BY_FILE: Record<string, string[]> = {
     `<key>CFBundleURLSchemes</key><array>${URL_SCHEMES.map((scheme) => `<string>${scheme}</string>`).join('')}`,
     '<key>ITSAppUsesNonExemptEncryption</key><false/>',
     '<key>RCTAsyncStorageExcludeFromBackup</key><true/>',
+    '<key>LSApplicationQueriesSchemes</key><array><string>mailto</string><string>sms</string><string>tel</string>',
+    // iOS 27 terminates an app at launch unless it adopts the scene life cycle.
+    '<key>UIApplicationSceneManifest</key>',
+    '<key>UISceneDelegateClassName</key><string>EXExpoAppSceneDelegate</string>',
   ],
   'ios/Backbench/PrivacyInfo.xcprivacy': [
     '<key>NSPrivacyTracking</key><false/>',
@@ -40,8 +44,12 @@ const EXPECTED_FRAGMENTS_BY_FILE: Record<string, string[]> = {
     '<string>1C8F.1</string>',
   ],
   'ios/Backbench/Backbench.entitlements': [`<string>${APP_GROUP_ID}</string>`],
-  'ios/Backbench/AppDelegate.swift': ['URLCache(memoryCapacity: 0, diskCapacity: 0)'],
+  'ios/Backbench/AppDelegate.swift': [
+    'ExpoAppDelegate, ExpoReactNativeFactoryProvider',
+    'URLCache(memoryCapacity: 0, diskCapacity: 0)',
+  ],
   'modules/store-billing/ios/AppGroupStorage.swift': [`"${APP_GROUP_ID}"`],
+  'android/gradle.properties': ['\nAsyncStorage_db_size_in_MB=20'],
   'android/app/src/main/AndroidManifest.xml': [
     'android:allowBackup="false"',
     'android:dataExtractionRules="@xml/data_extraction_rules"',
@@ -138,7 +146,7 @@ function checkSettings(projectDirectory: string): void {
       assert(contents.includes(fragment), `${relativePath} does not contain ${fragment}`);
     }
   }
-  console.log('The privacy settings and URL schemes are present');
+  console.log('The generated projects have the expected settings');
 }
 
 const temporaryDirectory = fs.mkdtempSync(path.join(os.tmpdir(), 'backbench-native-'));
