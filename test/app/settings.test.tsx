@@ -5,6 +5,8 @@ import { DARK_COLORS } from '@/theme/colors';
 import { goBack, pressControl, queryControls, searchFor, setMyMp } from '../support/actions';
 import { device } from '../support/testDevice';
 
+const readStoredState = (key) => JSON.parse(device.storage.rows.get(key)).state;
+
 beforeEach(async () => {
   await device.launchApp();
   await searchFor('Postcode', 'NW9 4ZZ');
@@ -23,18 +25,48 @@ describe('Clear saved postcode', () => {
     expect(getStoredText()).not.toMatch(/NW9\W*4ZZ/i);
   });
 
-  it('confirms with a toast', async () => {
-    await pressControl(/^Clear saved postcode/);
-
-    expect(screen.getByText('Saved postcode cleared.')).toBeOnTheScreen();
-  });
-
   it('keeps My MP', async () => {
     await pressControl(/^Clear saved postcode/);
 
     await device.launchApp();
 
     expect(queryControls(/^My MP: Priya Ashworth/)).toHaveLength(1);
+  });
+});
+
+describe('Clear recent lookups', () => {
+  it('shows how many are saved', () => {
+    expect(queryControls('Clear recent lookups. 1 saved.')).toHaveLength(1);
+  });
+
+  it('removes them from storage', async () => {
+    expect(readStoredState('user/lookups').lookups).toHaveLength(1);
+
+    await pressControl(/^Clear recent lookups/);
+
+    expect(readStoredState('user/lookups').lookups).toEqual([]);
+  });
+
+  it('keeps My MP', async () => {
+    await pressControl(/^Clear recent lookups/);
+
+    expect(readStoredState('user/myMp').myMp.member.displayName).toBe('Priya Ashworth');
+  });
+});
+
+describe('Clear viewing history', () => {
+  it('removes the viewed items from storage', async () => {
+    expect(readStoredState('user/visits').visits).toHaveLength(1);
+
+    await pressControl(/^Clear viewing history/);
+
+    expect(readStoredState('user/visits').visits).toEqual([]);
+  });
+
+  it('keeps the recent lookups', async () => {
+    await pressControl(/^Clear viewing history/);
+
+    expect(readStoredState('user/lookups').lookups).toHaveLength(1);
   });
 });
 
@@ -60,12 +92,31 @@ describe('Clear cache', () => {
   });
 });
 
+it.each([
+  { input: /^Clear saved postcode/, expected: 'Saved postcode cleared.' },
+  { input: /^Clear recent lookups/, expected: 'Recent lookups cleared.' },
+  { input: /^Clear viewing history/, expected: 'Viewing history cleared.' },
+  { input: /^Clear cache/, expected: 'Cache cleared.' },
+])('confirms with "$expected"', async ({ input, expected }) => {
+  await pressControl(input);
+
+  expect(screen.getByText(expected)).toBeOnTheScreen();
+});
+
+it('lists the sources in the privacy policy', async () => {
+  await pressControl('Privacy policy');
+
+  expect(
+    screen.getByText(/Hansard \(speeches and debates\).*Register of Interests/),
+  ).toBeOnTheScreen();
+});
+
 it('keeps the chosen appearance after a relaunch', async () => {
   await pressControl('Dark');
 
   await device.launchApp();
 
-  expect(screen.getByText('Find your MP')).toHaveStyle({ color: DARK_COLORS.textPrimary });
+  expect(screen.getByText('Backbench')).toHaveStyle({ color: DARK_COLORS.textPrimary });
 });
 
 it('links the licence statement to the licence', async () => {

@@ -4,7 +4,7 @@ import { ListCard } from '@/components/primitives/Card';
 import type { IconName } from '@/components/primitives/Icon';
 import { ListRow } from '@/components/primitives/ListRow';
 import { openWebPage } from '@/services/deviceActions';
-import { LICENCE_STATEMENT } from '@/settings/legalDocuments';
+import { LICENCE_STATEMENT, SOURCES_STATEMENT } from '@/settings/legalDocuments';
 
 const CREDITS: { icon: IconName; title: string; subtitle: string; url: string }[] = [
   {
@@ -22,7 +22,7 @@ const CREDITS: { icon: IconName; title: string; subtitle: string; url: string }[
   {
     icon: 'server-outline',
     title: 'Data sources',
-    subtitle: 'Parliament’s Members, Commons Votes, Hansard, Written Questions and Bills services.',
+    subtitle: SOURCES_STATEMENT,
     url: 'https://developer.parliament.uk/',
   },
 ];

@@ -7,11 +7,15 @@ import { formatByteCount } from '@/model/text/formatText';
 import { clearSavedData, useQueryRuntime } from '@/queries/queryRuntime';
 import { showToast } from '@/services/toast';
 import { useAppNavigation } from '@/services/useAppNavigation';
+import { useRecentLookups } from '@/store/recentLookupStore';
 import { useClearPostcodes } from '@/store/useClearPostcodes';
+import { useVisits } from '@/store/visitStore';
 
 export function StorageSettings(): ReactNode {
   const runtime = useQueryRuntime();
   const clearStoredPostcodes = useClearPostcodes();
+  const { lookups, clearLookups } = useRecentLookups();
+  const { clearVisits } = useVisits();
   const navigation = useAppNavigation();
   const routeKey = useRoute().key;
   const [cacheByteCount, setCacheByteCount] = useState(() => runtime.cache.getByteCount());
@@ -26,6 +30,18 @@ export function StorageSettings(): ReactNode {
       () => showToast('Saved postcode cleared.'),
       () => showToast('The saved postcode could not be cleared. Try again.', 'error'),
     );
+    remountHome();
+  }
+
+  function clearRecentLookups(): void {
+    clearLookups();
+    showToast('Recent lookups cleared.');
+    remountHome();
+  }
+
+  function clearViewingHistory(): void {
+    clearVisits();
+    showToast('Viewing history cleared.');
     remountHome();
   }
 
@@ -47,6 +63,18 @@ export function StorageSettings(): ReactNode {
         title="Clear saved postcode"
         subtitle="Your MP stays set"
         onPress={clearPostcode}
+      />
+      <ListRow
+        icon="time-outline"
+        title="Clear recent lookups"
+        subtitle={lookups.length > 0 ? `${lookups.length} saved` : 'None saved'}
+        onPress={clearRecentLookups}
+      />
+      <ListRow
+        icon="eye-outline"
+        title="Clear viewing history"
+        subtitle="Used to mark items as new"
+        onPress={clearViewingHistory}
       />
       <ListRow
         icon="trash-outline"

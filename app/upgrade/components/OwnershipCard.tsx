@@ -11,8 +11,12 @@ import { showToast } from '@/services/toast';
 import { usePurchaseState } from '@/store/entitlementStore';
 import { useTheme } from '@/theme/theme';
 
-function describeOwnership({ level, expiresAt }: Entitlement): string {
-  if (level === 'oneOff') return 'Everything is unlocked for good, with nothing more to pay.';
+function describeOwnership({ level, expiresAt }: Entitlement, hasSubscription: boolean): string {
+  if (level === 'oneOff') {
+    return hasSubscription
+      ? 'Everything is unlocked for good.'
+      : 'Everything is unlocked for good, with nothing more to pay.';
+  }
   if (expiresAt === null) return 'Your membership is active.';
   return `Your membership is active until ${formatLongDate(getUkDate(expiresAt))}.`;
 }
@@ -31,7 +35,7 @@ export function OwnershipCard(): ReactNode {
 
   return (
     <Card edgeColor={colors.positive}>
-      <AppText variant="cardTitle">{describeOwnership(entitlement)}</AppText>
+      <AppText variant="cardTitle">{describeOwnership(entitlement, hasSubscription)}</AppText>
       {hasSubscription && (
         <>
           <AppText variant="secondary">

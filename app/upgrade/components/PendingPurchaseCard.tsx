@@ -28,7 +28,7 @@ function describePurchase({ status, expiresAt }: PendingPurchase): {
     detail:
       expiresAt === null
         ? 'Everything unlocks when the store confirms your payment, even if you close the app.'
-        : 'Everything unlocks when it is approved, even if you close the app. If it was declined, ask again, or choose again after 24 hours.',
+        : 'Everything unlocks when it is approved, even if you close the app. If it was declined, you can ask again now, or choose again after 24 hours.',
     retryLabel: 'Ask again',
   };
 }
