@@ -132,7 +132,9 @@ describe.each(TODAY_DATES)('activity of the main member on %s', (today) => {
   it('has every question state on the first page', async () => {
     const states = new Set((await fetchItems('question')).map(({ state }) => state));
 
-    expect(states).toEqual(new Set(['awaiting', 'holding', 'answered', 'corrected', 'withdrawn']));
+    expect(states).toEqual(
+      new Set(['awaiting', 'holding', 'answered', 'prorogued', 'corrected', 'withdrawn']),
+    );
   });
 
   it('lists every sitting MP as a voter', async () => {
