@@ -57,6 +57,7 @@ const sponsorSchema = v.object({
 const billDetailSchema = v.object({
   ...billSchema.entries,
   longTitle: optionalTitle,
+  formerShortTitle: optionalTitle,
   sponsors: createOptionalRowsSchema(sponsorSchema),
 });
 
@@ -93,6 +94,7 @@ export async function getBillDetail(client: Client, billId: number): Promise<Bil
   const bill = await client.fetchJson({ host: HOSTS.bills, path, schema: billDetailSchema });
   return {
     longTitle: bill.longTitle,
+    formerTitle: bill.formerShortTitle,
     summary: toBillSummary(bill),
     sponsors: bill.sponsors.map(({ member, organisation }) => ({
       memberId: member?.memberId ?? null,

@@ -1,3 +1,4 @@
+import type { SubjectHeadline } from '@/model/subject/subjectHeadline';
 import type { ActivityItem, ActivityType } from './activity';
 import type { BillItem } from './bill';
 import { describeBillStage } from './billStage';
@@ -58,11 +59,15 @@ export function labelItemDate(item: ActivityItem, formattedDate: string): string
 }
 
 /** The item's content as sentences, for screen readers and sharing. Holds no locked text. */
-export function getItemSentences(item: ActivityItem): (string | null | undefined)[] {
+export function getItemSentences(
+  item: ActivityItem,
+  headline?: SubjectHeadline | null,
+): (string | null | undefined)[] {
   switch (item.type) {
     case 'vote':
       return [
         getVoteNote(item)?.summary,
+        headline?.sentence,
         item.description,
         MEMBER_VOTE_LABELS[item.memberVote],
         `${OUTCOME_LABELS[item.outcome].replace('.', '')}, ${item.ayeCount} to ${item.noCount}`,

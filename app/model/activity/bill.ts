@@ -30,6 +30,8 @@ export interface BillSponsor {
 /** A copy saved in storage format 1 has only the long title. */
 export interface BillDetail {
   longTitle: string | null;
+  /** The short title before the bill was renamed. */
+  formerTitle?: string | null;
   summary?: BillSummary;
   sponsors?: BillSponsor[];
 }

@@ -186,11 +186,6 @@ const GLOSSARY: GlossaryTerm[] = [
   },
 ];
 
-/** Returns the terms that occur in any of `texts`. */
-export function findGlossaryTerms(texts: (string | null | undefined)[]): GlossaryTerm[] {
-  return GLOSSARY.filter(({ pattern }) => texts.some((text) => text && pattern.test(text)));
-}
-
 export interface GlossarySegment {
   text: string;
   term: GlossaryTerm | null;

@@ -1,7 +1,5 @@
 import type { VoteKind } from './voteKind';
 
-export { getVoteKind } from './voteKind';
-
 export interface VoteNote {
   /** One line, for cards. */
   summary: string;

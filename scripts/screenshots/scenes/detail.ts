@@ -1,9 +1,28 @@
 import { SAMPLE_MEMBER_IDS } from '../../../test/fakes/parliament/sampleMemberIds';
-import { pressControls, type Scene, scrollDown, setControlSheet } from '../steps';
+import {
+  pressControls,
+  type Scene,
+  scrollDown,
+  scrollToText,
+  setControlSheet,
+  type Step,
+} from '../steps';
 import { createFailureScenes, grantOneOff, waitForPrefetch } from './sharedSteps';
 
 const openQuestion = pressControls('Questions', /^Question.*Dentistry: Northwold/);
 const openBill = pressControls('Bills', /^Bill.*Community Transport/);
+
+function createQuestionScene(heading: RegExp, ...setupSteps: Step[]): Scene {
+  return {
+    memberId: SAMPLE_MEMBER_IDS.main,
+    steps: [
+      ...setupSteps,
+      pressControls('Questions'),
+      scrollToText(heading),
+      (page) => page.getByText(heading).click(),
+    ],
+  };
+}
 
 export const DETAIL_SCENES: Record<string, Scene> = {
   'question-locked': { memberId: SAMPLE_MEMBER_IDS.main, steps: [openQuestion] },
@@ -12,6 +31,14 @@ export const DETAIL_SCENES: Record<string, Scene> = {
     memberId: SAMPLE_MEMBER_IDS.main,
     steps: [pressControls('Questions', /Holding answer\.$/)],
   },
+  'question-term': {
+    memberId: SAMPLE_MEMBER_IDS.main,
+    steps: [pressControls('Questions', /Holding answer\.$/, 'holding answer')],
+  },
+  'question-attachment': createQuestionScene(/^Flood Control: Finance/),
+  'question-prorogued': createQuestionScene(/^Railway Stations: Northwold/),
+  'question-long-table': createQuestionScene(/^Community Assets/, grantOneOff),
+  'question-long-table-locked': createQuestionScene(/^Community Assets/),
   bill: { memberId: SAMPLE_MEMBER_IDS.main, steps: [openBill] },
   'bill-stages': { memberId: SAMPLE_MEMBER_IDS.main, steps: [openBill, scrollDown(500)] },
   ...createFailureScenes((condition) => ({

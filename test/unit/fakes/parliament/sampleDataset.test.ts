@@ -1,4 +1,5 @@
 import { addCalendarDays } from '@/model/dates/calendarDate';
+import { findHansardDivision } from '@/model/subject/hansardDivision';
 import { createFakeParliament } from '../../../fakes/parliament/createFakeParliament';
 import { createSampleDataset } from '../../../fakes/parliament/createSampleDataset';
 import { vacateAllSeats } from '../../../fakes/parliament/membership';
@@ -114,7 +115,7 @@ describe.each(TODAY_DATES)('activity of the main member on %s', (today) => {
   }
 
   it.each([
-    { type: 'vote', title: 'Bus Services Bill Report Stage: New Clause 4', dayCount: -3 },
+    { type: 'vote', title: 'Bus Services Bill: Third Reading', dayCount: -3 },
     { type: 'speech', title: 'Rural Bus Services', dayCount: -3 },
     { type: 'question', title: 'Dentistry: Northwold', dayCount: -5 },
   ])('starts with the $type "$title"', async ({ type, title, dayCount }) => {
@@ -146,9 +147,9 @@ describe.each(TODAY_DATES)('activity of the main member on %s', (today) => {
   it('has the result wording of the newest vote', async () => {
     const [vote] = await fetchItems('vote');
 
-    const text = await api.getDivisionResultText({ ...vote, number: vote.divisionNumber });
+    const division = findHansardDivision(await api.getHansardDivisions(vote.date), vote);
 
-    expect(text).toContain('Question accordingly agreed to.');
+    expect(division.resultText).toBe('Question accordingly agreed to.');
   });
 
   it('answers the newest question with a table', async () => {
