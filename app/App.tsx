@@ -12,7 +12,8 @@ import { RootNavigator } from './navigation/RootNavigator';
 import { QueryRuntimeContext } from './queries/queryRuntime';
 import { useDeviceStateSync } from './queries/useDeviceStateSync';
 import { type Services, ServicesContext } from './services/services';
-import { StoresContext } from './store/storesContext';
+import { UserDataContext } from './store/storesContext';
+import { useUnreadableDataNotice } from './store/useUnreadableDataNotice';
 import { ThemeProvider } from './theme/ThemeProvider';
 import { FONT_ASSETS } from './theme/typography';
 import { useEntitlementSync } from './upgrade/hooks/useEntitlementSync';
@@ -21,6 +22,7 @@ void preventAutoHideAsync();
 
 function Screens(): ReactNode {
   useDeviceStateSync();
+  useUnreadableDataNotice();
   useEntitlementSync();
   return (
     <ThemeProvider>
@@ -45,13 +47,13 @@ export function App({ services }: { services: Services }): ReactNode {
   return (
     <SafeAreaProvider>
       <ServicesContext value={services}>
-        <StoresContext value={runtime.stores}>
+        <UserDataContext value={runtime.userData}>
           <QueryRuntimeContext value={runtime.queryRuntime}>
             <QueryClientProvider client={runtime.queryRuntime.queryClient}>
               <Screens />
             </QueryClientProvider>
           </QueryRuntimeContext>
-        </StoresContext>
+        </UserDataContext>
       </ServicesContext>
     </SafeAreaProvider>
   );

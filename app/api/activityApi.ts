@@ -1,5 +1,6 @@
 import type { ActivityPage, ActivityType } from '@/model/activity/activity';
-import type { CalendarDate, CalendarMonth } from '@/model/dates/calendarDate';
+import type { CalendarDate } from '@/model/dates/calendarDate';
+import type { DateRange } from '@/model/dates/dateRange';
 import type { Member } from '@/model/member/member';
 import { getBillPage } from './bills/bills';
 import { getLastSittingDate } from './hansard/sittings';
@@ -13,10 +14,10 @@ export interface ActivityPageRequest {
   member: Member;
   type: ActivityType;
   /**
-   * Null requests the newest page, which covers whole days up to today. A month requests the page
-   * that ends with that month and covers it and possibly earlier whole months.
+   * The page ends with this range and covers at least all of it. Without it, the page is the newest:
+   * the whole days that one response holds, up to today or to the end of the member's service.
    */
-  month: CalendarMonth | null;
+  range?: DateRange;
   /** Restricts votes by title, speeches by all words and questions by exact phrase. */
   searchText?: string;
 }

@@ -9,14 +9,14 @@ import { FREE_WINDOW_DAYS } from '@/model/access';
 import type { ActivityItem } from '@/model/activity/activity';
 import { createShareText } from '@/model/activity/shareText';
 import { createSearchPatterns } from '@/model/text/textSearch';
-import { defineActivityPage } from '@/queries/feed/activityPage';
+import { useCurrentItem } from '@/queries/feed/useCurrentItem';
 import { useNonVotingNotes } from '@/queries/useNonVotingNotes';
-import { useResource } from '@/queries/useResource';
 import { shareText } from '@/services/deviceActions';
 import type { ScreenProps } from '@/services/useAppNavigation';
 import { useAccess } from '@/store/useAccess';
 import { BillDetailView } from './bill/BillDetailView';
 import { ItemActionBar } from './ItemActionBar';
+import { ItemCorrection } from './ItemCorrection';
 import type { ItemDetailProps } from './itemDetailProps';
 import { QuestionDetailView } from './question/QuestionDetailView';
 import { SpeechDetailView } from './speech/SpeechDetailView';
@@ -51,20 +51,17 @@ function LockedItem(): ReactNode {
 }
 
 export function ItemDetailScreen({ navigation, route }: ScreenProps<'ItemDetail'>): ReactNode {
-  const { item, member, searchText = '' } = route.params;
+  const { member, searchText = '' } = route.params;
+  const { item, fetchedAt } = useCurrentItem(member, route.params.item);
   const { isUnlocked, cutoffDate } = useAccess();
-  const { fetchedAt } = useResource(defineActivityPage({ member, type: item.type, month: null }), {
-    isFetchEnabled: false,
-  });
   const isVisible = item.date > cutoffDate;
   const sharedText = createShareText(item, member, useNonVotingNotes(member)(item));
 
   useLayoutEffect(() => {
     navigation.setOptions({
-      headerRight: () =>
-        isVisible && (
-          <IconButton icon={SHARE_ICON} label="Share" onPress={() => shareText(sharedText)} />
-        ),
+      headerRight: isVisible
+        ? () => <IconButton icon={SHARE_ICON} label="Share" onPress={() => shareText(sharedText)} />
+        : undefined,
     });
   }, [isVisible, navigation, sharedText]);
 
@@ -81,6 +78,7 @@ export function ItemDetailScreen({ navigation, route }: ScreenProps<'ItemDetail'
       ) : (
         <LockedItem />
       )}
+      <ItemCorrection item={item} />
       <ItemActionBar item={item} member={member} />
     </>
   );

@@ -7,6 +7,7 @@ import { RequestError } from '@/model/requestError';
 import type { Services } from '@/services/services';
 import { useRequiredContext } from '@/services/useRequiredContext';
 import type { ResourceCache } from './cache/resourceCache';
+import { FeedRegistry } from './feed/FeedRegistry';
 import { UNUSED_DATA_TIMEOUT_MS } from './lifetimes';
 
 /** What every query shares. */
@@ -15,6 +16,7 @@ export interface QueryRuntime {
   callApi: <Data>(call: (api: ParliamentApi) => Promise<Data>) => Promise<Data>;
   cache: ResourceCache;
   queryClient: QueryClient;
+  feeds: FeedRegistry;
 }
 
 export const QueryRuntimeContext = createContext<QueryRuntime | null>(null);
@@ -34,10 +36,9 @@ export function createQueryRuntime(
       onlineManager.setOnline(true);
       return data;
     } catch (error) {
-      if (error instanceof RequestError) {
-        const hasResponse = !['network', 'timeout'].includes(error.failure.kind);
-        onlineManager.setOnline(hasResponse || (await connectivity.getIsOnline()));
-      }
+      const isUnreachable =
+        error instanceof RequestError && ['network', 'timeout'].includes(error.failure.kind);
+      if (isUnreachable) onlineManager.setOnline(await connectivity.getIsOnline());
       throw error;
     }
   }
@@ -54,11 +55,18 @@ export function createQueryRuntime(
       mutations: { networkMode: 'always' },
     },
   });
-  return { callApi, cache, queryClient };
+  const runtime: QueryRuntime = {
+    callApi,
+    cache,
+    queryClient,
+    feeds: new FeedRegistry(() => runtime),
+  };
+  return runtime;
 }
 
 /** Deletes every copy of Parliament's data. User data stays. */
-export async function clearSavedData({ cache, queryClient }: QueryRuntime): Promise<void> {
+export async function clearSavedData({ cache, queryClient, feeds }: QueryRuntime): Promise<void> {
+  feeds.clear();
   queryClient.clear();
   await Promise.all([cache.clear(), Image.clearDiskCache()]);
 }

@@ -81,6 +81,17 @@ export function fetchResource<Data>(
   return runtime.queryClient.fetchQuery(createResourceQuery(runtime, resource));
 }
 
+/** Fetches whatever the age of the saved copy, or joins a request that is running. */
+export function refetchResource<Data>(
+  runtime: QueryRuntime,
+  resource: Resource<Data>,
+): Promise<Data> {
+  return runtime.queryClient.fetchQuery({
+    ...createResourceQuery(runtime, resource),
+    staleTime: -Infinity,
+  });
+}
+
 /** Returns the data in memory or the saved copy, whatever its age, without a request. */
 export function readResource<Data>(
   { cache, queryClient }: QueryRuntime,

@@ -1,22 +1,35 @@
 import { useEffect } from 'react';
 
 import type { Member } from '@/model/member/member';
+import { RequestError } from '@/model/requestError';
 import { useBookmarks } from '@/store/bookmarkStore';
 import { useMyMp } from '@/store/myMpStore';
 import { defineProfileResource, type Resource } from './resource';
-import { type ResourceState, useResource } from './useResource';
+import { type ResourceOptions, type ResourceState, useResource } from './useResource';
 
-export function defineMember(memberId: number): Resource<Member | null> {
-  return defineProfileResource(memberId, 'member', (api, signal) =>
-    api.getMember(memberId, signal),
-  );
+/** A failure and not a result, so that it is never cached and never replaces a saved record. */
+class MemberNotFoundError extends RequestError {
+  constructor(memberId: number) {
+    super({ kind: 'httpStatus', status: 404 }, `No member of the Commons has id ${memberId}`);
+  }
 }
 
-/** Loads a member, and keeps the copies in My MP and the bookmarks current. */
-export function useMember(memberId: number): ResourceState<Member | null> {
-  const updateMyMp = useMyMp().updateMember;
-  const updateBookmark = useBookmarks().updateMember;
-  const state = useResource(defineMember(memberId));
+export function defineMember(memberId: number): Resource<Member> {
+  return defineProfileResource(memberId, 'member', async (api, signal) => {
+    const member = await api.getMember(memberId, signal);
+    if (!member) throw new MemberNotFoundError(memberId);
+    return member;
+  });
+}
+
+/** Loads a member, and keeps the copies in My MP and the bookmarks current. Null is an unknown id. */
+export function useMember(
+  memberId: number,
+  options?: ResourceOptions,
+): ResourceState<Member | null> {
+  const { myMp, updateMember: updateMyMp } = useMyMp();
+  const { members: bookmarks, updateMember: updateBookmark } = useBookmarks();
+  const state = useResource(defineMember(memberId), options);
   const member = state.data;
 
   useEffect(() => {
@@ -25,5 +38,13 @@ export function useMember(memberId: number): ResourceState<Member | null> {
     updateBookmark(member);
   }, [member, updateBookmark, updateMyMp]);
 
-  return state;
+  if (member) return state;
+  const storedMember = [myMp?.member, ...bookmarks].find((stored) => stored?.id === memberId);
+  if (storedMember) {
+    const status = state.status === 'failed' ? 'failed' : 'ready';
+    return { ...state, status, data: storedMember, fetchedAt: storedMember.lastFetched };
+  }
+  return state.error instanceof MemberNotFoundError
+    ? { ...state, status: 'ready', data: null }
+    : state;
 }

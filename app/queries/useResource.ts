@@ -13,6 +13,8 @@ export interface ResourceState<Data> {
   /** `loading` and `offline` mean that there is no data. */
   status: LoadStatus;
   error: Error | null;
+  /** Whether the data has outlived its lifetime. Always false while fetching is disabled. */
+  isStale: boolean;
   refetch: () => Promise<unknown>;
 }
 
@@ -27,7 +29,7 @@ export function useResource<Data>(
   { isFetchEnabled = true }: ResourceOptions = {},
 ): ResourceState<Data> {
   const isOnline = useIsOnline();
-  const { data, dataUpdatedAt, error, isFetching, refetch } = useQuery({
+  const { data, dataUpdatedAt, error, isFetching, isStale, refetch } = useQuery({
     ...createResourceQuery(useQueryRuntime(), resource),
     enabled: isFetchEnabled,
   });
@@ -40,5 +42,12 @@ export function useResource<Data>(
     return isOnline || isFetching ? 'loading' : 'offline';
   }
 
-  return { data, fetchedAt: hasData ? dataUpdatedAt : null, status: getStatus(), error, refetch };
+  return {
+    data,
+    fetchedAt: hasData ? dataUpdatedAt : null,
+    status: getStatus(),
+    error,
+    isStale,
+    refetch,
+  };
 }

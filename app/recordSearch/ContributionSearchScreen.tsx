@@ -1,11 +1,9 @@
 import { type ReactNode, useState } from 'react';
 
 import { FeedFooter } from '@/components/feed/FeedFooter';
-import { createFeedListProps } from '@/components/feed/feedListProps';
+import { FeedFailureCard } from '@/components/feed/FeedStatus';
 import { FullRecordLinks } from '@/components/feed/FullRecordLinks';
-import { SavedSearchNote } from '@/components/feed/SavedSearchNote';
-import { SearchResultCount } from '@/components/feed/SearchResultCount';
-import { SourceFailures } from '@/components/feed/SourceStatus';
+import { useFeedRows } from '@/components/feed/useFeedRows';
 import { ListScreen } from '@/components/primitives/ListScreen';
 import { ScrollScreen } from '@/components/primitives/ScrollScreen';
 import { SubmittedSearchField } from '@/components/primitives/SubmittedSearchField';
@@ -14,8 +12,7 @@ import { OfflineBanner } from '@/components/states/OfflineBanner';
 import { UnlockBanner } from '@/components/states/UnlockBanner';
 import type { ActivityType } from '@/model/activity/activity';
 import type { RootStackParams } from '@/model/routes';
-import { type FeedOptions, useActivityFeed } from '@/queries/feed/useActivityFeed';
-import { useSavedMatches } from '@/queries/feed/useSavedMatches';
+import { useFeedList } from '@/queries/feed/useFeedList';
 import type { ScreenProps } from '@/services/useAppNavigation';
 import { useAccess } from '@/store/useAccess';
 import { SearchResultCard } from './SearchResultCard';
@@ -27,29 +24,24 @@ function ContributionSearch({
   searchText: initialText,
 }: RootStackParams['ContributionSearch']): ReactNode {
   const [searchText, setSearchText] = useState(initialText);
-  const options: FeedOptions = {
-    member,
+  const list = useFeedList(member, {
     types: searchText ? SEARCHED_TYPES : [],
     searchText,
-    canFetchOlderPages: true,
-  };
-  const feed = useActivityFeed(options);
-  const savedMatches = useSavedMatches(options);
-  const isSearchingOnline = searchText !== undefined && !savedMatches;
+    fetchPolicy: 'stalePages',
+  });
+  const { listProps, fetchedAt } = useFeedRows(list, {
+    renderItemRow: ({ item }) =>
+      (item.type === 'speech' || item.type === 'question') && (
+        <SearchResultCard item={item} member={member} searchText={searchText ?? ''} />
+      ),
+  });
 
   return (
     <ListScreen
-      {...createFeedListProps(
-        savedMatches ?? feed,
-        (item) =>
-          (item.type === 'speech' || item.type === 'question') && (
-            <SearchResultCard item={item} member={member} searchText={searchText ?? ''} />
-          ),
-      )}
-      onEndReached={feed.loadOlderItems}
+      {...listProps}
       header={
         <>
-          <OfflineBanner fetchedAt={savedMatches?.fetchedAt ?? null} />
+          <OfflineBanner fetchedAt={fetchedAt} />
           <SubmittedSearchField
             label="Search speeches and answers"
             placeholder="For example, social care"
@@ -57,21 +49,10 @@ function ContributionSearch({
             autoFocus={initialText === undefined}
             onSearch={(text) => setSearchText(text ?? undefined)}
           />
-          {savedMatches && <SavedSearchNote matchCount={savedMatches.items.length} />}
-          {isSearchingOnline && <SearchResultCount feed={feed} />}
-          <SourceFailures sources={feed.sources} page="newest" />
-          {searchText === undefined && (
-            <MessageCard
-              icon="search-outline"
-              title={`Search ${member.displayName}’s speeches and written answers`}
-              detail="Speeches match when they hold all of your words. Written questions and their answers match the exact phrase."
-            />
-          )}
+          <FeedFailureCard feed={list} />
         </>
       }
-      footer={
-        isSearchingOnline && <FeedFooter feed={feed} member={member} searchText={searchText} />
-      }
+      footer={searchText !== undefined && <FeedFooter list={list} />}
     />
   );
 }

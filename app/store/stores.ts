@@ -1,12 +1,10 @@
-import type { StateStorage } from 'zustand/middleware';
-
-import type { KeyValueStorage } from '@/services/keyValueStorage';
 import { type BookmarkState, createBookmarkStore } from './bookmarkStore';
 import type { PersistedStore } from './createPersistedStore';
 import { createEntitlementStore, type EntitlementState } from './entitlementStore';
 import { createMyMpStore, type MyMpState } from './myMpStore';
 import { createPreferenceStore, type PreferenceState } from './preferenceStore';
 import { createRecentLookupStore, type RecentLookupState } from './recentLookupStore';
+import type { UserStorage } from './userStorage';
 import { createVisitStore, type VisitState } from './visitStore';
 
 export type Stores = {
@@ -18,22 +16,14 @@ export type Stores = {
   entitlement: PersistedStore<EntitlementState>;
 };
 
-export async function loadStores(
-  storage: KeyValueStorage,
-  onWriteError: () => void,
-): Promise<Stores> {
-  const stateStorage: StateStorage = {
-    getItem: (key) => storage.getItem(key),
-    setItem: (key, value) => storage.setItem(key, value).catch(onWriteError),
-    removeItem: (key) => storage.multiRemove([key]).catch(onWriteError),
-  };
+export async function loadStores(userStorage: UserStorage): Promise<Stores> {
   const stores: Stores = {
-    myMp: createMyMpStore(stateStorage),
-    recentLookups: createRecentLookupStore(stateStorage),
-    bookmarks: createBookmarkStore(stateStorage),
-    visits: createVisitStore(stateStorage),
-    preferences: createPreferenceStore(stateStorage),
-    entitlement: createEntitlementStore(stateStorage),
+    myMp: createMyMpStore(userStorage),
+    recentLookups: createRecentLookupStore(userStorage),
+    bookmarks: createBookmarkStore(userStorage),
+    visits: createVisitStore(userStorage),
+    preferences: createPreferenceStore(userStorage),
+    entitlement: createEntitlementStore(userStorage),
   };
   await Promise.all(Object.values(stores).map((store) => store.persist.rehydrate()));
   return stores;

@@ -2,10 +2,20 @@ import { createContext } from 'react';
 
 import { useRequiredContext } from '@/services/useRequiredContext';
 import type { Stores } from './stores';
+import type { UserStorage } from './userStorage';
 
-export const StoresContext = createContext<Stores | null>(null);
+export interface UserData {
+  stores: Stores;
+  userStorage: UserStorage;
+}
+
+export const UserDataContext = createContext<UserData | null>(null);
+
+export function useUserData(): UserData {
+  return useRequiredContext(UserDataContext, 'UserDataContext');
+}
 
 /** The base of the named store hooks. Screens call those. */
 export function useStores(): Stores {
-  return useRequiredContext(StoresContext, 'StoresContext');
+  return useUserData().stores;
 }

@@ -1,9 +1,11 @@
-import { useStores } from './storesContext';
+import { useUserData } from './storesContext';
 
+/** The returned function rejects unless no stored value can still hold a postcode. */
 export function useClearPostcodes(): () => Promise<void> {
-  const { myMp, recentLookups } = useStores();
-  return async () => {
-    myMp.getState().clearPostcode();
-    recentLookups.getState().removePostcodes();
+  const { stores, userStorage } = useUserData();
+  return () => {
+    stores.myMp.getState().clearPostcode();
+    stores.recentLookups.getState().removePostcodes();
+    return userStorage.purgeOldValues(['user/myMp', 'user/lookups']);
   };
 }

@@ -1,14 +1,10 @@
-import type { ActivityItem, ActivityType } from '@/model/activity/activity';
-import { mergeSources, type SourceData } from '@/model/activity/feed';
-import {
-  addCalendarDays,
-  type CalendarDate,
-  getEarlierDate,
-  getLaterDate,
-} from '@/model/dates/calendarDate';
+import { ACTIVITY_TYPES, type ActivityItem, type ActivityType } from '@/model/activity/activity';
+import { addCalendarDays, type CalendarDate } from '@/model/dates/calendarDate';
+import { includesDate, subtractRanges } from '@/model/dates/dateRange';
 import type { Member } from '@/model/member/member';
 import { isUnrecordedVote } from '@/model/member/service';
 import { getPlainText } from '@/model/text/markup';
+import type { FeedGap, FeedResult } from '@/queries/feed/selectFeed';
 import { findTopics, type Topic, type TopicSource } from './topics';
 
 export const SUMMARY_DAY_COUNT = 30;
@@ -33,18 +29,21 @@ export interface Summary {
 }
 
 function countType(
-  { type, coverage }: SourceData,
+  type: ActivityType,
+  gaps: FeedGap[],
   items: ActivityItem[],
   firstDate: CalendarDate,
   today: CalendarDate,
 ): TypeCount {
-  if (!coverage) return { type, coverage: 'none' };
-  const { nextDate } = coverage;
-  const startDate = nextDate ? getLaterDate(addCalendarDays(nextDate, 1), firstDate) : firstDate;
-  const endDate = getEarlierDate(coverage.endDate, today);
-  if (endDate < startDate) return { type, coverage: 'none' };
-
-  const count = items.filter((item) => item.type === type).length;
+  const [covered] = subtractRanges(
+    { startDate: firstDate, endDate: today },
+    gaps.filter((gap) => gap.type === type),
+  );
+  if (!covered) return { type, coverage: 'none' };
+  const { startDate, endDate } = covered;
+  const count = items.filter(
+    (item) => item.type === type && includesDate(covered, item.date),
+  ).length;
   return startDate === firstDate && endDate === today
     ? { type, coverage: 'complete', count }
     : { type, coverage: 'partial', count, startDate, endDate };
@@ -62,13 +61,17 @@ function getTopicSources(item: ActivityItem): TopicSource[] {
   return [{ title: item.title, text }];
 }
 
-export function createSummary(sources: SourceData[], member: Member, today: CalendarDate): Summary {
+export function createSummary(
+  feed: Pick<FeedResult, 'items' | 'gaps'>,
+  member: Member,
+  today: CalendarDate,
+): Summary {
   const cutoffDate = addCalendarDays(today, -SUMMARY_DAY_COUNT);
   const startDate = addCalendarDays(cutoffDate, 1);
-  const items = mergeSources(sources, cutoffDate).filter((item) => !isUnrecordedVote(item));
+  const items = feed.items.filter((item) => !isUnrecordedVote(item));
   return {
     startDate,
-    counts: sources.map((source) => countType(source, items, startDate, today)),
+    counts: ACTIVITY_TYPES.map((type) => countType(type, feed.gaps, items, startDate, today)),
     days: Array.from({ length: SUMMARY_DAY_COUNT }, (_, index) => {
       const date = addCalendarDays(startDate, index);
       return { date, count: items.filter((item) => item.date === date).length };

@@ -23,6 +23,7 @@ export const LIGHT_COLORS = {
   highlight: '#FDE68A',
   switchThumb: '#FFFFFF',
   switchTrack: '#8791A3',
+  scrim: '#0F172A80',
 };
 
 export type ColorToken = keyof typeof LIGHT_COLORS;
@@ -54,4 +55,5 @@ export const DARK_COLORS: Colors = {
   highlight: '#6B5410',
   switchThumb: '#FFFFFF',
   switchTrack: '#6B7482',
+  scrim: '#000000B3',
 };

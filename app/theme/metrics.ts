@@ -6,3 +6,4 @@ export const MIN_TOUCH_SIZE = 44;
 export const MAX_CONTENT_WIDTH = 640;
 export const PRESSED_OPACITY = 0.72;
 export const CARD_SHADOW = '0 1px 3px rgba(0, 0, 0, 0.06)';
+export const CARD_EDGE_WIDTH = 3;

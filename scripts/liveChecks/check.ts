@@ -11,6 +11,6 @@ export async function getItems<Type extends ActivityType>(
   member: Member,
   type: Type,
 ): Promise<Extract<ActivityItem, { type: Type }>[]> {
-  const { items } = await api.getActivityPage({ member, type, month: null });
+  const { items } = await api.getActivityPage({ member, type });
   return items.filter((item): item is Extract<ActivityItem, { type: Type }> => item.type === type);
 }

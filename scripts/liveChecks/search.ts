@@ -39,7 +39,7 @@ async function assertSearchFinds(
   expected: ActivityItem,
   searchText: string,
 ): Promise<void> {
-  const request: ActivityPageRequest = { member, type: expected.type, month: null };
+  const request: ActivityPageRequest = { member, type: expected.type };
   const matches = await api.getActivityPage({ ...request, searchText });
   assert.deepEqual(
     matches.items.find(({ id }) => id === expected.id),

@@ -41,7 +41,7 @@ async function makeUnrecordedRequests(): Promise<void> {
     api.searchSeats('ZZ1 1ZZ'),
     api.getLastSittingDate(),
     ...(['vote', 'speech', 'question'] as const).map((type) =>
-      api.getActivityPage({ member: MEMBER, type, month: null, searchText: 'ferries' }),
+      api.getActivityPage({ member: MEMBER, type, searchText: 'ferries' }),
     ),
   ]);
 }

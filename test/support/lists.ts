@@ -6,6 +6,8 @@ import { advanceTime, flushPendingWork } from './time';
 
 const CARD_LABEL = /^(Vote|Speech|Question|Bill), /;
 const SCROLL_STEP = 1400;
+/** FlashList reports a row as viewable after this delay. */
+export const MINIMUM_VIEW_TIME_MS = 250;
 
 function getList(): TestElement {
   const list = screen.getAllByTestId('list').at(-1);
@@ -26,7 +28,7 @@ export async function scrollTo(offset: number): Promise<void> {
       layoutMeasurement: { width: 400, height: 1500 },
     },
   });
-  await advanceTime(200);
+  await advanceTime(MINIMUM_VIEW_TIME_MS);
 }
 
 /** FlashList recycles its views, so only a cell's offset tells its position. */

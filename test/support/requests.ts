@@ -9,7 +9,7 @@ export const REQUESTS = {
   speeches: /Spoken\.json/,
   questions: /writtenquestions\/questions\?/,
   questionDetail: /writtenquestions\/questions\/\d+/,
-  bills: /Bills\?/,
+  bills: /Bills\?MemberId/,
   billStages: /Stages\?/,
   roles: /Biography/,
   interests: /Interests\b/,

@@ -1,23 +1,37 @@
 import type { ReactNode } from 'react';
 
 import { Note } from '@/components/primitives/Note';
-import { countDaysBetween, getUkDate } from '@/model/dates/calendarDate';
+import type { ActivityItem } from '@/model/activity/activity';
+import { type CalendarDate, countDaysBetween } from '@/model/dates/calendarDate';
 import { formatLongDate } from '@/model/dates/formatDate';
-import { useLastSittingDate } from '@/queries/useLastSittingDate';
+import type { ResourceState } from '@/queries/useResource';
 import { useToday } from '@/services/useToday';
 
 const MAX_USUAL_BREAK_DAYS = 7;
 
-export function RecessNote({ isFetchEnabled }: { isFetchEnabled: boolean }): ReactNode {
+interface Props {
+  lastSitting: ResourceState<CalendarDate>;
+  /** A vote or speech among these can show that the Commons has sat since. */
+  recentItems: ActivityItem[];
+}
+
+export function RecessNote({
+  lastSitting: { data: date, status, isStale },
+  recentItems,
+}: Props): ReactNode {
   const today = useToday();
-  const { data: lastSittingDate, fetchedAt } = useLastSittingDate({ isFetchEnabled });
-  if (!lastSittingDate || fetchedAt === null) return null;
+  if (
+    !date ||
+    isStale ||
+    status !== 'ready' ||
+    countDaysBetween(date, today) <= MAX_USUAL_BREAK_DAYS
+  )
+    return null;
+  if (
+    recentItems.some((item) => item.date > date && (item.type === 'vote' || item.type === 'speech'))
+  )
+    return null;
 
-  // The Commons may have sat since an old copy of the date was saved.
-  const checkedDate = getUkDate(fetchedAt);
-  if (countDaysBetween(checkedDate, today) > 1) return null;
-  if (countDaysBetween(lastSittingDate, checkedDate) <= MAX_USUAL_BREAK_DAYS) return null;
-
-  const text = `The Commons last sat on ${formatLongDate(lastSittingDate)}. There are no votes or speeches while it is not sitting.`;
+  const text = `The Commons last sat on ${formatLongDate(date)}. There are no votes or speeches while it is not sitting.`;
   return <Note icon="moon-outline" text={text} />;
 }

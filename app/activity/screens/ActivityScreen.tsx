@@ -1,26 +1,31 @@
 import { type ReactNode, useState } from 'react';
 
+import { MonthPicker } from '@/activity/components/MonthPicker';
+import { NewerMonths } from '@/activity/components/NewerMonths';
 import { RecessNote } from '@/activity/components/RecessNote';
-import { useRecentActivity } from '@/activity/hooks/useRecentActivity';
+import { RolesFailureCard } from '@/activity/components/RolesFailureCard';
+import { useNewMarks, useViewTimer } from '@/activity/hooks/useNewMarks';
+import { useScrollUpHandlers } from '@/activity/hooks/useScrollUpHandlers';
 import { ActivityCard } from '@/components/feed/ActivityCard';
 import { FeedFooter } from '@/components/feed/FeedFooter';
-import { createFeedListProps } from '@/components/feed/feedListProps';
-import { SavedSearchNote } from '@/components/feed/SavedSearchNote';
-import { SearchResultCount } from '@/components/feed/SearchResultCount';
-import { SourceFailures, SourceProgress } from '@/components/feed/SourceStatus';
+import { FeedFailureCard, FeedStatus } from '@/components/feed/FeedStatus';
+import { useFeedRows } from '@/components/feed/useFeedRows';
 import { ChipBar } from '@/components/primitives/ChipGroup';
 import { Note } from '@/components/primitives/Note';
 import { Stack } from '@/components/primitives/Stack';
-import { SubmittedSearchField } from '@/components/primitives/SubmittedSearchField';
 import { ProfileList } from '@/components/profile/ProfileList';
 import { useProfile } from '@/components/profile/useProfile';
+import { FREE_WINDOW_DAYS } from '@/model/access';
 import { ACTIVITY_TYPES, type ActivityType } from '@/model/activity/activity';
 import { TYPE_LABELS } from '@/model/activity/activityLabels';
-import { getOldestFetchTime } from '@/model/activity/feed';
-import { isNewSinceVisit } from '@/model/activity/visit';
-import { type FeedOptions, useActivityFeed } from '@/queries/feed/useActivityFeed';
-import { useSavedMatches } from '@/queries/feed/useSavedMatches';
+import type { CalendarMonth } from '@/model/dates/calendarDate';
+import { getLastDays } from '@/model/dates/dateRange';
+import { useFeed } from '@/queries/feed/useFeed';
+import { useFeedList } from '@/queries/feed/useFeedList';
+import { useLastSittingDate } from '@/queries/useLastSittingDate';
 import { useNonVotingNotes } from '@/queries/useNonVotingNotes';
+import { useToday } from '@/services/useToday';
+import { useAccess } from '@/store/useAccess';
 
 type Filter = ActivityType | 'all';
 
@@ -31,72 +36,89 @@ const FILTER_OPTIONS: { value: Filter; label: string }[] = [
 
 export function ActivityScreen(): ReactNode {
   const { member, hasFirstActivity } = useProfile();
+  const { isUnlocked } = useAccess();
   const [filter, setFilter] = useState<Filter>('all');
-  const [searchText, setSearchText] = useState<string>();
-  const { previousVisit, refreshActivity } = useRecentActivity(member, hasFirstActivity);
+  const [selectedMonth, setSelectedMonth] = useState<CalendarMonth | null>(null);
+  const [pickerMonth, setPickerMonth] = useState<CalendarMonth | null>(null);
+  const month = isUnlocked ? selectedMonth : null;
+
+  // The free window of every source is loaded under any chip, so that chips, the Summary and offline use need no request.
+  const recentFeed = useFeed(member, {
+    types: ACTIVITY_TYPES,
+    range: getLastDays(FREE_WINDOW_DAYS, useToday()),
+    fetchPolicy: hasFirstActivity ? 'missingPages' : 'newestPage',
+  });
+  const lastSitting = useLastSittingDate({
+    isFetchEnabled: hasFirstActivity && member.status === 'current',
+  });
+  const { newIds, recordView } = useNewMarks(member, recentFeed);
   const getNonVotingNote = useNonVotingNotes(member);
 
-  const options: FeedOptions = {
-    member,
-    types: filter === 'all' ? [...ACTIVITY_TYPES] : [filter],
-    searchText,
-    canFetchOlderPages: hasFirstActivity,
-  };
-  const feed = useActivityFeed(options);
-  const savedMatches = useSavedMatches(options);
+  const list = useFeedList(member, {
+    types: filter === 'all' ? ACTIVITY_TYPES : [filter],
+    month,
+    fetchPolicy: hasFirstActivity ? 'stalePages' : 'newestPage',
+  });
+  const { listProps, visibleItems, fetchedAt } = useFeedRows(list, {
+    isGrouped: true,
+    onChooseMonth: isUnlocked ? setPickerMonth : undefined,
+    renderItemRow: ({ item, group }, isOnScreen) => (
+      <ActivityCard
+        item={item}
+        member={member}
+        group={group}
+        isNew={newIds.has(item.id)}
+        isOnScreen={isOnScreen}
+        nonVotingNote={getNonVotingNote(item)}
+      />
+    ),
+  });
+  useViewTimer(visibleItems, recordView);
+  const { reset: resetScrollUp, ...scrollUpHandlers } = useScrollUpHandlers(list.loadNewer);
 
-  function selectFilter(nextFilter: Filter): void {
-    if (nextFilter !== filter) setSearchText(undefined);
-    setFilter(nextFilter);
-  }
-
-  function renderProgress(): ReactNode {
-    if (savedMatches) return <SavedSearchNote matchCount={savedMatches.items.length} />;
-    return searchText ? (
-      <SearchResultCount feed={feed} />
-    ) : (
-      <SourceProgress sources={feed.sources} />
-    );
+  function goToMonth(nextMonth: CalendarMonth | null): void {
+    resetScrollUp();
+    setSelectedMonth(nextMonth);
+    setPickerMonth(null);
   }
 
   return (
-    <ProfileList
-      {...createFeedListProps(savedMatches ?? feed, (item) => (
-        <ActivityCard
-          item={item}
+    <>
+      <ProfileList
+        {...listProps}
+        {...scrollUpHandlers}
+        filterKey={`${filter}/${month}`}
+        fetchedAt={fetchedAt}
+        onRefresh={() => Promise.all([list.refresh(), lastSitting.refetch()])}
+        toolbar={<ChipBar options={FILTER_OPTIONS} selectedValue={filter} onSelect={setFilter} />}
+        header={
+          <>
+            <Stack gap="sm">
+              <FeedStatus feed={list} range={list.range} fetchedAt={fetchedAt} />
+              {filter === 'question' && (
+                <Note text="These are written questions. Questions asked aloud are under Speeches." />
+              )}
+              {member.status === 'current' && !month && (
+                <RecessNote lastSitting={lastSitting} recentItems={recentFeed.items} />
+              )}
+            </Stack>
+            <FeedFailureCard feed={list} />
+            <RolesFailureCard member={member} items={list.items} />
+            {month && (
+              <NewerMonths onShowNewer={list.loadNewer} onShowLatest={() => goToMonth(null)} />
+            )}
+          </>
+        }
+        footer={<FeedFooter list={list} />}
+      />
+      {pickerMonth && (
+        <MonthPicker
           member={member}
-          isNew={isNewSinceVisit(item, previousVisit)}
-          nonVotingNote={getNonVotingNote(item)}
+          initialMonth={pickerMonth}
+          onSelect={goToMonth}
+          onClose={() => setPickerMonth(null)}
         />
-      ))}
-      fetchedAt={savedMatches?.fetchedAt ?? getOldestFetchTime(feed.sources)}
-      onRefresh={
-        searchText
-          ? () => Promise.all(feed.sources.map((source) => source.refresh()))
-          : refreshActivity
-      }
-      onEndReached={feed.loadOlderItems}
-      header={
-        <>
-          <Stack gap="sm">
-            <ChipBar options={FILTER_OPTIONS} selectedValue={filter} onSelect={selectFilter} />
-            {filter === 'vote' && (
-              <SubmittedSearchField
-                label="Find a vote by its title"
-                placeholder="Find a vote by its title"
-                onSearch={(text) => setSearchText(text ?? undefined)}
-              />
-            )}
-            {renderProgress()}
-            {filter === 'question' && (
-              <Note text="These are written questions. Questions asked aloud are under Speeches." />
-            )}
-            {member.status === 'current' && <RecessNote isFetchEnabled={hasFirstActivity} />}
-          </Stack>
-          <SourceFailures sources={feed.sources} page="newest" />
-        </>
-      }
-      footer={!savedMatches && <FeedFooter feed={feed} member={member} searchText={searchText} />}
-    />
+      )}
+    </>
   );
 }

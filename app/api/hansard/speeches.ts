@@ -29,10 +29,10 @@ export async function getSpeechPage(
   const searchTerm = request.searchText && getRequiredWords(request.searchText).join(' ');
   if (searchTerm === '') return createPage(range, [], null);
 
-  const list = createList(client, { memberId, endDate: range.anchorDate, searchTerm });
+  const list = createList(client, { memberId, endDate: range.endDate, searchTerm });
   const { rows, completeFrom } = await fetchRowsBackTo(
     list,
-    range.requiredDate,
+    range.startDate,
     (row) => row.SittingDate,
   );
   const ownRows = rows.filter((row) => row.MemberId === memberId && row.House === 'Commons');

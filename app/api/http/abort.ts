@@ -22,12 +22,3 @@ export function rejectOnAbort<Value>(
       .finally(() => signal.removeEventListener('abort', handleAbort));
   });
 }
-
-export async function waitForDelay(delayMs: number, signal?: AbortSignal): Promise<void> {
-  let timer: ReturnType<typeof setTimeout> | undefined;
-  try {
-    await rejectOnAbort(new Promise((resolve) => (timer = setTimeout(resolve, delayMs))), signal);
-  } finally {
-    clearTimeout(timer);
-  }
-}

@@ -1,8 +1,8 @@
 import * as v from 'valibot';
 
 import { RequestError } from '@/model/requestError';
-import { rejectOnAbort, throwIfAborted, waitForDelay } from './abort';
-import { createTaskQueue, type RunTask } from './taskQueue';
+import { rejectOnAbort, throwIfAborted } from './abort';
+import { createTaskQueue, type TaskQueue } from './taskQueue';
 
 const REQUEST_TIMEOUT_MS = 15_000;
 const RATE_LIMIT_RETRY_DELAYS_MS = [2_000, 4_000, 8_000];
@@ -37,26 +37,28 @@ interface TextResponse {
  * can echo the URL or the body, and both can hold a postcode.
  */
 export function createFetchJson(fetch: Fetch): FetchJson {
-  const queuesByHost = new Map<string, RunTask>();
-
-  function enqueue(request: JsonRequest<unknown>, signal?: AbortSignal): Promise<TextResponse> {
-    const runTask =
-      queuesByHost.get(request.host) ?? createTaskQueue(MAX_CONCURRENT_REQUESTS_PER_HOST);
-    queuesByHost.set(request.host, runTask);
-    return rejectOnAbort(
-      runTask(() => fetchWithTimeout(fetch, request, signal)),
-      signal,
-    );
-  }
+  const queuesByHost = new Map<string, TaskQueue>();
 
   return async (request, signal) => {
-    let response = await enqueue(request, signal);
-    for (const delayMs of RATE_LIMIT_RETRY_DELAYS_MS) {
-      if (response.status !== 429) break;
-      await waitForDelay(delayMs, signal);
-      response = await enqueue(request, signal);
+    const queue =
+      queuesByHost.get(request.host) ?? createTaskQueue(MAX_CONCURRENT_REQUESTS_PER_HOST);
+    queuesByHost.set(request.host, queue);
+
+    function sendRequest(retryDelayMs: number | undefined): Promise<TextResponse> {
+      const response = queue.runTask(async () => {
+        const textResponse = await fetchWithTimeout(fetch, request, signal);
+        // A rate limit applies to the whole host, so every request to it waits for the retry.
+        if (textResponse.status === 429 && retryDelayMs) queue.pauseFor(retryDelayMs);
+        return textResponse;
+      });
+      return rejectOnAbort(response, signal);
     }
-    return parseResponse(request, response);
+
+    for (let retryCount = 0; ; retryCount += 1) {
+      const retryDelayMs = RATE_LIMIT_RETRY_DELAYS_MS[retryCount];
+      const response = await sendRequest(retryDelayMs);
+      if (response.status !== 429 || !retryDelayMs) return parseResponse(request, response);
+    }
   };
 }
 

@@ -10,10 +10,12 @@ import type { ActivityPage } from '@/model/activity/activity';
 import {
   addCalendarDays,
   type CalendarDate,
+  getEarlierDate,
   getLaterDate,
   getMonth,
   getMonthStart,
 } from '@/model/dates/calendarDate';
+import type { DateRange } from '@/model/dates/dateRange';
 import { collapseWhitespace } from '@/model/text/whitespace';
 import { type Question, questionSchema, toQuestionItem } from './questionItem';
 
@@ -38,14 +40,13 @@ export async function getQuestionPage(
   request: ActivityPageRequest,
 ): Promise<ActivityPage> {
   const range = getPageRange(request);
-  const { anchorDate } = range;
-  if (anchorDate < COVERAGE_START_DATE) return createPage(range, [], null);
+  if (range.endDate < COVERAGE_START_DATE) return createPage(range, [], null);
 
   const getWindow: GetWindow = (startDate, endDate) =>
     createList(client, request, startDate, endDate);
-  const { rows, completeFrom } = await (range.isMonthAligned
-    ? fetchOlderQuestions(getWindow, anchorDate)
-    : fetchNewestQuestions(getWindow, anchorDate));
+  const { rows, completeFrom } = await (request.range
+    ? fetchOlderQuestions(getWindow, range)
+    : fetchNewestQuestions(getWindow, range.endDate));
 
   const ownRows = rows.filter(
     (row) => row.askingMemberId === request.member.id && row.house === 'Commons',
@@ -64,10 +65,11 @@ function fetchNewestQuestions(
 
 async function fetchOlderQuestions(
   getWindow: GetWindow,
-  endDate: CalendarDate,
+  { startDate, endDate }: DateRange,
 ): Promise<DatedRows<Question>> {
   let monthCount = FIRST_WINDOW_MONTH_COUNT;
-  let window = await fetchWindow(getWindow, getWindowStart(endDate, monthCount), endDate);
+  const firstStartDate = getEarlierDate(startDate, getWindowStart(endDate, monthCount));
+  let window = await fetchWindow(getWindow, firstStartDate, endDate);
   if (window.rows.length > 0 || window.completeFrom === null) return window;
 
   // One request shows whether the rest of the history is empty or fits in a single response.

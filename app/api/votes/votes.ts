@@ -37,7 +37,7 @@ export async function getVotePage(
   const titleParts = splitAtApostrophes(request.searchText ?? '');
   const query = {
     // The source may read endDate as midnight, which would exclude that day's divisions.
-    endDate: addCalendarDays(range.anchorDate, 1),
+    endDate: addCalendarDays(range.endDate, 1),
     searchTerm: sortDescending(titleParts, (part) => [part.length])[0],
   };
   const divisionList = createList(client, 'search', query, divisionListSchema);
@@ -48,14 +48,12 @@ export async function getVotePage(
     createRecordListSchema(memberId),
   );
   const [divisions, records] = await Promise.all([
-    fetchRowsBackTo(divisionList, range.requiredDate, getDivisionDate),
-    fetchRowsBackTo(recordList, range.requiredDate, (row) =>
-      getDivisionDate(row.PublishedDivision),
-    ),
+    fetchRowsBackTo(divisionList, range.startDate, getDivisionDate),
+    fetchRowsBackTo(recordList, range.startDate, (row) => getDivisionDate(row.PublishedDivision)),
   ]);
 
-  const items = joinVotes(memberId, divisions.rows, records.rows).filter(
-    (item) => item.date <= range.anchorDate && includesTitleParts(item.title, titleParts),
+  const items = joinVotes(memberId, divisions.rows, records.rows).filter((item) =>
+    includesTitleParts(item.title, titleParts),
   );
   const completeFrom = getLaterDate(divisions.completeFrom ?? '', records.completeFrom ?? '');
   return createPage(range, items, completeFrom || null);

@@ -5,6 +5,13 @@ import type { ActivityType } from '@/model/activity/activity';
 import { TYPE_LABELS } from '@/model/activity/activityLabels';
 import { ACTIVITY_STYLES } from './activityStyles';
 
-export function TypeBadge({ type }: { type: ActivityType }): ReactNode {
-  return <Badge label={TYPE_LABELS[type].singular} {...ACTIVITY_STYLES[type]} />;
+/** "Vote", or "3 votes" with a `count`. */
+export function TypeBadge({ type, count }: { type: ActivityType; count?: number }): ReactNode {
+  const { singular, plural } = TYPE_LABELS[type];
+  return (
+    <Badge
+      label={count ? `${count} ${plural.toLowerCase()}` : singular}
+      {...ACTIVITY_STYLES[type]}
+    />
+  );
 }

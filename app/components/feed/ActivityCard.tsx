@@ -1,5 +1,6 @@
 import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { shallow } from 'zustand/shallow';
 
 import { StatusLabel } from '@/components/activity/StatusLabel';
 import { TallyBar } from '@/components/activity/TallyBar';
@@ -7,25 +8,25 @@ import { AppText } from '@/components/primitives/AppText';
 import { Badge } from '@/components/primitives/Badge';
 import { Row } from '@/components/primitives/Stack';
 import type { ActivityItem } from '@/model/activity/activity';
-import {
-  describeBillStage,
-  getItemSentences,
-  getVoteNote,
-  MEMBER_VOTE_LABELS,
-} from '@/model/activity/activityLabels';
+import { getItemSentences, getVoteNote, MEMBER_VOTE_LABELS } from '@/model/activity/activityLabels';
+import { describeBillStage } from '@/model/activity/billStage';
+import { splitDivisionTitle } from '@/model/activity/billTitle';
 import type { VoteItem } from '@/model/activity/vote';
 import type { Member } from '@/model/member/member';
+import type { CardGroup } from './feedRows';
 import { ItemCard } from './ItemCard';
 
 const EXCERPT_LINE_COUNT = 4;
 
-function VoteSummary({ item }: { item: VoteItem }): ReactNode {
+function VoteSummary({ item, isGrouped }: { item: VoteItem; isGrouped: boolean }): ReactNode {
   const note = getVoteNote(item);
+  const stage = isGrouped && splitDivisionTitle(item.title)?.remainder;
   return (
     <>
+      {!!stage && <AppText variant="strong">{stage}</AppText>}
       {note && <AppText variant="secondary">{note.summary}</AppText>}
       {item.description && <AppText variant="secondary">{item.description}</AppText>}
-      <TallyBar ayeCount={item.ayeCount} noCount={item.noCount} />
+      {!isGrouped && <TallyBar ayeCount={item.ayeCount} noCount={item.noCount} />}
       <Row canWrap>
         <Badge label={MEMBER_VOTE_LABELS[item.memberVote]} />
         <StatusLabel status={item.outcome} />
@@ -38,43 +39,62 @@ function VoteSummary({ item }: { item: VoteItem }): ReactNode {
   );
 }
 
-function ItemSummary({ item }: { item: ActivityItem }): ReactNode {
-  if (item.type === 'vote') return <VoteSummary item={item} />;
-  if (item.type === 'bill') {
-    return (
-      <>
-        <AppText variant="secondary">{describeBillStage(item)}</AppText>
-        <StatusLabel status={item.status} />
-      </>
-    );
+function ItemSummary({ item, isGrouped }: { item: ActivityItem; isGrouped: boolean }): ReactNode {
+  switch (item.type) {
+    case 'vote':
+      return <VoteSummary item={item} isGrouped={isGrouped} />;
+    case 'bill':
+      return (
+        <>
+          <AppText variant="secondary">{describeBillStage(item)}</AppText>
+          <StatusLabel status={item.status} />
+        </>
+      );
+    case 'speech':
+    case 'question':
+      return (
+        <>
+          <AppText variant="quote" numberOfLines={EXCERPT_LINE_COUNT}>
+            {item.excerpt}
+          </AppText>
+          {item.type === 'question' && <StatusLabel status={item.state} />}
+        </>
+      );
   }
-  return (
-    <>
-      <AppText variant="quote" numberOfLines={EXCERPT_LINE_COUNT}>
-        {item.excerpt}
-      </AppText>
-      {item.type === 'question' && <StatusLabel status={item.state} />}
-    </>
-  );
 }
 
 interface Props {
   item: ActivityItem;
   member: Member;
-  isNew: boolean;
   nonVotingNote: string | null;
+  group?: CardGroup | null;
+  title?: ReactNode;
+  isNew?: boolean;
+  searchText?: string;
+  /** Lets a vote request its subject. */
+  isOnScreen?: boolean;
 }
 
 // Memoised because the list calls its renderer again for every mounted row when a page arrives.
-export const ActivityCard = memo(function ActivityCard(props: Props): ReactNode {
-  const { item, member, isNew, nonVotingNote } = props;
-  const sentences = [...getItemSentences(item), nonVotingNote];
+export const ActivityCard = memo(function ActivityCard({
+  nonVotingNote,
+  isOnScreen: _isOnScreen,
+  ...cardProps
+}: Props): ReactNode {
+  const { item, group } = cardProps;
   return (
-    <ItemCard item={item} member={member} isNew={isNew} sentences={sentences}>
-      <ItemSummary item={item} />
+    <ItemCard {...cardProps} sentences={[...getItemSentences(item), nonVotingNote]}>
+      <ItemSummary item={item} isGrouped={!!group} />
       {nonVotingNote && <AppText variant="secondary">{nonVotingNote}</AppText>}
     </ItemCard>
   );
-});
+}, arePropsEqual);
+
+function arePropsEqual(
+  { group, ...props }: Props,
+  { group: nextGroup, ...nextProps }: Props,
+): boolean {
+  return shallow(props, nextProps) && shallow(group, nextGroup);
+}
 
 const styles = StyleSheet.create({ counts: { marginLeft: 'auto' } });

@@ -6,101 +6,97 @@ import { MessageCard, OfflineCard } from '@/components/states/MessageCard';
 import { Skeleton } from '@/components/states/Skeleton';
 import { UnlockBanner } from '@/components/states/UnlockBanner';
 import { FREE_WINDOW_DAYS } from '@/model/access';
-import { getSourceLimitNotes } from '@/model/activity/sourceLimits';
-import type { Member } from '@/model/member/member';
+import { getSourceLimitNotes, hasSourceLimit } from '@/model/activity/sourceLimits';
 import { getKnownPeriods } from '@/model/member/service';
 import { CONNECT_TO_LOOK_UP, NOTHING_RECORDED } from '@/model/text/messages';
-import type { Feed } from '@/queries/feed/useActivityFeed';
+import type { FeedList } from '@/queries/feed/useFeedList';
 import { useServicePeriods } from '@/queries/useServicePeriods';
+import { useToday } from '@/services/useToday';
 import { useAccess } from '@/store/useAccess';
+import { formatTypeNames } from './formatTypeNames';
 import { FullRecordLinks } from './FullRecordLinks';
-import { formatSourceNames, SourceFailures } from './SourceStatus';
 
 const FREE_WINDOW = `the last ${FREE_WINDOW_DAYS} days`;
 
 interface Props {
-  feed: Feed;
-  member: Member;
-  searchText: string | undefined;
+  list: FeedList;
 }
 
-function EmptyMessage({ feed: { sources, hasOlderItems }, searchText }: Props): ReactNode {
-  const names = formatSourceNames(sources, 'or');
-  const period = hasOlderItems ? ` in ${FREE_WINDOW}` : '';
-  if (searchText !== undefined) {
+/** Says why a list stops: it is loading, offline, at the end of the free window or at the end of the record. */
+export function FeedFooter({ list }: Props): ReactNode {
+  const { items, gaps, sources, range, older } = list;
+  const { isUnlocked } = useAccess();
+
+  const loadingGaps = gaps.filter(
+    (gap) => gap.status === 'loading' && (items.length === 0 || gap.startDate <= range.startDate),
+  );
+  if (loadingGaps.length > 0)
     return (
-      <MessageCard
-        icon="search-outline"
-        title={`No ${names} match “${searchText}”${period}.`}
-        detail="Check the spelling, or try fewer words."
+      <Skeleton
+        label={`Loading ${formatTypeNames(loadingGaps)}`}
+        cardCount={items.length === 0 ? 3 : 1}
       />
     );
+  if (list.canLoadOlder)
+    return <Button variant="tinted" label="Load older" onPress={list.loadOlder} />;
+
+  if (items.length === 0 && gaps.some(({ status }) => status === 'offline')) {
+    const hasSavedPage = sources.some(({ checkedAt }) => checkedAt !== null);
+    const title = hasSavedPage
+      ? `Connect to the internet to load ${formatTypeNames(gaps)}.`
+      : CONNECT_TO_LOOK_UP;
+    return <OfflineCard title={title} onRetry={list.retry} />;
   }
-  return hasOlderItems ? (
-    <MessageCard icon="calendar-outline" title={`No ${names}${period}.`} />
-  ) : (
-    <MessageCard icon="file-tray-outline" title={NOTHING_RECORDED} />
-  );
+  const isComplete = gaps.length === 0;
+  if (older.itemDate === null && older.gapDate === null)
+    return isComplete && <RecordEnd list={list} />;
+  return !isUnlocked && (isComplete || items.length > 0) && <FreeWindowEnd list={list} />;
 }
 
-/** Says why a fully loaded list stops: at the end of the free window, or of the record. */
-function FeedEnd(props: Props): ReactNode {
-  const { feed, member, searchText } = props;
-  const history = useServicePeriods(member.id, { isFetchEnabled: false }).data;
-  const types = feed.sources.map(({ type }) => type);
-  const isEmpty = feed.items.length === 0;
-  const isComplete = feed.sources.every(({ status }) => status === 'ready');
-  const limitNotes = getSourceLimitNotes(types, getKnownPeriods(member, history));
-  const subject = searchText === undefined ? 'The free version shows' : 'This search covers';
-
+function FreeWindowEnd({ list: { member, items, sources, older, options } }: Props): ReactNode {
   return (
     <>
-      {isEmpty && isComplete && <EmptyMessage {...props} />}
-      {!isEmpty && feed.hasOlderItems && (
-        <Note icon="calendar-outline" text={`${subject} ${FREE_WINDOW}.`} />
+      {items.length === 0 ? (
+        <MessageCard
+          icon="calendar-outline"
+          title={`No ${formatTypeNames(sources, 'or')} in ${FREE_WINDOW}.`}
+        />
+      ) : (
+        <Note icon="calendar-outline" text={`The free version shows ${FREE_WINDOW}.`} />
       )}
-      {!isEmpty && isComplete && !feed.hasOlderItems && (
-        <Note icon="checkmark-circle-outline" text="That is everything in Parliament’s data." />
-      )}
-      {!feed.hasOlderItems && limitNotes.map((note) => <Note key={note} text={note} />)}
-      {(isEmpty || feed.hasOlderItems) && <FullRecordLinks memberId={member.id} types={types} />}
-      {feed.hasOlderItems && <UnlockBanner title="See older activity here" />}
+      <FullRecordLinks memberId={member.id} types={options.types} />
+      {older.itemDate !== null && <UnlockBanner title="See older activity here" />}
     </>
   );
 }
 
-function FeedContinuation(props: Props): ReactNode {
-  const { items, sources, hasOlderItems, loadOlderItems } = props.feed;
-  const { isUnlocked } = useAccess();
+function RecordEnd({
+  list: {
+    member,
+    items,
+    range,
+    options: { types },
+  },
+}: Props): ReactNode {
+  const isWholeRecord = range.endDate >= useToday();
+  const history = useServicePeriods(member.id, { isFetchEnabled: hasSourceLimit(types) }).data;
+  const limitNotes = getSourceLimitNotes(types, getKnownPeriods(member, history));
+  const isEmpty = isWholeRecord && items.length === 0;
+  const endText = isWholeRecord
+    ? 'That is everything in Parliament’s data.'
+    : 'Parliament’s data has nothing older.';
 
-  const loadingSources = sources.filter(({ status }) => status === 'loading');
-  if (loadingSources.length > 0) {
-    const label = `Loading ${formatSourceNames(loadingSources)}`;
-    return <Skeleton label={label} cardCount={items.length === 0 ? 3 : 1} />;
-  }
-  if (sources.some(({ status }) => status === 'offline')) {
-    if (items.length === 0)
-      return (
-        <OfflineCard
-          title={CONNECT_TO_LOOK_UP}
-          onRetry={() => sources.forEach((source) => source.retry())}
-        />
-      );
-    return (
-      <Note icon="cloud-offline-outline" text="The rest will load when you are back online." />
-    );
-  }
-  if (sources.some(({ failure }) => failure?.page === 'older')) return null;
-  if (loadOlderItems)
-    return <Button variant="tinted" label="Load older" onPress={loadOlderItems} />;
-  return isUnlocked && hasOlderItems ? null : <FeedEnd {...props} />;
-}
-
-export function FeedFooter(props: Props): ReactNode {
   return (
     <>
-      <SourceFailures sources={props.feed.sources} page="older" />
-      <FeedContinuation {...props} />
+      {isEmpty ? (
+        <MessageCard icon="file-tray-outline" title={NOTHING_RECORDED} />
+      ) : (
+        <Note icon="checkmark-circle-outline" text={endText} />
+      )}
+      {limitNotes.map((note) => (
+        <Note key={note} text={note} />
+      ))}
+      {isEmpty && <FullRecordLinks memberId={member.id} types={types} />}
     </>
   );
 }

@@ -9,7 +9,7 @@ import { openWebPage } from '@/services/deviceActions';
 
 interface Props {
   memberId: number;
-  types: ActivityType[];
+  types: readonly ActivityType[];
 }
 
 export function FullRecordLinks({ memberId, types }: Props): ReactNode {

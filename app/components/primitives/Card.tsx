@@ -1,7 +1,7 @@
 import { Children, Fragment, type PropsWithChildren, type ReactNode } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
-import { CARD_SHADOW, RADIUS, SPACING } from '@/theme/metrics';
+import { CARD_EDGE_WIDTH, CARD_SHADOW, RADIUS, SPACING } from '@/theme/metrics';
 import { createStyleHook } from '@/theme/theme';
 import { Touchable } from './Touchable';
 
@@ -60,8 +60,6 @@ export function Divider(): ReactNode {
   return <View style={useStyles().divider} />;
 }
 
-const EDGE_WIDTH = 3;
-
 const useStyles = createStyleHook((colors) =>
   StyleSheet.create({
     card: {
@@ -70,7 +68,7 @@ const useStyles = createStyleHook((colors) =>
       backgroundColor: colors.surface,
       boxShadow: CARD_SHADOW,
     },
-    edge: { borderLeftWidth: EDGE_WIDTH, paddingLeft: SPACING.card - EDGE_WIDTH },
+    edge: { borderLeftWidth: CARD_EDGE_WIDTH, paddingLeft: SPACING.card - CARD_EDGE_WIDTH },
     list: { gap: 0, paddingVertical: SPACING.xs },
     divider: { height: 1, backgroundColor: colors.divider },
   }),

@@ -17,3 +17,15 @@ export interface ActivityPage {
   startDate: CalendarDate | null;
   endDate: CalendarDate;
 }
+
+/** Builds a table with one value for each type. A type that is missing here fails the type check. */
+export function mapActivityTypes<Value>(
+  getValue: (type: ActivityType) => Value,
+): Record<ActivityType, Value> {
+  return {
+    vote: getValue('vote'),
+    speech: getValue('speech'),
+    question: getValue('question'),
+    bill: getValue('bill'),
+  };
+}

@@ -14,11 +14,18 @@ const SOURCE_LIMITS: Partial<Record<ActivityType, { startDate: CalendarDate; not
 };
 
 /** Returns a note for each source that starts later than the member's service. */
-export function getSourceLimitNotes(types: ActivityType[], periods: ServicePeriod[]): string[] {
+export function getSourceLimitNotes(
+  types: readonly ActivityType[],
+  periods: ServicePeriod[],
+): string[] {
   return types.flatMap((type) => {
     const limit = SOURCE_LIMITS[type];
     return limit && periods.some(({ startDate }) => startDate < limit.startDate)
       ? [limit.note]
       : [];
   });
+}
+
+export function hasSourceLimit(types: readonly ActivityType[]): boolean {
+  return types.some((type) => type in SOURCE_LIMITS);
 }

@@ -62,3 +62,11 @@ export function getEarlierDate(first: CalendarDate, second: CalendarDate): Calen
 export function getLaterDate(first: CalendarDate, second: CalendarDate): CalendarDate {
   return first > second ? first : second;
 }
+
+/** A comparator for `sort`, which keeps the order of equal dates. */
+export function compareNewestFirst(
+  first: { date: CalendarDate },
+  second: { date: CalendarDate },
+): number {
+  return Number(first.date < second.date) - Number(first.date > second.date);
+}

@@ -30,6 +30,9 @@ export const formatDayAndMonth = createDateFormatter('d MMMM');
 /** "January 2027" */
 export const formatMonth = createDateFormatter('MMMM yyyy');
 
+/** "Jan" */
+export const formatMonthName = createDateFormatter('MMM');
+
 /** "7 January 2027 at 14:05", in UK time. */
 export function formatTimestamp(timestamp: number): string {
   return `${formatLongDate(getUkDate(timestamp))} at ${ukTimeFormat.format(timestamp)}`;

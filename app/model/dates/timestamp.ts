@@ -1,5 +1,5 @@
 /** Covers the small backward steps of a clock that is synchronised with the network. */
-const CLOCK_TOLERANCE_MS = 60_000;
+export const CLOCK_TOLERANCE_MS = 60_000;
 
 /** True for a timestamp taken while the device's clock was ahead. Its real time is unknown. */
 export function isFutureTime(timestamp: number, now: number): boolean {

@@ -24,3 +24,7 @@ export function formatByteCount(byteCount: number): string {
   if (byteCount < 1_000_000) return `${Math.ceil(byteCount / 1000)} KB`;
   return `${(byteCount / 1_000_000).toFixed(1)} MB`;
 }
+
+export function capitalize(text: string): string {
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}

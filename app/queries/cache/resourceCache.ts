@@ -1,44 +1,62 @@
+import { sortDescending } from '@/api/collections';
+import { parseJson } from '@/model/text/parseJson';
 import type { KeyValueStorage } from '@/services/keyValueStorage';
-import { type CacheEntry, parseCacheEntry, parseJson } from './cacheEntry';
+import { type CacheEntry, countParts, parseEntries, serializeEntry } from './cacheEntry';
+import { migrateVersion1Entry } from './migrateVersion1';
 
-// AsyncStorage on Android holds 6 MB in total and fails to read a row of about 2 MB.
-export const MAX_CACHE_BYTES = 3_900_000;
-export const MAX_ROW_BYTES = 1_000_000;
+/** In characters of JSON, nearly all of which take one byte. Android's database is set to 20 MB. */
+const MAX_CACHE_SIZE = 8_000_000;
 
 const CACHE_PREFIX = 'cache/';
-// Increment the version when a cached type changes. Rows of other versions are deleted at launch.
-const ENTRY_PREFIX = `${CACHE_PREFIX}v1/`;
+const ENTRY_PREFIX = `${CACHE_PREFIX}v2/`;
+const VERSION_1_PREFIX = `${CACHE_PREFIX}v1/`;
 const USAGE_ORDER_KEY = `${CACHE_PREFIX}usageOrder`;
-
-interface SizedEntry extends CacheEntry {
-  byteCount: number;
-}
-
-function countBytes(text: string): number {
-  return new TextEncoder().encode(text).length;
-}
 
 // Saved data is a copy of the record, so a storage failure costs a refetch and nothing more.
 function ignoreStorageError(): void {}
 
-/** One `CacheEntry` row per resource, mirrored in memory so that reads are synchronous. */
+function getStorageKeys(entry: CacheEntry): string[] {
+  return Array.from(
+    { length: countParts(entry) },
+    (_, index) => `${ENTRY_PREFIX}${entry.key}#${index}`,
+  );
+}
+
+/** Stores a `CacheEntry` for each resource or page, mirrored in memory so that reads are synchronous. */
 export class ResourceCache {
   /** Least recently used first. */
-  private readonly entries = new Map<string, SizedEntry>();
-  private isUsageOrderSaveQueued = false;
+  private readonly entries = new Map<string, CacheEntry>();
 
-  /** Entries for which `isEvictedLast` holds outlive all others. */
+  /** `createRanker` returns the function that gives a key's eviction rank. The lowest rank goes first. */
   constructor(
     private readonly storage: KeyValueStorage,
-    private readonly isEvictedLast: (key: string) => boolean,
+    private readonly createRanker: () => (key: string) => number,
   ) {}
 
+  /** Deletes only rows that it has read, so a failed read loses nothing. */
   async load(): Promise<void> {
-    try {
-      await this.loadEntries();
-    } catch {
-      await this.clear().catch(ignoreStorageError);
-    }
+    const rows = await this.readRows().catch(() => new Map<string, string>());
+    const parseRows = (prefix: string): CacheEntry[] =>
+      parseEntries([...rows].filter(([key]) => key.startsWith(prefix)).map(([, row]) => row));
+
+    for (const entry of parseRows(ENTRY_PREFIX)) this.entries.set(entry.key, entry);
+    const migratedEntries = parseRows(VERSION_1_PREFIX)
+      .flatMap(migrateVersion1Entry)
+      .filter(({ key }) => !this.entries.has(key));
+    for (const entry of migratedEntries) this.entries.set(entry.key, entry);
+    rows
+      .get(USAGE_ORDER_KEY)
+      ?.split('\n')
+      .forEach((key) => this.markUsed(key));
+
+    const usedKeys = new Set([
+      USAGE_ORDER_KEY,
+      ...[...this.entries.values()].flatMap(getStorageKeys),
+    ]);
+    const unusedKeys = [...rows.keys()].filter((key) => !usedKeys.has(key));
+    Promise.all(migratedEntries.map((entry) => this.storeEntry(entry)))
+      .then(() => this.removeRows(unusedKeys))
+      .catch(ignoreStorageError);
   }
 
   /** Returns undefined for a missing or corrupt entry. */
@@ -53,27 +71,38 @@ export class ResourceCache {
     return this.entries.get(key)?.fetchedAt;
   }
 
-  write(entry: CacheEntry): void {
-    const row = JSON.stringify(entry);
-    const byteCount = countBytes(row);
-    if (byteCount > MAX_ROW_BYTES) {
-      this.remove([entry.key]);
-      return;
-    }
-    this.entries.delete(entry.key);
-    this.evictBytes(this.getByteCount() + byteCount - MAX_CACHE_BYTES);
-    this.entries.set(entry.key, { ...entry, byteCount });
-    this.storage.setItem(ENTRY_PREFIX + entry.key, row).catch(ignoreStorageError);
-    this.queueUsageOrderSave();
+  getKeys(prefix: string): string[] {
+    return [...this.entries.keys()].filter((key) => key.startsWith(prefix));
   }
 
   getByteCount(): number {
-    return [...this.entries.values()].reduce((total, { byteCount }) => total + byteCount, 0);
+    return [...this.entries.values()].reduce((total, { json }) => total + json.length, 0);
+  }
+
+  write(entry: CacheEntry): void {
+    const replaced = this.entries.get(entry.key);
+    if (replaced) this.removeRows(getStorageKeys(replaced).slice(countParts(entry)));
+    this.entries.delete(entry.key);
+    this.entries.set(entry.key, entry);
+    this.evictExcess();
+    if (this.entries.has(entry.key)) this.storeEntry(entry).catch(ignoreStorageError);
+  }
+
+  remove(keys: string[]): void {
+    this.removeRows(keys.flatMap((key) => this.entries.get(key) ?? []).flatMap(getStorageKeys));
+    for (const key of keys) this.entries.delete(key);
   }
 
   async clear(): Promise<void> {
     this.entries.clear();
-    await this.storage.multiRemove(await this.getStorageKeys());
+    await this.storage.multiRemove(await this.listRowKeys());
+  }
+
+  /** Called when the app leaves the foreground, so that a read never writes. */
+  saveUsageOrder(): void {
+    this.storage
+      .setItem(USAGE_ORDER_KEY, [...this.entries.keys()].join('\n'))
+      .catch(ignoreStorageError);
   }
 
   private markUsed(key: string): void {
@@ -81,64 +110,51 @@ export class ResourceCache {
     if (!entry) return;
     this.entries.delete(key);
     this.entries.set(key, entry);
-    this.queueUsageOrderSave();
   }
 
-  private async getStorageKeys(): Promise<string[]> {
+  private evictExcess(): void {
+    let excessSize = this.getByteCount() - MAX_CACHE_SIZE;
+    if (excessSize <= 0) return;
+    const getRank = this.createRanker();
+    for (const { key, json } of sortDescending([...this.entries.values()], (entry) => [
+      -getRank(entry.key),
+    ])) {
+      if (excessSize <= 0) break;
+      this.remove([key]);
+      excessSize -= json.length;
+    }
+  }
+
+  private async listRowKeys(): Promise<string[]> {
     const keys = await this.storage.getAllKeys();
     return keys.filter((key) => key.startsWith(CACHE_PREFIX));
   }
 
-  private async loadEntries(): Promise<void> {
-    const storageKeys = await this.getStorageKeys();
-    if (storageKeys.length === 0) return;
-    const rows = new Map(await this.storage.multiGet(storageKeys));
-    const usageOrder = rows.get(USAGE_ORDER_KEY)?.split('\n') ?? [];
-    rows.delete(USAGE_ORDER_KEY);
-
-    const invalidKeys: string[] = [];
-    for (const [storageKey, row] of rows) {
-      const entry = row ? parseCacheEntry(row) : null;
-      if (row && entry && storageKey === ENTRY_PREFIX + entry.key) {
-        this.entries.set(entry.key, { ...entry, byteCount: countBytes(row) });
-      } else {
-        invalidKeys.push(storageKey);
-      }
-    }
-    usageOrder.forEach((key) => this.markUsed(key));
-    if (invalidKeys.length > 0) await this.storage.multiRemove(invalidKeys);
+  private async readRows(): Promise<Map<string, string>> {
+    const keys = await this.listRowKeys();
+    if (keys.length === 0) return new Map();
+    // One unreadable row fails a whole multiGet.
+    const rows = await this.storage
+      .multiGet(keys)
+      .catch(() =>
+        Promise.all(
+          keys.map(
+            async (key) => [key, await this.storage.getItem(key).catch(() => null)] as const,
+          ),
+        ),
+      );
+    return new Map(rows.flatMap(([key, row]) => (row === null ? [] : [[key, row] as const])));
   }
 
-  private evictBytes(excessBytes: number): void {
-    if (excessBytes <= 0) return;
-    const entries = [...this.entries.values()];
-    const candidates = [
-      ...entries.filter(({ key }) => !this.isEvictedLast(key)),
-      ...entries.filter(({ key }) => this.isEvictedLast(key)),
-    ];
-    const evictedKeys: string[] = [];
-    let freedBytes = 0;
-    for (const { key, byteCount } of candidates) {
-      if (freedBytes >= excessBytes) break;
-      evictedKeys.push(key);
-      freedBytes += byteCount;
-    }
-    this.remove(evictedKeys);
+  private async storeEntry(entry: CacheEntry): Promise<void> {
+    const rows = serializeEntry(entry);
+    await Promise.all(
+      getStorageKeys(entry).map((key, index) => this.storage.setItem(key, rows[index] ?? '')),
+    );
   }
 
-  private remove(keys: string[]): void {
-    keys.forEach((key) => this.entries.delete(key));
-    this.storage.multiRemove(keys.map((key) => ENTRY_PREFIX + key)).catch(ignoreStorageError);
-  }
-
-  private queueUsageOrderSave(): void {
-    if (this.isUsageOrderSaveQueued) return;
-    this.isUsageOrderSaveQueued = true;
-    Promise.resolve()
-      .then(() => {
-        this.isUsageOrderSaveQueued = false;
-        return this.storage.setItem(USAGE_ORDER_KEY, [...this.entries.keys()].join('\n'));
-      })
-      .catch(ignoreStorageError);
+  private removeRows(storageKeys: string[]): void {
+    // AsyncStorage rejects an empty list of keys.
+    if (storageKeys.length > 0) this.storage.multiRemove(storageKeys).catch(ignoreStorageError);
   }
 }

@@ -1,26 +1,23 @@
-import { useQueries } from '@tanstack/react-query';
+import { useStore } from 'zustand';
 
 import { FREE_WINDOW_DAYS } from '@/model/access';
-import { ACTIVITY_TYPES } from '@/model/activity/activity';
-import { addCalendarDays } from '@/model/dates/calendarDate';
+import { ACTIVITY_TYPES, type ActivityType } from '@/model/activity/activity';
+import { getLastDays } from '@/model/dates/dateRange';
 import type { Member } from '@/model/member/member';
 import { useQueryRuntime } from '@/queries/queryRuntime';
-import { createResourceQuery } from '@/queries/resource';
-import { useToday } from '@/services/useToday';
-import { defineActivityPage } from './activityPage';
+import { type FeedState, isPageRequest } from './feedState';
 
 /** True once a source has a recent item to show, or every source has answered. */
 export function useHasFirstActivity(member: Member): boolean {
-  const runtime = useQueryRuntime();
-  const cutoffDate = addCalendarDays(useToday(), -FREE_WINDOW_DAYS);
+  return useStore(useQueryRuntime().feeds.getFeed(member).store, hasFirstActivity);
+}
 
-  return useQueries({
-    queries: ACTIVITY_TYPES.map((type) => ({
-      ...createResourceQuery(runtime, defineActivityPage({ member, type, month: null })),
-      enabled: false,
-    })),
-    combine: (results) =>
-      results.some(({ data }) => data?.items.some((item) => item.date > cutoffDate)) ||
-      results.every(({ data, errorUpdateCount }) => data !== undefined || errorUpdateCount > 0),
-  });
+function hasFirstActivity({ pages, failures, today }: FeedState): boolean {
+  const { startDate } = getLastDays(FREE_WINDOW_DAYS, today);
+  const hasRecentItem = (type: ActivityType): boolean =>
+    pages[type].some(({ items: [item] }) => item !== undefined && item.date >= startDate);
+  const hasAnswered = (type: ActivityType): boolean =>
+    pages[type].length > 0 ||
+    failures.some(({ request }) => isPageRequest(request) && request.type === type);
+  return ACTIVITY_TYPES.some(hasRecentItem) || ACTIVITY_TYPES.every(hasAnswered);
 }

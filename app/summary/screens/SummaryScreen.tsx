@@ -10,11 +10,11 @@ import { Stack } from '@/components/primitives/Stack';
 import { MessageCard } from '@/components/states/MessageCard';
 import { OfflineBanner } from '@/components/states/OfflineBanner';
 import { UnlockBanner } from '@/components/states/UnlockBanner';
-import { getOldestFetchTime } from '@/model/activity/feed';
-import { addCalendarDays } from '@/model/dates/calendarDate';
+import { ACTIVITY_TYPES } from '@/model/activity/activity';
+import { getLastDays } from '@/model/dates/dateRange';
 import { formatDayAndMonth } from '@/model/dates/formatDate';
 import type { Member } from '@/model/member/member';
-import { useActivitySources } from '@/queries/feed/useActivitySources';
+import { useFeed } from '@/queries/feed/useFeed';
 import { type ScreenProps, useAppNavigation } from '@/services/useAppNavigation';
 import { useToday } from '@/services/useToday';
 import { useAccess } from '@/store/useAccess';
@@ -41,14 +41,17 @@ function EmptySummary(): ReactNode {
 function SummaryContent({ member }: { member: Member }): ReactNode {
   const navigation = useAppNavigation();
   const today = useToday();
-  const cutoffDate = addCalendarDays(today, -SUMMARY_DAY_COUNT);
-  const sources = useActivitySources(member, () => ({ cutoffDate, fetchPolicy: 'none' }));
-  const { startDate, counts, days, topics } = createSummary(sources, member, today);
+  const feed = useFeed(member, {
+    types: ACTIVITY_TYPES,
+    range: getLastDays(SUMMARY_DAY_COUNT, today),
+    fetchPolicy: 'none',
+  });
+  const { startDate, counts, days, topics } = createSummary(feed, member, today);
   if (counts.every(({ coverage }) => coverage === 'none')) return <EmptySummary />;
 
   return (
     <ScrollScreen>
-      <OfflineBanner fetchedAt={getOldestFetchTime(sources)} />
+      <OfflineBanner fetchedAt={feed.fetchedAt} />
       <Stack>
         <AppText role="heading" variant="title">{`The last ${SUMMARY_DAY_COUNT} days`}</AppText>
         <AppText variant="secondary">

@@ -4,9 +4,14 @@ import { createFailureScenes, openVote, waitForPrefetch } from './sharedSteps';
 
 const corruptSavedVotes: Step = (page) =>
   page.evaluate((key) => {
-    const entry = { key, json: '{"items":0}', fetchedAt: Date.now(), ttlHours: 6 };
-    localStorage.setItem(`sample/cache/v1/${key}`, JSON.stringify(entry));
-  }, `activity/${SAMPLE_MEMBER_IDS.main}/vote/newest`);
+    const entry = {
+      key,
+      json: '{"startDate":"2000-01-01","endDate":"2999-01-01","items":0}',
+      fetchedAt: Date.now(),
+      ttlHours: 6,
+    };
+    localStorage.setItem(`sample/cache/v2/${key}#0`, JSON.stringify(entry));
+  }, `activity/${SAMPLE_MEMBER_IDS.main}/vote/2000-01-01/2999-01-01`);
 
 export const APP_SCENES: Record<string, Scene> = {
   recovery: {

@@ -52,9 +52,7 @@ it('loads the newest page of all four sources in five requests', async () => {
   const { api, requests, member } = await setUp(SAMPLE_MEMBER_IDS.main);
   const previousCount = requests.length;
 
-  await Promise.all(
-    ACTIVITY_TYPES.map((type) => api.getActivityPage({ member, type, month: null })),
-  );
+  await Promise.all(ACTIVITY_TYPES.map((type) => api.getActivityPage({ member, type })));
 
   expect(requests.length - previousCount).toBe(5);
 });

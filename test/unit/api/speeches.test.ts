@@ -20,7 +20,7 @@ function setUp(rows, bodyFields = {}) {
     ...bodyFields,
   }));
   const getPage = (searchText) =>
-    api.getActivityPage({ member: MEMBER, type: 'speech', month: null, searchText });
+    api.getActivityPage({ member: MEMBER, type: 'speech', searchText });
   return { getPage, urls };
 }
 

@@ -1,5 +1,8 @@
+import * as v from 'valibot';
+
 import { createPersistedStore } from '@/store/createPersistedStore';
 import { loadStores } from '@/store/stores';
+import { UserStorage } from '@/store/userStorage';
 import { createFakeStorage } from '../../fakes/createFakeStorage';
 
 const MEMBER = {
@@ -69,7 +72,7 @@ beforeEach(() => {
 it.each(VERSION_1_ROWS)('opens version 1 of $key whole', async ({ store, key, state }) => {
   storage.rows.set(key, JSON.stringify({ state, version: 1 }));
 
-  const stores = await loadStores(storage, jest.fn());
+  const stores = await loadStores(new UserStorage(storage, jest.fn()));
 
   expect(stores[store].getState()).toMatchObject(state);
 });
@@ -77,14 +80,19 @@ it.each(VERSION_1_ROWS)('opens version 1 of $key whole', async ({ store, key, st
 it('runs the migrations after the stored version, in order', async () => {
   storage.rows.set('user/example', JSON.stringify({ state: { steps: '' }, version: 2 }));
   const migrations = ['A', 'B', 'C'].map((step) => ({ steps }) => ({ steps: steps + step }));
-  const store = createPersistedStore({ name: 'example', storage, migrations }, () => ({}));
+  const store = createPersistedStore(
+    {
+      name: 'example',
+      schema: v.unknown(),
+      storage: new UserStorage(storage, jest.fn()),
+      migrations,
+    },
+    () => ({}),
+  );
 
   await store.persist.rehydrate();
 
-  expect(JSON.parse(storage.rows.get('user/example'))).toEqual({
-    state: { steps: 'BC' },
-    version: 4,
-  });
+  expect(store.getState()).toEqual({ steps: 'BC' });
 });
 
 it('opens the other stores when one row is corrupt', async () => {
@@ -94,16 +102,37 @@ it('opens the other stores when one row is corrupt', async () => {
     JSON.stringify({ state: { appearance: 'dark' }, version: 1 }),
   );
 
-  const stores = await loadStores(storage, jest.fn());
+  const stores = await loadStores(new UserStorage(storage, jest.fn()));
 
   expect(stores.preferences.getState().appearance).toBe('dark');
 });
 
 it('keeps the last 10 lookups', async () => {
-  const { recentLookups } = await loadStores(storage, jest.fn());
+  const { recentLookups } = await loadStores(new UserStorage(storage, jest.fn()));
 
   for (const query of 'abcdefghijkl')
     recentLookups.getState().addLookup({ kind: 'name', query }, null);
 
   expect(recentLookups.getState().lookups.map(({ query }) => query)).toEqual([...'lkjihgfedc']);
+});
+
+it('counts the speeches and answers up to a version 1 visit as seen', async () => {
+  const visit = {
+    speech: {
+      cutoffDate: '2026-12-27',
+      keys: ['2027-01-07 Rural Bus Services', '2027-01-05 Dentistry'],
+    },
+    question: { cutoffDate: '2026-12-27', keys: ['2027-01-04 question-1'] },
+  };
+  storage.rows.set(
+    'user/visits',
+    JSON.stringify({ state: { visits: [{ memberId: 1, visit }] }, version: 1 }),
+  );
+
+  const { visits } = await loadStores(new UserStorage(storage, jest.fn()));
+
+  expect(visits.getState().getVisit(1)).toEqual({
+    speech: { cutoffDate: '2027-01-07', keys: [] },
+    question: { cutoffDate: '2027-01-10', keys: [] },
+  });
 });

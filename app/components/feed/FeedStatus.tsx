@@ -1,0 +1,78 @@
+import type { ReactNode } from 'react';
+
+import { Note } from '@/components/primitives/Note';
+import { RetryCard } from '@/components/states/RetryCard';
+import { getEarlierDate, getUkDate } from '@/model/dates/calendarDate';
+import type { DateRange } from '@/model/dates/dateRange';
+import { formatLongDate, formatTimestamp } from '@/model/dates/formatDate';
+import { capitalize } from '@/model/text/formatText';
+import type { FeedGap, FeedResult } from '@/queries/feed/selectFeed';
+import type { FeedControls } from '@/queries/feed/useFeed';
+import { useToday } from '@/services/useToday';
+import { isLeadingGap } from './feedRows';
+import { formatTypeNames } from './formatTypeNames';
+
+/** One retry card for all of the sources that failed. */
+export function FeedFailureCard({ feed }: { feed: FeedResult & FeedControls }): ReactNode {
+  const failedSources = feed.sources.filter(({ status }) => status === 'failed');
+  if (!failedSources[0]) return null;
+  return (
+    <RetryCard
+      subject={capitalize(formatTypeNames(failedSources))}
+      error={failedSources[0].error}
+      hasSavedData={failedSources.every(({ checkedAt }) => checkedAt !== null)}
+      onRetry={feed.retry}
+    />
+  );
+}
+
+interface Props {
+  feed: FeedResult;
+  range: DateRange;
+  /** When the rows on screen were fetched. */
+  fetchedAt: number | null;
+}
+
+/** Names what is missing from the top of a list, or else says when its rows were fetched. */
+export function FeedStatus({ feed: { gaps, sources }, range, fetchedAt }: Props): ReactNode {
+  const today = useToday();
+  const leadingGaps = gaps.filter((gap) => isLeadingGap(gap, range));
+  const getCheckTime = ({ type }: FeedGap): number | null =>
+    range.endDate < today
+      ? null
+      : (sources.find((source) => source.type === type)?.checkedAt ?? null);
+
+  const loadingGaps = leadingGaps.filter(({ status }) => status === 'loading');
+  const unsavedGaps = leadingGaps.filter(
+    (gap) => gap.status === 'offline' && getCheckTime(gap) === null,
+  );
+  // A gap is cut to the list's range, so it can start after the last check.
+  const [uncheckedDate] = leadingGaps
+    .flatMap((gap) => {
+      const checkedAt = getCheckTime(gap);
+      return checkedAt === null ? [] : [getEarlierDate(gap.startDate, getUkDate(checkedAt))];
+    })
+    .filter((date) => date < today)
+    .sort();
+
+  const sentences = [
+    uncheckedDate && `Not checked since ${formatLongDate(uncheckedDate)}.`,
+    unsavedGaps.length > 0 &&
+      fetchedAt !== null &&
+      `Not saved on this device: ${formatTypeNames(unsavedGaps)}.`,
+    loadingGaps.length > 0 && `Loading ${formatTypeNames(loadingGaps)}…`,
+  ].filter(Boolean);
+
+  if (sentences.length > 0)
+    return (
+      <Note
+        icon={loadingGaps.length > 0 ? 'hourglass-outline' : 'time-outline'}
+        text={sentences.join(' ')}
+      />
+    );
+  return (
+    fetchedAt !== null && (
+      <Note icon="time-outline" text={`Updated ${formatTimestamp(fetchedAt)}`} />
+    )
+  );
+}
