@@ -1,7 +1,104 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useLayoutEffect } from 'react';
 
+import { IconButton } from '@/components/primitives/Button';
+import { ExternalLink } from '@/components/primitives/ExternalLink';
+import { OriginalRecordBar } from '@/components/primitives/OriginalRecordBar';
+import { ScrollScreen } from '@/components/primitives/ScrollScreen';
+import { SHARE_ICON } from '@/components/primitives/shareIcon';
+import { MessageCard } from '@/components/states/MessageCard';
+import { OfflineBanner } from '@/components/states/OfflineBanner';
+import { ResourceStatus } from '@/components/states/ResourceStatus';
+import { Skeleton } from '@/components/states/Skeleton';
+import { UnlockBanner } from '@/components/states/UnlockBanner';
+import { FREE_WINDOW_DAYS } from '@/model/access';
+import { createDebateShareText, toCitedDebate } from '@/model/debate/citation';
+import type { Member } from '@/model/member/member';
+import { getMemberPageUrl } from '@/model/recordUrls';
+import { isUnknownDebateError, useDebate } from '@/queries/useDebate';
+import { shareText } from '@/services/deviceActions';
 import type { ScreenProps } from '@/services/useAppNavigation';
+import { useAccess } from '@/store/useAccess';
+import { DebateReader } from './DebateReader';
 
-export function DebateScreen(_props: ScreenProps<'Debate'>): ReactNode {
-  return null;
+export function DebateScreen({ navigation, route }: ScreenProps<'Debate'>): ReactNode {
+  const { member, debateId, itemId } = route.params;
+  const { isUnlocked, cutoffDate } = useAccess();
+  const state = useDebate(debateId);
+  const debate = state.data;
+  const citedDebate = debate && toCitedDebate(debate);
+  const sharedText = citedDebate && createDebateShareText(citedDebate);
+
+  useLayoutEffect(() => {
+    navigation.setOptions({
+      title: 'Debate',
+      headerRight: () =>
+        sharedText && (
+          <IconButton icon={SHARE_ICON} label="Share" onPress={() => shareText(sharedText)} />
+        ),
+    });
+  }, [navigation, sharedText]);
+
+  const status = (
+    <ResourceStatus
+      state={state}
+      subject="The debate"
+      skeleton={<Skeleton label="Loading the debate" cardCount={5} squareSize={40} />}
+    />
+  );
+  if (!debate || !citedDebate) {
+    return (
+      <ScrollScreen>
+        {isUnknownDebateError(state.error) ? <UnknownDebate member={member} /> : status}
+      </ScrollScreen>
+    );
+  }
+
+  return (
+    <>
+      {debate.date > cutoffDate ? (
+        <DebateReader
+          debate={debate}
+          member={member}
+          itemId={itemId}
+          isUnlocked={isUnlocked}
+          status={
+            <>
+              <OfflineBanner fetchedAt={state.fetchedAt} />
+              {status}
+            </>
+          }
+        />
+      ) : (
+        <LockedDebate />
+      )}
+      <OriginalRecordBar url={citedDebate.getUrl(null)} />
+    </>
+  );
+}
+
+function UnknownDebate({ member }: { member: Member }): ReactNode {
+  return (
+    <MessageCard
+      icon="help-circle-outline"
+      title="This debate could not be found."
+      detail="Hansard republishes each day’s debates overnight. Refresh the MP’s activity, then open it again."
+    >
+      <ExternalLink
+        label="Their speeches on Parliament’s website"
+        url={getMemberPageUrl(member.id, 'contributions')}
+      />
+    </MessageCard>
+  );
+}
+
+function LockedDebate(): ReactNode {
+  return (
+    <ScrollScreen>
+      <MessageCard
+        icon="lock-closed-outline"
+        title={`This debate is more than ${FREE_WINDOW_DAYS} days old.`}
+      />
+      <UnlockBanner title="See every year here" />
+    </ScrollScreen>
+  );
 }

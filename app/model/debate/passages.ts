@@ -157,12 +157,14 @@ export function createPassages(items: DebateItem[]): Passage[] {
   return builder.passages;
 }
 
+export function isContributionBy(passage: Passage, memberId: number): boolean {
+  return passage.kind === 'contribution' && passage.speaker.memberId === memberId;
+}
+
 /** With `memberId`, counts that member's contributions only. */
 export function countContributions(passages: Passage[], memberId?: number): number {
-  return passages.filter(
-    (passage) =>
-      passage.kind === 'contribution' &&
-      (memberId === undefined || passage.speaker.memberId === memberId),
+  return passages.filter((passage) =>
+    memberId === undefined ? passage.kind === 'contribution' : isContributionBy(passage, memberId),
   ).length;
 }
 

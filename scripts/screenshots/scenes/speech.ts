@@ -1,10 +1,55 @@
 import { SAMPLE_MEMBER_IDS } from '../../../test/fakes/parliament/sampleMemberIds';
-import { pressControls, type Scene } from '../steps';
-import { grantOneOff } from './sharedSteps';
+import {
+  pressControls,
+  type Scene,
+  scrollDown,
+  scrollToText,
+  setControlSheet,
+  type Step,
+} from '../steps';
+import { createFailureScenes, grantOneOff, waitForPrefetch } from './sharedSteps';
 
 const openSpeech = pressControls(/^Speech.*Rural Bus Services/);
+const openBillSpeech = pressControls(/^Speech.*the count must include/);
+const openDebate = pressControls(/^Read the whole debate/);
+
+const createScene = (...steps: Step[]): Scene => ({ memberId: SAMPLE_MEMBER_IDS.main, steps });
 
 export const SPEECH_SCENES: Record<string, Scene> = {
-  'speech-locked': { memberId: SAMPLE_MEMBER_IDS.main, steps: [openSpeech] },
-  speech: { memberId: SAMPLE_MEMBER_IDS.main, steps: [grantOneOff, openSpeech] },
+  'speech-locked': createScene(openSpeech),
+  'speech-locked-end': createScene(openSpeech, scrollDown(2000)),
+  speech: createScene(grantOneOff, openSpeech),
+  'speech-short': createScene(grantOneOff, openBillSpeech),
+  'speech-citation': createScene(
+    grantOneOff,
+    openBillSpeech,
+    pressControls(/^Does the hon\. Lady/),
+  ),
+  'speech-oral-question': createScene(
+    grantOneOff,
+    pressControls('Speeches', /^Speech.*Young People/),
+  ),
+  'speech-witness': {
+    memberId: SAMPLE_MEMBER_IDS.saintSeat,
+    steps: [grantOneOff, pressControls('Speeches', /^Speech.*First sitting/)],
+  },
+  ...createFailureScenes((condition) => ({
+    speech: createScene(waitForPrefetch, setControlSheet(condition), openSpeech),
+  })),
+  debate: createScene(grantOneOff, openBillSpeech, openDebate),
+  'debate-start': createScene(grantOneOff, openBillSpeech, openDebate, scrollDown(-2000)),
+  'debate-divisions': createScene(
+    grantOneOff,
+    openBillSpeech,
+    openDebate,
+    scrollToText('Division 184'),
+  ),
+  'debate-member': createScene(
+    grantOneOff,
+    openBillSpeech,
+    openDebate,
+    pressControls(/^Priya Ashworth \d/),
+  ),
+  'debate-votes': createScene(grantOneOff, openBillSpeech, openDebate, pressControls(/^Votes \d/)),
+  'debate-locked': createScene(openSpeech, openDebate),
 };

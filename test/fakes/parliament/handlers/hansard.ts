@@ -47,7 +47,10 @@ function toSpeechJson(dataset: Dataset, speech: SpeechRecord): JsonObject {
     ContributionTextFull: speech.text,
     HRSTag: speech.text.startsWith('<Question') ? 'Question' : 'hs_Para',
     HansardSection: 'AA-AC',
-    Timecode: speech.id % 2 === 0 ? toTimestamp(speech.date, '14:30') : null,
+    Timecode:
+      speech.id % 2 === 0
+        ? toTimestamp(speech.date, speech.venue === 'Westminster Hall' ? '16:30' : '14:30')
+        : null,
     DebateSection: ` ${speech.title}`,
     DebateSectionId: speech.id,
     DebateSectionExtId: createDebateId(speech),

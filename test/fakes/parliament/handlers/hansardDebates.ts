@@ -100,14 +100,14 @@ function createOpeningColumnJson(rows: DebateRow[]): JsonObject {
 
 function toItemsJson(dataset: Dataset, debate: DebateKey, rows: DebateRow[]): JsonObject[] {
   const mentionedMemberIds = new Set<number>();
-  const items = rows.map((row) => {
+  const items = rows.flatMap((row) => {
     if ('division' in row) return toDivisionJson(row.division);
     const { memberId, attributedTo } = row;
     const defaultAttribution = memberId
       ? getAttribution(dataset, debate, memberId, !mentionedMemberIds.has(memberId))
       : null;
     if (memberId) mentionedMemberIds.add(memberId);
-    return {
+    const item = {
       ItemType: 'Contribution',
       MemberId: memberId ?? null,
       AttributedTo: attributedTo ?? defaultAttribution,
@@ -115,6 +115,7 @@ function toItemsJson(dataset: Dataset, debate: DebateKey, rows: DebateRow[]): Js
       ExternalId: row.externalId,
       HRSTag: row.tag ?? (row.text.startsWith('<Question') ? 'Question' : 'hs_Para'),
     };
+    return row.time ? [{ ItemType: 'Timestamp', Value: `${row.time}:00` }, item] : item;
   });
   return [createOpeningColumnJson(rows), ...items].map((item, index) => ({
     ...item,

@@ -7,6 +7,8 @@ export interface DebateItemRecord {
   text: string;
   /** Hansard's `HRSTag`. Defaults to `hs_Para`. */
   tag?: string;
+  /** `HH:mm`. Adds a timestamp item before this one. */
+  time?: string;
   memberId?: number;
   /** Defaults to the member's name, with their post or their seat and party on first mention. */
   attributedTo?: string;

@@ -6,6 +6,8 @@ import type { SpeechRecord } from '../records/speech';
 import { SAMPLE_MEMBER_IDS as IDS } from '../sampleMemberIds';
 import { scheduleSharedItems } from './activityDates';
 import { distributeOverDates, findSittingDate, type SampleCalendar } from './calendar';
+import { addDebateContext } from './debateContext';
+import { BUS_BILL_SPEECHES, COMMITTEE_SPEECH, RURAL_BUS_CONTEXT } from './featuredDebates';
 import { createLongSpeech } from './longSpeech';
 import {
   EARLIER_MAIN_SPEECHES,
@@ -17,7 +19,7 @@ import {
 import { CHAIR_SPEECHES, LORDS_SPEECH, SHARED_SPEECHES } from './sharedSpeeches';
 import type { SpeechText } from './speechText';
 
-const NEWEST_SPEECH_ID = 90_999_999;
+const NEWEST_SPEECH_ID = 91_000_000;
 const VETERAN_INACTIVE_YEARS_PATTERN = /^20(19|20|21|22)/;
 
 type SpeechFields = SpeechText & Pick<SpeechRecord, 'date'> & Partial<SpeechRecord>;
@@ -26,7 +28,10 @@ function listMainSpeeches(calendar: SampleCalendar): SpeechFields[] {
   const { today, recentDates, earlierDates, historyDates } = calendar;
   const serviceDates = historyDates.filter((date) => date >= '2020').slice(9);
   return [
-    { ...NEWEST_MAIN_SPEECH, date: addCalendarDays(today, -3) },
+    ...[{ ...NEWEST_MAIN_SPEECH, ...RURAL_BUS_CONTEXT }, ...BUS_BILL_SPEECHES].map((speech) => ({
+      ...speech,
+      date: addCalendarDays(today, -3),
+    })),
     ...distributeOverDates(RECENT_MAIN_SPEECHES, recentDates),
     ...distributeOverDates(EARLIER_MAIN_SPEECHES, earlierDates),
     ...distributeOverDates(HISTORIC_MAIN_SPEECHES, serviceDates),
@@ -65,7 +70,10 @@ export function createSpeeches(members: MemberRecord[], calendar: SampleCalendar
       house: 'Lords',
       date: getCyclicItem(calendar.recentDates, 0),
     },
+    { ...COMMITTEE_SPEECH, memberId: IDS.saintSeat, date: getCyclicItem(calendar.earlierDates, 2) },
     ...members.flatMap((member) => listSharedSpeeches(member, calendar)),
   ];
-  return speeches.map((fields, index) => buildSpeech({ id: NEWEST_SPEECH_ID - index, ...fields }));
+  return addDebateContext(
+    speeches.map((fields, index) => buildSpeech({ id: NEWEST_SPEECH_ID - index, ...fields })),
+  );
 }

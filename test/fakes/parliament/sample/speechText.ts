@@ -2,8 +2,12 @@ import type { SpeechRecord } from '../records/speech';
 
 export type SpeechText = Pick<SpeechRecord, 'title' | 'venue' | 'text'>;
 
+export function joinParagraphs(paragraphs: string[]): string {
+  return paragraphs.join('\r\n\r\n');
+}
+
 function createSpeechText(venue: string, title: string, paragraphs: string[]): SpeechText {
-  return { title, venue, text: paragraphs.join('\r\n\r\n') };
+  return { title, venue, text: joinParagraphs(paragraphs) };
 }
 
 export function createChamberSpeech(title: string, ...paragraphs: string[]): SpeechText {

@@ -1,0 +1,20 @@
+import type { ReactNode } from 'react';
+
+import { AppText } from '@/components/primitives/AppText';
+import { Stack } from '@/components/primitives/Stack';
+import { formatLongDate } from '@/model/dates/formatDate';
+import type { Debate } from '@/model/debate/debate';
+import { joinDetails } from '@/model/text/formatText';
+
+export function DebateHeading({ debate }: { debate: Debate }): ReactNode {
+  return (
+    <Stack>
+      <AppText selectable role="heading" variant="title">
+        {debate.title}
+      </AppText>
+      <AppText variant="secondary">
+        {joinDetails([formatLongDate(debate.date), debate.venue])}
+      </AppText>
+    </Stack>
+  );
+}
