@@ -6,14 +6,19 @@ import { formatLongDate } from '@/model/dates/formatDate';
 import type { Debate } from '@/model/debate/debate';
 import { joinDetails } from '@/model/text/formatText';
 
-export function DebateHeading({ debate }: { debate: Debate }): ReactNode {
+interface Props {
+  debate: Debate;
+  isUnlocked: boolean;
+}
+
+export function DebateHeading({ debate, isUnlocked }: Props): ReactNode {
   return (
     <Stack>
       <AppText selectable role="heading" variant="title">
         {debate.title}
       </AppText>
       <AppText variant="secondary">
-        {joinDetails([formatLongDate(debate.date), debate.venue])}
+        {joinDetails([formatLongDate(debate.date), debate.venue, !isUnlocked && 'Excerpts'])}
       </AppText>
     </Stack>
   );

@@ -10,6 +10,7 @@ import { ListScreen } from '@/components/primitives/ListScreen';
 import { Banner, Note } from '@/components/primitives/Note';
 import { Stack } from '@/components/primitives/Stack';
 import { MessageCard } from '@/components/states/MessageCard';
+import { OfflineBanner } from '@/components/states/OfflineBanner';
 import { UnlockBanner } from '@/components/states/UnlockBanner';
 import { toCitedDebate } from '@/model/debate/citation';
 import type { Debate } from '@/model/debate/debate';
@@ -39,11 +40,19 @@ interface Props {
   /** The contribution or division at which the reader opens. */
   itemId: string | undefined;
   isUnlocked: boolean;
-  /** Notices about the request, shown above the text. */
+  fetchedAt: number | null;
+  /** The state of a refresh, shown above the text. */
   status: ReactNode;
 }
 
-export function DebateReader({ debate, member, itemId, isUnlocked, status }: Props): ReactNode {
+export function DebateReader({
+  debate,
+  member,
+  itemId,
+  isUnlocked,
+  fetchedAt,
+  status,
+}: Props): ReactNode {
   const { paddingHorizontal } = useContentInsets();
   const { width, fontScale } = useWindowDimensions();
   const [filter, setFilter] = useState<DebateFilter>('everyone');
@@ -101,7 +110,8 @@ export function DebateReader({ debate, member, itemId, isUnlocked, status }: Pro
   return (
     <>
       <Stack gap="xs" style={[styles.fixedHeader, { paddingHorizontal }]}>
-        {isTitleFixed && <DebateHeading debate={debate} />}
+        <OfflineBanner fetchedAt={fetchedAt} />
+        {isTitleFixed && <DebateHeading debate={debate} isUnlocked={isUnlocked} />}
         {filterOptions.length > 1 && (
           <ChipBar options={filterOptions} selectedValue={filter} onSelect={setFilter} />
         )}
@@ -117,7 +127,7 @@ export function DebateReader({ debate, member, itemId, isUnlocked, status }: Pro
         renderItem={({ item: row }) => renderRow(row)}
         header={
           <>
-            {!isTitleFixed && <DebateHeading debate={debate} />}
+            {!isTitleFixed && <DebateHeading debate={debate} isUnlocked={isUnlocked} />}
             {status}
             {openingIndex === -1 && (
               <Banner text="What you opened was not found in Hansard’s latest text, so the debate opens at its start." />

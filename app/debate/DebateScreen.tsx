@@ -6,7 +6,6 @@ import { OriginalRecordBar } from '@/components/primitives/OriginalRecordBar';
 import { ScrollScreen } from '@/components/primitives/ScrollScreen';
 import { SHARE_ICON } from '@/components/primitives/shareIcon';
 import { MessageCard } from '@/components/states/MessageCard';
-import { OfflineBanner } from '@/components/states/OfflineBanner';
 import { ResourceStatus } from '@/components/states/ResourceStatus';
 import { Skeleton } from '@/components/states/Skeleton';
 import { UnlockBanner } from '@/components/states/UnlockBanner';
@@ -61,12 +60,8 @@ export function DebateScreen({ navigation, route }: ScreenProps<'Debate'>): Reac
           member={member}
           itemId={itemId}
           isUnlocked={isUnlocked}
-          status={
-            <>
-              <OfflineBanner fetchedAt={state.fetchedAt} />
-              {status}
-            </>
-          }
+          fetchedAt={state.fetchedAt}
+          status={status}
         />
       ) : (
         <LockedDebate />

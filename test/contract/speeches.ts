@@ -4,6 +4,7 @@ import * as v from 'valibot';
 
 import { sortDescending } from '@/api/collections';
 import type { SpeechItem } from '@/model/activity/speech';
+import { getSpokenMarkup } from '@/model/debate/passages';
 import { getPlainText } from '@/model/text/markup';
 import { getParameter, sliceRows } from '../unit/api/stubApi';
 import { readRecordings } from './recordings';
@@ -48,7 +49,18 @@ test('pages through every recorded Commons speech once', async () => {
 });
 
 test('builds each excerpt from the leading words of the speech', async () => {
-  for (const speech of await getSpeeches()) assertExcerptOf(speech.excerpt, speech.fullText ?? '');
+  for (const { excerpt, fullText } of await getSpeeches()) {
+    assertExcerptOf(excerpt, getSpokenMarkup(fullText ?? '') || (fullText ?? ''));
+  }
+});
+
+test('leaves every witness’s answer out of a member’s own words', () => {
+  const witnessLabel = /<strong>[^<]+:<\/strong>/;
+  const questions = rows.filter((row) => witnessLabel.test(row.ContributionTextFull));
+
+  assert.ok(questions.length > 0);
+  for (const row of questions)
+    assert.doesNotMatch(getSpokenMarkup(row.ContributionTextFull), witnessLabel);
 });
 
 test('loses and joins no word of any speech', () => {

@@ -2,6 +2,7 @@ import * as v from 'valibot';
 
 import { type Client, HOSTS } from '@/api/http/client';
 import { optionalNumber, optionalText, requiredDate, requiredText } from '@/api/http/schemas';
+import { optionalTitle } from '@/api/http/titleSchema';
 import { findColumns } from '@/model/debate/columns';
 import type { Attribution, Debate, DebateItem, DivisionItem } from '@/model/debate/debate';
 import { NOT_RECORDED } from '@/model/text/messages';
@@ -18,7 +19,7 @@ const itemSchema = v.object({
 
 const overviewSchema = v.object({
   ExtId: requiredText,
-  Title: optionalText,
+  Title: optionalTitle,
   Date: requiredDate,
   Location: optionalText,
   VolumeNo: optionalNumber,

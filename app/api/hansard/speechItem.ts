@@ -7,6 +7,7 @@ import {
   requiredDate,
   requiredText,
 } from '@/api/http/schemas';
+import { optionalTitle } from '@/api/http/titleSchema';
 import { createListExcerpt, createMarkupExcerpt } from '@/api/listExcerpts';
 import type { SpeechItem } from '@/model/activity/speech';
 import { getSpokenMarkup } from '@/model/debate/passages';
@@ -20,7 +21,7 @@ export const contributionSchema = v.object({
   SittingDate: requiredDate,
   Timecode: optionalText,
   Section: optionalText,
-  DebateSection: optionalText,
+  DebateSection: optionalTitle,
   DebateSectionExtId: optionalText,
   DebateSectionOrder: optionalNumber,
   OrderInDebateSection: optionalNumber,

@@ -23,7 +23,7 @@ const LINE_COUNT = 3;
 const CHARACTER_WIDTH = 8;
 
 const MESSAGES: Record<Exclude<ContextStatus, 'loading'>, { icon: IconName; text: string }> = {
-  ready: { icon: 'flag-outline', text: 'Nobody spoke earlier in this part of the record.' },
+  ready: { icon: 'flag-outline', text: 'This is the first contribution under this heading.' },
   offline: {
     icon: 'cloud-offline-outline',
     text: 'Connect to the internet to see what was said around this speech.',

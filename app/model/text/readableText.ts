@@ -17,13 +17,24 @@ export function cutToExcerpt(blocks: TextBlock[]): ReadableText {
     const text = collapseWhitespace(getBlockText(block));
     if (!`${remainingText} `.startsWith(`${text} `)) {
       return {
-        blocks: [...blocks.slice(0, index), createParagraph(remainingText)],
+        blocks: [...blocks.slice(0, index), ...cutBlock(block, remainingText)],
         isExcerpt: true,
       };
     }
     remainingText = remainingText.slice(text.length + 1);
   }
   return { blocks, isExcerpt: false };
+}
+
+/** A table keeps whole rows only, because figures mislead without their columns. */
+function cutBlock(block: TextBlock, excerpt: string): TextBlock[] {
+  if (block.kind !== 'table') return [createParagraph(excerpt)];
+  const overflowIndex = block.rows.findIndex(
+    (_row, index) =>
+      getBlockText({ ...block, rows: block.rows.slice(0, index + 1) }).length >= excerpt.length,
+  );
+  const rows = block.rows.slice(0, Math.max(overflowIndex, 0));
+  return rows.length > 0 ? [{ ...block, rows }, createParagraph('…')] : [createParagraph('…')];
 }
 
 /** Returns what the user may read of `markup`. `listExcerpt` stands in until the markup is loaded. */
