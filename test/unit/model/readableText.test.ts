@@ -34,3 +34,12 @@ it('gives each row of a table the same total width, whatever its spans', () => {
 
   expect(widths[0]).toBe(widths[1]);
 });
+
+it('cuts a long table between rows', () => {
+  const table = `<table>${'<tr><td>Eastmere</td><td>31,204</td></tr>'.repeat(40)}</table>`;
+
+  const { blocks } = getReadableText(table, null, false);
+
+  expect(blocks.map(({ kind }) => kind)).toEqual(['table', 'paragraph']);
+  expect(blocks.map(getBlockText).join(' ')).toMatch(/^(Eastmere 31,204\s){18}…$/);
+});

@@ -100,7 +100,7 @@ function createOpeningColumnJson(rows: DebateRow[]): JsonObject {
 
 function toItemsJson(dataset: Dataset, debate: DebateKey, rows: DebateRow[]): JsonObject[] {
   const mentionedMemberIds = new Set<number>();
-  const items = rows.flatMap((row): JsonObject | JsonObject[] => {
+  const items = rows.flatMap<JsonObject>((row) => {
     if ('division' in row) return toDivisionJson(row.division);
     const { memberId, attributedTo } = row;
     const defaultAttribution = memberId
