@@ -1,8 +1,8 @@
 import { type ReactNode, useLayoutEffect } from 'react';
-import { Platform } from 'react-native';
 
 import { IconButton } from '@/components/primitives/Button';
 import { ScrollScreen } from '@/components/primitives/ScrollScreen';
+import { SHARE_ICON } from '@/components/primitives/shareIcon';
 import { MessageCard } from '@/components/states/MessageCard';
 import { UnlockBanner } from '@/components/states/UnlockBanner';
 import { FREE_WINDOW_DAYS } from '@/model/access';
@@ -11,6 +11,7 @@ import { createShareText } from '@/model/activity/shareText';
 import { createSearchPatterns } from '@/model/text/textSearch';
 import { useCurrentItem } from '@/queries/feed/useCurrentItem';
 import { useNonVotingNotes } from '@/queries/useNonVotingNotes';
+import { useVoteHeadline } from '@/queries/useVoteSubject';
 import { shareText } from '@/services/deviceActions';
 import type { ScreenProps } from '@/services/useAppNavigation';
 import { useAccess } from '@/store/useAccess';
@@ -21,8 +22,6 @@ import type { ItemDetailProps } from './itemDetailProps';
 import { QuestionDetailView } from './question/QuestionDetailView';
 import { SpeechDetailView } from './speech/SpeechDetailView';
 import { VoteDetailView } from './vote/VoteDetailView';
-
-const SHARE_ICON = Platform.OS === 'android' ? 'share-social-outline' : 'share-outline';
 
 function ItemDetailView({ item, ...props }: ItemDetailProps<ActivityItem>): ReactNode {
   switch (item.type) {
@@ -55,7 +54,8 @@ export function ItemDetailScreen({ navigation, route }: ScreenProps<'ItemDetail'
   const { item, fetchedAt } = useCurrentItem(member, route.params.item);
   const { isUnlocked, cutoffDate } = useAccess();
   const isVisible = item.date > cutoffDate;
-  const sharedText = createShareText(item, member, useNonVotingNotes(member)(item));
+  const headline = useVoteHeadline(item, { isFetchEnabled: isVisible });
+  const sharedText = createShareText(item, member, useNonVotingNotes(member)(item), { headline });
 
   useLayoutEffect(() => {
     navigation.setOptions({

@@ -4,11 +4,8 @@ import { createURL } from 'expo-linking';
 import type { RootStackParams } from '@/model/routes';
 
 export const LINKING: LinkingOptions<RootStackParams> = {
+  // createURL gives the prefix of Expo Go, where the app's own schemes do not open it.
   prefixes: ['app://', 'backbench://', createURL('/')],
-  config: {
-    initialRouteName: 'Home',
-    screens: { Home: '', Profile: { path: 'mp/:memberId?' } },
-  },
   // A link chooses an MP and nothing else: its query string must not become screen parameters.
   getStateFromPath: (path) => {
     const match = /^\/?mp(?:\/([^/?#]*)|[?#]|$)/i.exec(path);

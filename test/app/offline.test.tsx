@@ -110,7 +110,7 @@ describe('the cache', () => {
 
     await relaunchAfter(2 * DAY_MS);
 
-    expect(getCardLabels()[0]).toContain('New Clause 4');
+    expect(getCardLabels()[0]).toContain('Bus Services Bill: Third Reading');
   });
 
   it('refreshes what is stale on returning to the foreground', async () => {

@@ -68,7 +68,7 @@ export function ActivityScreen(): ReactNode {
         member={member}
         group={group}
         isNew={newIds.has(item.id)}
-        isOnScreen={isOnScreen}
+        isOnScreen={isOnScreen && hasFirstActivity}
         nonVotingNote={getNonVotingNote(item)}
       />
     ),

@@ -8,23 +8,31 @@ import { AppText } from '@/components/primitives/AppText';
 import { Badge } from '@/components/primitives/Badge';
 import { Row } from '@/components/primitives/Stack';
 import type { ActivityItem } from '@/model/activity/activity';
-import { getItemSentences, getVoteNote, MEMBER_VOTE_LABELS } from '@/model/activity/activityLabels';
+import { getItemSentences, MEMBER_VOTE_LABELS } from '@/model/activity/activityLabels';
 import { describeBillStage } from '@/model/activity/billStage';
 import { splitDivisionTitle } from '@/model/activity/billTitle';
 import type { VoteItem } from '@/model/activity/vote';
 import type { Member } from '@/model/member/member';
+import type { SubjectHeadline } from '@/model/subject/subjectHeadline';
+import { useVoteHeadline } from '@/queries/useVoteSubject';
 import type { CardGroup } from './feedRows';
 import { ItemCard } from './ItemCard';
+import { VoteMeaning } from './VoteMeaning';
 
 const EXCERPT_LINE_COUNT = 4;
 
-function VoteSummary({ item, isGrouped }: { item: VoteItem; isGrouped: boolean }): ReactNode {
-  const note = getVoteNote(item);
+interface SummaryProps<Item> {
+  item: Item;
+  headline: SubjectHeadline | null;
+  isGrouped: boolean;
+}
+
+function VoteSummary({ item, headline, isGrouped }: SummaryProps<VoteItem>): ReactNode {
   const stage = isGrouped && splitDivisionTitle(item.title)?.remainder;
   return (
     <>
       {!!stage && <AppText variant="strong">{stage}</AppText>}
-      {note && <AppText variant="secondary">{note.summary}</AppText>}
+      <VoteMeaning item={item} headline={headline} />
       {item.description && <AppText variant="secondary">{item.description}</AppText>}
       {!isGrouped && <TallyBar ayeCount={item.ayeCount} noCount={item.noCount} />}
       <Row canWrap>
@@ -39,10 +47,10 @@ function VoteSummary({ item, isGrouped }: { item: VoteItem; isGrouped: boolean }
   );
 }
 
-function ItemSummary({ item, isGrouped }: { item: ActivityItem; isGrouped: boolean }): ReactNode {
+function ItemSummary({ item, ...props }: SummaryProps<ActivityItem>): ReactNode {
   switch (item.type) {
     case 'vote':
-      return <VoteSummary item={item} isGrouped={isGrouped} />;
+      return <VoteSummary {...props} item={item} />;
     case 'bill':
       return (
         <>
@@ -78,13 +86,14 @@ interface Props {
 // Memoised because the list calls its renderer again for every mounted row when a page arrives.
 export const ActivityCard = memo(function ActivityCard({
   nonVotingNote,
-  isOnScreen: _isOnScreen,
+  isOnScreen = false,
   ...cardProps
 }: Props): ReactNode {
   const { item, group } = cardProps;
+  const headline = useVoteHeadline(item, { isFetchEnabled: isOnScreen });
   return (
-    <ItemCard {...cardProps} sentences={[...getItemSentences(item), nonVotingNote]}>
-      <ItemSummary item={item} isGrouped={!!group} />
+    <ItemCard {...cardProps} sentences={[...getItemSentences(item, headline), nonVotingNote]}>
+      <ItemSummary item={item} headline={headline} isGrouped={!!group} />
       {nonVotingNote && <AppText variant="secondary">{nonVotingNote}</AppText>}
     </ItemCard>
   );

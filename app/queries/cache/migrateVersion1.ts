@@ -1,21 +1,46 @@
 import type { ActivityPage } from '@/model/activity/activity';
+import type { QuestionDetail } from '@/model/activity/question';
 import { BEFORE_ALL_DATES } from '@/model/dates/calendarDate';
-import { parseJson } from '@/model/text/parseJson';
 import { getPageKey } from '@/queries/feed/pageStorage';
 import type { CacheEntry } from './cacheEntry';
-
-const PROFILE_SCOPES = ['member', 'service', 'roles', 'contact'];
+import { migrateQuestionState, migrateVersion1Item } from './migrateVersion1Item';
 
 /** Converts an entry that release 1.0.0 saved. An entry that cannot be converted is fetched again. */
 export function migrateVersion1Entry(entry: CacheEntry): CacheEntry[] {
-  const [scope = '', id = '', type = ''] = entry.key.split('/');
-  if (scope === 'activity') {
-    const page = parseJson<ActivityPage>(entry.json);
-    if (!Array.isArray(page?.items)) return [];
-    const range = { startDate: page.startDate ?? BEFORE_ALL_DATES, endDate: page.endDate };
-    const json = JSON.stringify({ ...range, items: page.items });
-    return [{ ...entry, key: getPageKey(Number(id), type, range), json }];
+  try {
+    const converted = convertEntry(entry.key, entry.json);
+    return converted
+      ? [{ ...entry, key: converted.key, json: JSON.stringify(converted.data) }]
+      : [];
+  } catch {
+    return [];
   }
-  if (!PROFILE_SCOPES.includes(scope)) return [entry];
-  return entry.json === 'null' ? [] : [{ ...entry, key: `profile/${id}/${scope}` }];
+}
+
+function convertEntry(key: string, json: string): { key: string; data: unknown } | null {
+  const [scope, id = '', type = ''] = key.split('/');
+  switch (scope) {
+    case 'activity': {
+      const { startDate, endDate, items }: ActivityPage = JSON.parse(json);
+      const range = { startDate: startDate ?? BEFORE_ALL_DATES, endDate };
+      return {
+        key: getPageKey(Number(id), type, range),
+        data: { ...range, items: items.map(migrateVersion1Item) },
+      };
+    }
+    case 'question': {
+      const detail: QuestionDetail = JSON.parse(json);
+      const state = migrateQuestionState(detail.state, detail.answer?.fullText ?? null);
+      return { key: `question/${id}/${state}`, data: { ...detail, state } };
+    }
+    case 'member':
+    case 'service':
+    case 'roles':
+    case 'contact':
+      return json === 'null' ? null : { key: `profile/${id}/${scope}`, data: JSON.parse(json) };
+    case 'divisionResult':
+      return null;
+    default:
+      return { key, data: JSON.parse(json) };
+  }
 }

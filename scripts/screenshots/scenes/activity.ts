@@ -8,7 +8,12 @@ import {
   setControlSheet,
   submitField,
 } from '../steps';
-import { createFailureScenes, openUnsavedProfile, waitForPrefetch } from './sharedSteps';
+import {
+  createFailureScenes,
+  grantOneOff,
+  openUnsavedProfile,
+  waitForPrefetch,
+} from './sharedSteps';
 
 export const ACTIVITY_SCENES: Record<string, Scene> = {
   activity: { memberId: SAMPLE_MEMBER_IDS.main, steps: [] },
@@ -21,20 +26,35 @@ export const ACTIVITY_SCENES: Record<string, Scene> = {
     memberId: SAMPLE_MEMBER_IDS.main,
     steps: [pressControls('Votes'), scrollToText(/^.{240,}$/)],
   },
-  'activity-vote-search': {
+  'activity-subjects': {
     memberId: SAMPLE_MEMBER_IDS.main,
-    steps: [
-      pressControls('Votes'),
-      submitField('Find a vote by its title', 'bus services'),
-      scrollDown(220),
-    ],
+    steps: [waitForPrefetch, scrollDown(200), waitForPrefetch],
   },
-  'activity-vote-search-empty': {
+  'activity-month-picker': {
+    memberId: SAMPLE_MEMBER_IDS.veteran,
+    steps: [grantOneOff, pressControls(/^Go to a month/)],
+  },
+  'activity-month': {
+    memberId: SAMPLE_MEMBER_IDS.veteran,
+    steps: [grantOneOff, pressControls(/^Go to a month/, '2024', 'March 2024'), waitForPrefetch],
+  },
+  'activity-not-checked': {
     memberId: SAMPLE_MEMBER_IDS.main,
+    steps: [waitForPrefetch, setControlSheet('Offline', '100 days later')],
+  },
+  'activity-source-failed': {
+    memberId: SAMPLE_MEMBER_IDS.main,
+    steps: [waitForPrefetch, setControlSheet('Hansard API', '1 day later')],
+  },
+  'activity-gap': {
+    memberId: SAMPLE_MEMBER_IDS.veteran,
     steps: [
-      pressControls('Votes'),
-      submitField('Find a vote by its title', 'zebra'),
-      scrollDown(220),
+      grantOneOff,
+      pressControls('Votes', /^Go to a month/, '2024', 'March 2024'),
+      waitForPrefetch,
+      setControlSheet('Offline'),
+      pressControls('Back to latest'),
+      scrollToText(/are not saved on this device/),
     ],
   },
   'activity-questions': {
@@ -49,9 +69,9 @@ export const ACTIVITY_SCENES: Record<string, Scene> = {
   'activity-empty': { memberId: SAMPLE_MEMBER_IDS.quiet, steps: [pressControls('Speeches')] },
   'activity-new-items': {
     memberId: SAMPLE_MEMBER_IDS.main,
-    steps: [waitForPrefetch, setControlSheet('Publish new items')],
+    steps: [waitForPrefetch, setControlSheet('Publish only', '1 day later')],
   },
-  'activity-quiet-period': {
+  'activity-recess': {
     memberId: SAMPLE_MEMBER_IDS.main,
     steps: [waitForPrefetch, setControlSheet('Start a recess')],
   },
