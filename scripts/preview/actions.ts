@@ -42,8 +42,11 @@ export async function goBack(page: Page): Promise<void> {
   await pressControl(page, /back$/i);
 }
 
-/** Presses options of the development control sheet. */
+/** Presses options of the development control sheet. A relaunch from a profile reopens it by its link. */
 export async function setControls(page: Page, ...names: string[]): Promise<void> {
+  const memberId = new URL(page.url()).searchParams.get('memberId');
+  if (memberId)
+    await page.evaluate((path) => history.replaceState(history.state, '', path), `/mp/${memberId}`);
   await page.getByTestId('control-bar').dispatchEvent('click');
   for (const name of [...names, 'Done']) {
     await page.getByRole('dialog').getByRole('button', { name, exact: true }).click();
