@@ -4,6 +4,7 @@ import * as v from 'valibot';
 
 import { removeDuplicates } from '@/api/collections';
 import { divisionSchema, toVoteItem } from '@/api/votes/voteItem';
+import { getCommonsSittingDates, selectBillVotes } from '@/itemDetail/bill/billVotes';
 import { getVoteNote } from '@/model/activity/activityLabels';
 import { splitDivisionTitle } from '@/model/activity/billTitle';
 import { splitAtGlossaryTerms } from '@/model/activity/glossary';
@@ -11,6 +12,7 @@ import { getNonVotingNote } from '@/model/activity/nonVoting';
 import type { VoteItem } from '@/model/activity/vote';
 import { getVoteKind, type VoteKind } from '@/model/activity/voteKind';
 import { readRecordings } from './recordings';
+import { createReplayApi } from './replay';
 
 const rows = readRecordings(
   /^commons-votes\/(divisions-search-|bulk-older-divisions)/,
@@ -144,3 +146,24 @@ test('finds the bill in every title that names one, apart from three that are no
     'Schools (Gender and Parental Rights): Ten-Minute Rule Bill',
   ]);
 });
+
+const BILLS = [
+  { billId: 1912, title: 'Pension Schemes Act 2017', expectedCount: 1 },
+  { billId: 2526, title: 'Pension Schemes Act 2021', expectedCount: 2 },
+  { billId: 3982, title: 'Pension Schemes Act 2026', expectedCount: 15 },
+  { billId: 3774, title: 'Terminally Ill Adults (End of Life) Bill', expectedCount: 11 },
+  { billId: 4157, title: 'Terminally Ill Adults (End of Life) Bill', expectedCount: 1 },
+  { billId: 3909, title: 'Children’s Wellbeing and Schools Act 2026', expectedCount: 23 },
+  { billId: 4124, title: 'Health Bill', expectedCount: 3 },
+];
+
+for (const { billId, title, expectedCount } of BILLS) {
+  test(`finds ${expectedCount} of the recorded divisions for bill ${billId}`, async () => {
+    const [body] = readRecordings(new RegExp(`^bills/bill-${billId}-stages`), v.unknown());
+    const stages = await createReplayApi(() => body).getBillStages(billId);
+
+    const billVotes = selectBillVotes(votes, [title], getCommonsSittingDates(stages, '2027-01-01'));
+
+    assert.equal(billVotes.length, expectedCount);
+  });
+}

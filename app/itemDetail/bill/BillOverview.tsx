@@ -12,14 +12,13 @@ import type { Member } from '@/model/member/member';
 import { joinDetails } from '@/model/text/formatText';
 import { NOT_RECORDED } from '@/model/text/messages';
 import { useBillTypes } from '@/queries/useBillTypes';
-import type { ResourceState } from '@/queries/useResource';
 import { useToday } from '@/services/useToday';
 import { useTheme } from '@/theme/theme';
 
 interface Props {
   member: Member;
   summary: BillSummary | undefined;
-  detailState: ResourceState<BillDetail>;
+  detail: BillDetail | undefined;
 }
 
 function SponsorByline({ sponsor, member }: { sponsor: BillSponsor; member: Member }): ReactNode {
@@ -36,36 +35,33 @@ function SponsorByline({ sponsor, member }: { sponsor: BillSponsor; member: Memb
 }
 
 /** What the bill is, how far it got and who sponsors it. */
-export function BillOverview({ member, summary, detailState }: Props): ReactNode {
+export function BillOverview({ member, summary, detail }: Props): ReactNode {
   const today = useToday();
   const { colors } = useTheme();
   const typesState = useBillTypes();
-  const detail = detailState.data;
   const typeName = typesState.data?.find(({ id }) => id === summary?.billTypeId)?.name;
 
+  if (!summary && !detail) return null;
+
   return (
-    <>
-      {(summary || detail) && (
-        <Card edgeColor={colors.bill} gap="md">
-          {detail && (
-            <AppText selectable variant="quote">
-              {detail.longTitle ?? `Long title: ${NOT_RECORDED}`}
-            </AppText>
-          )}
-          {summary && (
-            <Stack gap="xs">
-              <StatusLabel status={summary.status} />
-              <ExplainedText variant="strong" text={describeBillStage(summary, today)} />
-              {/* The type is an addition, so its failure shows nothing. */}
-              {typeName && <ExplainedText variant="secondary" text={typeName} />}
-            </Stack>
-          )}
-          {!!detail?.sponsors?.length && <Divider />}
-          {detail?.sponsors?.map((sponsor, index) => (
-            <SponsorByline key={index} sponsor={sponsor} member={member} />
-          ))}
-        </Card>
+    <Card edgeColor={colors.bill} gap="md">
+      {detail && (
+        <AppText selectable variant="quote">
+          {detail.longTitle ?? `Long title: ${NOT_RECORDED}`}
+        </AppText>
       )}
-    </>
+      {summary && (
+        <Stack gap="xs">
+          <StatusLabel status={summary.status} />
+          <ExplainedText variant="strong" text={describeBillStage(summary, today)} />
+          {/* The type is an addition, so its failure shows nothing. */}
+          {typeName && <ExplainedText variant="secondary" text={typeName} />}
+        </Stack>
+      )}
+      {!!detail?.sponsors?.length && <Divider />}
+      {detail?.sponsors?.map((sponsor, index) => (
+        <SponsorByline key={index} sponsor={sponsor} member={member} />
+      ))}
+    </Card>
   );
 }

@@ -1,11 +1,10 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 
+import { FullRecordLinks } from '@/components/feed/FullRecordLinks';
+import { ListScreen } from '@/components/primitives/ListScreen';
 import { Note } from '@/components/primitives/Note';
-import { ScrollScreen } from '@/components/primitives/ScrollScreen';
 import { SectionHeading } from '@/components/primitives/SectionHeading';
 import { OfflineBanner } from '@/components/states/OfflineBanner';
-import { ResourceStatus } from '@/components/states/ResourceStatus';
-import { Skeleton } from '@/components/states/Skeleton';
 import { UnlockBanner } from '@/components/states/UnlockBanner';
 import { ItemHeading } from '@/itemDetail/ItemHeading';
 import type { BillSummary } from '@/model/activity/bill';
@@ -15,10 +14,15 @@ import type { Member } from '@/model/member/member';
 import { NOTHING_RECORDED } from '@/model/text/messages';
 import { useBillDetail } from '@/queries/useBillDetail';
 import { useBillStages } from '@/queries/useBillStages';
+import { useNonVotingNotes } from '@/queries/useNonVotingNotes';
 import { useToday } from '@/services/useToday';
 import { useAccess } from '@/store/useAccess';
 import { BillOverview } from './BillOverview';
+import { BillStatus } from './BillStatus';
 import { BillTimeline } from './BillTimeline';
+import { BillVoteRow } from './BillVoteRow';
+import { BillVotesStatus } from './BillVotesStatus';
+import { useBillVotes } from './useBillVotes';
 
 interface Props {
   member: Member;
@@ -29,8 +33,9 @@ interface Props {
   listed?: { summary: BillSummary; fetchedAt: number };
 }
 
+/** Virtualised, because a bill can have over a hundred divisions. */
 export function BillView({ member, billId, title, listed }: Props): ReactNode {
-  const today = useToday();
+  const yesterday = addCalendarDays(useToday(), -1);
   const { isUnlocked } = useAccess();
   const detailState = useBillDetail(billId);
   const stagesState = useBillStages(billId);
@@ -38,35 +43,72 @@ export function BillView({ member, billId, title, listed }: Props): ReactNode {
   const stages = stagesState.data;
   const isListedNewer = !!listed && listed.fetchedAt > (detailState.fetchedAt ?? 0);
   const summary = isListedNewer ? listed.summary : (detail?.summary ?? listed?.summary);
-  const yesterday = addCalendarDays(today, -1);
+
+  const billNames = [title, summary?.title, detail?.formerTitle].flatMap((name) => name ?? []);
+  const billVotes = useBillVotes(member, billNames, stages ?? []);
+  const { votes, hasLockedDates } = billVotes;
+  const getNonVotingNote = useNonVotingNotes(member);
+  const [visibleIndexes, setVisibleIndexes] = useState<(number | null)[]>([]);
+  const fetchTimes = [
+    detailState.fetchedAt ?? listed?.fetchedAt,
+    stagesState.fetchedAt,
+    billVotes.fetchedAt,
+  ].flatMap((time) => time ?? []);
 
   return (
-    <ScrollScreen>
-      <OfflineBanner fetchedAt={stagesState.fetchedAt ?? listed?.fetchedAt ?? null} />
-      <ItemHeading
-        item={{ type: 'bill', title: summary?.title ?? title }}
-        details={summary ? `Last updated ${formatLongDate(summary.date)}` : ''}
-      />
-      <BillOverview member={member} summary={summary} detailState={detailState} />
-      <ResourceStatus
-        state={detailState}
-        subject="The bill’s details"
-        skeleton={<Skeleton label="Loading the bill" cardCount={1} />}
-      />
-      <SectionHeading title="Stages" />
-      <ResourceStatus
-        state={stagesState}
-        subject="The stages"
-        skeleton={<Skeleton label="Loading the stages" cardCount={1} />}
-      />
-      {stages?.length === 0 && <Note text={NOTHING_RECORDED} />}
-      {!!stages?.length && (
-        <BillTimeline
-          stages={stages}
-          confirmedDate={getEarlierDate(yesterday, summary?.date ?? yesterday)}
+    <ListScreen
+      data={votes}
+      keyExtractor={({ id }) => id}
+      onViewableItemsChanged={({ viewableItems }) =>
+        setVisibleIndexes(viewableItems.map(({ index }) => index))
+      }
+      renderItem={({ item: vote, index }) => (
+        <BillVoteRow
+          vote={vote}
+          votes={votes}
+          member={member}
+          nonVotingNote={getNonVotingNote(vote)}
+          isOnScreen={visibleIndexes.includes(index)}
         />
       )}
-      {!isUnlocked && <UnlockBanner title="Get the complete record" />}
-    </ScrollScreen>
+      header={
+        <>
+          <OfflineBanner fetchedAt={fetchTimes.length > 0 ? Math.min(...fetchTimes) : null} />
+          <ItemHeading
+            item={{ type: 'bill', title: summary?.title ?? title }}
+            details={summary ? `Last updated ${formatLongDate(summary.date)}` : ''}
+          />
+          <BillOverview member={member} summary={summary} detail={detail} />
+          <BillStatus detailState={detailState} stagesState={stagesState} />
+          {stages && (
+            <>
+              <SectionHeading title={`How ${member.displayName} voted`} />
+              <BillVotesStatus member={member} billVotes={billVotes} />
+            </>
+          )}
+        </>
+      }
+      footer={
+        <>
+          {votes.length > 0 && (
+            <Note text="Oldest first. A vote whose title does not name the bill is not listed here." />
+          )}
+          {hasLockedDates && <FullRecordLinks memberId={member.id} types={['vote']} />}
+          {!isUnlocked && (
+            <UnlockBanner
+              title={hasLockedDates ? 'See earlier votes here' : 'Get the complete record'}
+            />
+          )}
+          {stages && <SectionHeading title="Stages" />}
+          {stages?.length === 0 && <Note text={NOTHING_RECORDED} />}
+          {!!stages?.length && (
+            <BillTimeline
+              stages={stages}
+              confirmedDate={getEarlierDate(yesterday, summary?.date ?? yesterday)}
+            />
+          )}
+        </>
+      }
+    />
   );
 }

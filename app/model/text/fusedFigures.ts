@@ -32,7 +32,7 @@ export function cutBeforeFusedFigures(excerpt: string): string | null {
     fusedIndex === -1 ? Infinity : findBoundaryBefore(prose, fusedIndex),
   );
   if (endIndex === Infinity) return excerpt;
-  return endIndex > 0 ? `${excerpt.slice(0, endIndex).replace(/\.$/, '')}…` : null;
+  return endIndex > 0 ? `${excerpt.slice(0, endIndex).replace(/[.:]$/, '')}…` : null;
 }
 
 /** Prefers the end of a sentence, because the words before a fused figure are cells too. */

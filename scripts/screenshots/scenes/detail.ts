@@ -12,6 +12,8 @@ import { createFailureScenes, grantOneOff, waitForPrefetch } from './sharedSteps
 const openQuestion = pressControls('Questions', /^Question.*Dentistry: Northwold/);
 const openBill = pressControls('Bills', /^Bill.*Community Transport/);
 
+const openVotedBill = pressControls(/^Vote.*Bus Services Bill: Third Reading/, /^About this bill/);
+
 function createQuestionScene(heading: RegExp, ...setupSteps: Step[]): Scene {
   return {
     memberId: SAMPLE_MEMBER_IDS.main,
@@ -40,7 +42,14 @@ export const DETAIL_SCENES: Record<string, Scene> = {
   'question-long-table': createQuestionScene(/^Community Assets/, grantOneOff),
   'question-long-table-locked': createQuestionScene(/^Community Assets/),
   bill: { memberId: SAMPLE_MEMBER_IDS.main, steps: [openBill] },
-  'bill-stages': { memberId: SAMPLE_MEMBER_IDS.main, steps: [openBill, scrollDown(500)] },
+  'bill-stages': { memberId: SAMPLE_MEMBER_IDS.main, steps: [openBill, scrollDown(900)] },
+  'bill-no-votes': {
+    memberId: SAMPLE_MEMBER_IDS.main,
+    steps: [pressControls('Bills', /^Bill.*Dental Services/)],
+  },
+  'bill-older-votes': { memberId: SAMPLE_MEMBER_IDS.main, steps: [openBill, scrollDown(350)] },
+  'bill-of-vote': { memberId: SAMPLE_MEMBER_IDS.main, steps: [openVotedBill] },
+  'bill-votes': { memberId: SAMPLE_MEMBER_IDS.main, steps: [openVotedBill, scrollDown(600)] },
   ...createFailureScenes((condition) => ({
     question: {
       memberId: SAMPLE_MEMBER_IDS.main,

@@ -5,7 +5,7 @@ it.each([
   ['Losses were small. Laptops 174250,821.78', 'Losses were small…'],
   ['The rates fell. Year 2017/182018/19', 'The rates fell…'],
   ['The rates fell. Maths 62%58%', 'The rates fell…'],
-  ['The following table shows the sums: 1742 913', 'The following table shows the sums:…'],
+  ['The following table shows the sums: 1742 913', 'The following table shows the sums…'],
   ['Lost items Laptops1742', 'Lost items…'],
   ['Laptops174250,821.78', null],
 ])('cuts "%s" to %p', (input, expected) => {

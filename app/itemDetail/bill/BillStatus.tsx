@@ -1,0 +1,28 @@
+import type { ReactNode } from 'react';
+
+import { ResourceStatus } from '@/components/states/ResourceStatus';
+import { Skeleton } from '@/components/states/Skeleton';
+import type { BillDetail, BillStage } from '@/model/activity/bill';
+import type { ResourceState } from '@/queries/useResource';
+
+interface Props {
+  detailState: ResourceState<BillDetail>;
+  stagesState: ResourceState<BillStage[]>;
+}
+
+/** The two requests go to one host and usually fail together, so they share one card. */
+export function BillStatus({ detailState, stagesState }: Props): ReactNode {
+  const pendingStates = [stagesState, detailState].filter(({ status }) => status !== 'ready');
+  const state = pendingStates.find(({ status }) => status !== 'loading') ?? pendingStates[0];
+  if (!state) return null;
+  return (
+    <ResourceStatus
+      state={{
+        ...state,
+        refetch: () => Promise.all(pendingStates.map(({ refetch }) => refetch())),
+      }}
+      subject={state === stagesState ? 'The stages and votes' : 'The bill’s details'}
+      skeleton={<Skeleton label="Loading the bill" cardCount={1} />}
+    />
+  );
+}
