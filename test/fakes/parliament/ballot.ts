@@ -26,8 +26,8 @@ function getPreferredLobby(member: MemberRecord, division: DivisionRecord): Lobb
 }
 
 /**
- * Returns the lobby votes of `division` by member id. The lobbies hold exactly `ayeCount` and
- * `noCount` members. Tellers have no entry.
+ * Returns the lobby votes of `division` by member id. The lobbies hold `ayeCount` members, less
+ * `unlistedAyeCount`, and `noCount` members. Tellers have no entry.
  */
 export function getLobbyVotes(dataset: Dataset, division: DivisionRecord): Map<number, LobbyVote> {
   const tellerIds = getTellerIds(division);
@@ -35,7 +35,10 @@ export function getLobbyVotes(dataset: Dataset, division: DivisionRecord): Map<n
     (member) => canVote(member, division) && !tellerIds.includes(member.id),
   );
   const votes = new Map<number, LobbyVote>();
-  const remaining = { aye: division.ayeCount, no: division.noCount };
+  const remaining = {
+    aye: division.ayeCount - (division.unlistedAyeCount ?? 0),
+    no: division.noCount,
+  };
 
   function recordVote(memberId: number, vote: LobbyVote): void {
     votes.set(memberId, vote);

@@ -35,6 +35,8 @@ export interface DivisionRecord {
   resultText: string | null;
   /** Without it, Hansard has a bare "Question put." */
   question?: QuestionPutRecord;
+  /** The part of `ayeCount` that has no name in the lobby list. */
+  unlistedAyeCount?: number;
   /** Served as `EVELCountry`, with the `EVELType` "Country". */
   restrictedTo?: string;
 }

@@ -1,7 +1,10 @@
 import type { DivisionRecord, LobbyVote } from '../records/division';
 
 export interface DivisionOptions extends Partial<
-  Pick<DivisionRecord, 'description' | 'isDeferred' | 'restrictedTo' | 'resultText'>
+  Pick<
+    DivisionRecord,
+    'description' | 'isDeferred' | 'restrictedTo' | 'resultText' | 'unlistedAyeCount'
+  >
 > {
   /** The vote of the `main` member, who otherwise follows her party. */
   mainVote?: LobbyVote | 'ayeTeller';
@@ -57,7 +60,7 @@ export const RECENT_DIVISIONS: DivisionRow[] = [
     318,
     166,
   ],
-  ['Sittings of the House (Friday Business)', 204, 187, { mainVote: 'both' }],
+  ['Sittings of the House (Friday Business)', 204, 187, { mainVote: 'both', unlistedAyeCount: 2 }],
   ['Social Care Workforce Bill Committee: Clause 9 stand part', 315, 191],
   ['Public Libraries Bill: Third Reading', 388, 72],
   ['Public Libraries Bill Report Stage: New Clause 2', 247, 289, { mainVote: 'aye' }],
