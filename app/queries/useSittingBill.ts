@@ -23,7 +23,7 @@ export function getJoinTtlHours(isMatch: boolean): number {
 function defineNamedBills(billName: string, date: CalendarDate): Resource<NamedBill[]> {
   return {
     key: `namedBills/${getBillKey(billName)}`,
-    ttlHours: (bills) => getJoinTtlHours(bills.some((bill) => bill.lastActiveDate > date)),
+    ttlHours: (bills) => getJoinTtlHours(bills.some((bill) => bill.lastActiveDate >= date)),
     fetchData: (api, signal) => api.findBillsByName(billName, signal),
   };
 }

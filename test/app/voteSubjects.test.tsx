@@ -108,6 +108,15 @@ describe('a new clause', () => {
     expect(device.getRequestUrls(DEBATE)).toHaveLength(1);
   });
 
+  it('says how often the member spoke in the debate', async () => {
+    const titles = ['Ferries Bill', 'Ferries Bill', 'Village Halls'];
+    device.parliament.dataset.speeches.push(...titles.map((title) => buildSpeech({ title })));
+
+    await openVote();
+
+    expect(queryControls('Read the debate. Priya Ashworth spoke twice.')).toHaveLength(1);
+  });
+
   it('opens its bill', async () => {
     await openVote();
 

@@ -24,16 +24,11 @@ const MAX_INDENT_DEPTH = 3;
 
 export function AmendmentBody({ subject }: { subject: AmendmentSubject }): ReactNode {
   const [isExpanded, setIsExpanded] = useState(false);
-  const { proposalType, heading, statement, sponsorName, excerpt } = subject;
+  const { proposalType, statement, sponsorName, excerpt } = subject;
   const toggleLabel = `${isExpanded ? 'Hide' : 'Read'} the ${proposalType}`;
   return (
     <Stack style={!isExpanded && styles.endsInControl}>
       <Stack gap="sm">
-        {!heading && (
-          <AppText variant="secondaryStrong">
-            {`Aye ${proposalType === 'amendment' ? 'makes' : 'adds'} this ${proposalType}`}
-          </AppText>
-        )}
         {statement && (
           <Quotation
             text={statement.text}
@@ -80,10 +75,7 @@ function AmendmentText({ subject }: { subject: AmendmentSubject }): ReactNode {
       {state.data?.lines.map((line, index) => (
         <TextLine key={index} line={line} />
       ))}
-      <ExternalLink
-        label={`Open the ${proposalType} on parliament.uk`}
-        url={getAmendmentUrl(locator)}
-      />
+      <ExternalLink label="Open on parliament.uk" url={getAmendmentUrl(locator)} />
     </Stack>
   );
 }

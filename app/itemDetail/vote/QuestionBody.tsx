@@ -21,7 +21,6 @@ export function QuestionBody({ subject }: { subject: QuestionSubject }): ReactNo
         attribution={joinSentences([
           'The question put to MPs, from Hansard',
           !proposalText && mover,
-          'An Aye agrees to it',
         ])}
       />
       {isTruncated && <Note text="This text is shortened. Hansard has all of it." />}

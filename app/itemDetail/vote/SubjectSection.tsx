@@ -36,7 +36,7 @@ export function SubjectSection({ item }: { item: VoteItem }): ReactNode {
 
 function Headline({ subject }: { subject: VoteSubject }): ReactNode {
   const headline = getSubjectHeadline(subject);
-  if (!headline) return null;
+  if (!headline) return <AppText variant="secondaryStrong">{describeDirection(subject)}</AppText>;
   return (
     <Stack accessible aria-label={headline.sentence} gap="xs">
       <AppText variant="reading" style={styles.heading}>
@@ -45,6 +45,18 @@ function Headline({ subject }: { subject: VoteSubject }): ReactNode {
       <AppText variant="secondaryStrong">{headline.direction}</AppText>
     </Stack>
   );
+}
+
+/** A subject never stands without the direction of the vote, even when it has no heading. */
+function describeDirection(subject: VoteSubject): string {
+  switch (subject.kind) {
+    case 'amendment':
+      return `Aye is for this ${subject.proposalType}`;
+    case 'question':
+      return 'Aye is for these words';
+    case 'longTitle':
+      return 'Aye is for this bill';
+  }
 }
 
 function SubjectBody({ subject }: { subject: VoteSubject }): ReactNode {
@@ -57,7 +69,7 @@ function SubjectBody({ subject }: { subject: VoteSubject }): ReactNode {
       return (
         <Quotation
           text={subject.longTitle}
-          attribution="The bill’s long title, as Parliament now records it. An Aye is for the bill."
+          attribution="The bill’s long title, as Parliament now records it"
         />
       );
   }

@@ -8,6 +8,11 @@ import type { Member } from '@/model/member/member';
 import { useHansardDivision } from '@/queries/useHansardDivision';
 import { useSittingBill } from '@/queries/useSittingBill';
 import { useAppNavigation } from '@/services/useAppNavigation';
+import { useSpeechCount } from './useSpeechCount';
+
+function formatFrequency(count: number): string {
+  return ['once', 'twice'][count - 1] ?? `${count} times`;
+}
 
 /** Each link appears once the record has confirmed where it leads. */
 export function VoteLinks({ item, member }: { item: VoteItem; member: Member }): ReactNode {
@@ -15,6 +20,7 @@ export function VoteLinks({ item, member }: { item: VoteItem; member: Member }):
   const division = useHansardDivision(item);
   const bill = useSittingBill(splitDivisionTitle(item.title)?.billName ?? null, item.date).data;
   const debateId = division?.debateId;
+  const speechCount = useSpeechCount(member, item.date, debateId ?? null);
   if (!debateId && !bill) return null;
 
   return (
@@ -23,7 +29,11 @@ export function VoteLinks({ item, member }: { item: VoteItem; member: Member }):
         <ListRow
           icon="chatbubbles-outline"
           title="Read the debate"
-          subtitle="Opens at this vote"
+          subtitle={
+            speechCount
+              ? `${member.displayName} spoke ${formatFrequency(speechCount)}`
+              : 'Opens at this vote'
+          }
           destination="screen"
           onPress={() => navigation.push('Debate', { member, debateId, itemId: division.itemId })}
         />
