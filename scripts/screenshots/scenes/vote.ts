@@ -34,7 +34,14 @@ export const VOTE_SCENES: Record<string, Scene> = {
   'vote-reasoned-amendment': createVoteScene('Reasoned Amendment'),
   'vote-motion': createVoteScene('Rural Post Offices'),
   'vote-deferred': createVoteScene('Draft Road Vehicles'),
-  'vote-tie': createVoteScene('School Holidays'),
+  'vote-tie': createVoteScene('School Holidays', pressControls('Outcome not recorded')),
+  'vote-teller': createVoteScene('Night Trains', pressControls('Teller')),
+  'vote-saved': createVoteScene(
+    'New Clause 4',
+    waitForPrefetch,
+    setControlSheet('Offline', '1 day later'),
+    openVote,
+  ),
   'vote-no-subject': createVoteScene('Draft Combined Authorities'),
   'vote-party-totals': createVoteScene('Friday Business', scrollToText(/^These rows count/)),
   'vote-every-mp': {

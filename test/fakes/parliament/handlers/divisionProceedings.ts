@@ -15,25 +15,33 @@ export function listDivisionProceedings(
   _dataset: Dataset,
   { question }: DivisionRecord,
 ): { itemsBefore: DebateItemRecord[]; itemsAfter: DebateItemRecord[] } {
-  const itemsBefore = question ? listQuestionItems(question) : [{ text: '<em>Question put.</em>' }];
+  const itemsBefore = question
+    ? [...listHeadingItems(question), ...listQuestionItems(question)]
+    : [{ text: '<em>Question put.</em>' }];
   return { itemsBefore, itemsAfter: [] };
 }
 
+function listHeadingItems({ location, heading }: QuestionPutRecord): DebateItemRecord[] {
+  if (!location || !heading) return [];
+  return [
+    { tag: 'hs_8Clause', text: location },
+    { tag: 'hs_7SmCapsHdg', text: heading },
+  ];
+}
+
 function listQuestionItems(question: QuestionPutRecord): DebateItemRecord[] {
-  const { location, heading, amendmentText, text, mover } = question;
+  const { amendmentText, clauseLines, text, mover } = question;
   const moverMarkup = mover ? `—<em>(${mover}.)</em>` : '';
-  const headingItems =
-    location && heading
-      ? [
-          { tag: 'hs_8Clause', text: location },
-          { tag: 'hs_7SmCapsHdg', text: heading },
-        ]
-      : [];
-  const questionItems = amendmentText
-    ? [
-        { text: `<em>Amendment proposed</em>: ${amendmentText}${moverMarkup}` },
-        { text: `<em>Question put</em>, ${text}` },
-      ]
-    : [{ text: `<em>Motion made, and Question put</em>, ${text}${moverMarkup}` }];
-  return [...headingItems, ...questionItems];
+  const questionItem = { text: `<em>Question put</em>, ${text}` };
+  if (amendmentText) {
+    return [{ text: `<em>Amendment proposed</em>: ${amendmentText}${moverMarkup}` }, questionItem];
+  }
+  if (clauseLines) {
+    return [
+      { tag: 'hs_AmendmentLevel1', text: `“${clauseLines.join('\r\n')}${moverMarkup}` },
+      { text: '<em>Brought up, and read the First time.</em>' },
+      questionItem,
+    ];
+  }
+  return [{ text: `<em>Motion made, and Question put</em>, ${text}${moverMarkup}` }];
 }

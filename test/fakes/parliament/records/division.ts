@@ -9,6 +9,8 @@ export interface QuestionPutRecord {
   heading?: string;
   /** The words after "Amendment proposed:". */
   amendmentText?: string;
+  /** The text of a new clause, which is then brought up. */
+  clauseLines?: string[];
   /** Starts with "That". */
   text: string;
   mover?: string;

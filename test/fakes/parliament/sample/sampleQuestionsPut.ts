@@ -1,4 +1,5 @@
 import type { QuestionPutRecord } from '../records/division';
+import { SAMPLE_AMENDMENTS } from './sampleAmendments';
 
 /** What Hansard prints before a division, by the division's title. */
 export const SAMPLE_QUESTIONS_PUT: Record<string, QuestionPutRecord> = {
@@ -6,12 +7,14 @@ export const SAMPLE_QUESTIONS_PUT: Record<string, QuestionPutRecord> = {
   'Bus Services Bill Report Stage: New Clause 4': {
     location: 'New Clause 4',
     heading: 'Evening services in rural areas',
+    clauseLines: SAMPLE_AMENDMENTS['Bus Services Bill Report Stage: New Clause 4']?.lines,
     text: 'That the clause be added to the Bill.',
     mover: 'Marguerite Smith',
   },
   'Bus Services Bill Report Stage: New Clause 2': {
     location: 'New Clause 2',
     heading: 'Review of the fare cap',
+    clauseLines: SAMPLE_AMENDMENTS['Bus Services Bill Report Stage: New Clause 2']?.lines,
     text: 'That the clause be added to the Bill.',
     mover: 'Sir Alistair Penhallow',
   },

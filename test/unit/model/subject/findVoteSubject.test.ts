@@ -99,6 +99,20 @@ it('takes the question from Hansard when the title misspells the bill', async ()
   expect(subject.questionText).toBe(question.text);
 });
 
+it('takes a new clause from Hansard when the Bills API does not list it', async () => {
+  addBill('Ferries Bill', buildStage('Fares', { amendments: [] }));
+  const question = {
+    location: 'New Clause 1',
+    heading: 'Fares',
+    clauseLines: ['Fares must fall.”'],
+    text: 'That the clause be added to the Bill.',
+  };
+
+  const subject = await findSubject(NEW_CLAUSE_TITLE, { question });
+
+  expect(subject).toMatchObject({ kind: 'question', heading: { text: 'Fares', ayeAction: 'add' } });
+});
+
 it('takes the motion of a deferred division from Hansard’s list', async () => {
   const question = { text: 'That the draft Ferries Order be approved.' };
 
