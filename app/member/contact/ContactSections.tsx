@@ -5,11 +5,11 @@ import { ListCard } from '@/components/primitives/Card';
 import { ListRow } from '@/components/primitives/ListRow';
 import { SectionHeading } from '@/components/primitives/SectionHeading';
 import { useWriteToMember } from '@/components/profile/useWriteToMember';
+import { EmptyGroupCard } from '@/member/EmptyGroupCard';
 import { getPreferredEmail } from '@/model/member/emailDraft';
 import type { Member } from '@/model/member/member';
 import type { ContactDetails } from '@/model/member/profile';
 import { openWebPage } from '@/services/deviceActions';
-import { EmptyGroupCard } from './EmptyGroupCard';
 import { OfficeCard } from './OfficeCard';
 
 const STANDARD_OFFICES = [

@@ -7,12 +7,12 @@ import { ProfileList } from '@/components/profile/ProfileList';
 import { useProfile } from '@/components/profile/useProfile';
 import { ResourceStatus } from '@/components/states/ResourceStatus';
 import { Skeleton } from '@/components/states/Skeleton';
-import { EmptyGroupCard } from '@/member/components/EmptyGroupCard';
-import { RoleGroupCard } from '@/member/components/RoleGroupCard';
-import { getRolePeriod, groupRoles, type RoleGroup, type RolePeriod } from '@/member/roleGroups';
+import { EmptyGroupCard } from '@/member/EmptyGroupCard';
 import { useRoles } from '@/queries/useRoles';
 import { useToday } from '@/services/useToday';
 import { layoutStyles } from '@/theme/layoutStyles';
+import { RoleGroupCard } from './RoleGroupCard';
+import { getRolePeriod, groupRoles, type RoleGroup, type RolePeriod } from './roleGroups';
 
 const PERIODS: { period: RolePeriod; title: string }[] = [
   { period: 'current', title: 'Current' },

@@ -8,12 +8,12 @@ import { ListCard } from '@/components/primitives/Card';
 import { Icon, type IconName } from '@/components/primitives/Icon';
 import { Row, Stack } from '@/components/primitives/Stack';
 import { Touchable } from '@/components/primitives/Touchable';
-import { describeRoleDates, type RoleGroup, type RolePeriod } from '@/member/roleGroups';
 import type { Role } from '@/model/member/profile';
 import { joinSentences } from '@/model/text/formatText';
 import { openWebPage } from '@/services/deviceActions';
 import { layoutStyles } from '@/theme/layoutStyles';
 import { SPACING } from '@/theme/metrics';
+import { describeRoleDates, type RoleGroup, type RolePeriod } from './roleGroups';
 
 const COLLAPSED_ROLE_COUNT = 5;
 

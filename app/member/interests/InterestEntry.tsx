@@ -6,7 +6,6 @@ import { CardSegment } from '@/components/primitives/CardSegment';
 import { Icon } from '@/components/primitives/Icon';
 import { Row, Stack } from '@/components/primitives/Stack';
 import { Touchable } from '@/components/primitives/Touchable';
-import type { InterestEntryRow } from '@/member/interestRows';
 import { formatLongDate } from '@/model/dates/formatDate';
 import type { Interest } from '@/model/member/interest';
 import { joinSentences } from '@/model/text/formatText';
@@ -15,6 +14,7 @@ import { openWebPage } from '@/services/deviceActions';
 import { layoutStyles } from '@/theme/layoutStyles';
 import { SPACING } from '@/theme/metrics';
 import { createStyleHook } from '@/theme/theme';
+import type { InterestEntryRow } from './interestRows';
 
 function describeRegistration({ registeredDate, payments }: Interest): string | null {
   if (registeredDate) return `Registered ${formatLongDate(registeredDate)}`;

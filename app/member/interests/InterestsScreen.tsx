@@ -9,13 +9,13 @@ import { useProfile } from '@/components/profile/useProfile';
 import { MessageCard } from '@/components/states/MessageCard';
 import { ResourceStatus } from '@/components/states/ResourceStatus';
 import { Skeleton } from '@/components/states/Skeleton';
-import { EmptyGroupCard } from '@/member/components/EmptyGroupCard';
-import { InterestEntry } from '@/member/components/InterestEntry';
-import { createInterestRows } from '@/member/interestRows';
+import { EmptyGroupCard } from '@/member/EmptyGroupCard';
 import { getMemberPageUrl } from '@/model/recordUrls';
 import { NOTHING_RECORDED } from '@/model/text/messages';
 import { useInterests } from '@/queries/useInterests';
 import { layoutStyles } from '@/theme/layoutStyles';
+import { InterestEntry } from './InterestEntry';
+import { createInterestRows } from './interestRows';
 
 const REGISTER_NOTE = 'In the register’s own words. Past entries leave it after about a year.';
 

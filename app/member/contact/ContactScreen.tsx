@@ -6,9 +6,9 @@ import { useProfile } from '@/components/profile/useProfile';
 import { MessageCard } from '@/components/states/MessageCard';
 import { ResourceStatus } from '@/components/states/ResourceStatus';
 import { Skeleton } from '@/components/states/Skeleton';
-import { ContactSections } from '@/member/components/ContactSections';
 import { getMemberPageUrl } from '@/model/recordUrls';
 import { useContactDetails } from '@/queries/useContactDetails';
+import { ContactSections } from './ContactSections';
 
 export function ContactScreen(): ReactNode {
   const { member } = useProfile();
