@@ -1,10 +1,11 @@
 import type { InterestCategory } from '@/model/member/interest';
 import type { Member, ServicePeriod } from '@/model/member/member';
-import type { ContactDetails, Role } from '@/model/member/profile';
+import type { ContactDetails, ElectionResult, MemberBiography } from '@/model/member/profile';
 import type { CreateClient } from './http/client';
 import { getInterests } from './interests/interests';
-import { getRoles } from './members/biography';
+import { getBiography } from './members/biography';
 import { getContactDetails } from './members/contact';
+import { getElectionResult } from './members/electionResult';
 import { getMember, getServicePeriods } from './members/members';
 
 /** A member's record, apart from their activity. */
@@ -13,8 +14,10 @@ export interface ProfileApi {
   getMember(memberId: number, signal?: AbortSignal): Promise<Member | null>;
   /** Returns the member's periods in the Commons, newest first. */
   getServicePeriods(memberId: number, signal?: AbortSignal): Promise<ServicePeriod[]>;
-  /** Returns the roles by start date, newest first. */
-  getRoles(memberId: number, signal?: AbortSignal): Promise<Role[]>;
+  getBiography(memberId: number, signal?: AbortSignal): Promise<MemberBiography>;
+  /** Returns null when the seat has no result on record. */
+  getElectionResult(seatId: number, signal?: AbortSignal): Promise<ElectionResult | null>;
+  /** Returns the whole register or rejects. The source holds nothing for a former MP. */
   getInterests(memberId: number, signal?: AbortSignal): Promise<InterestCategory[]>;
   getContactDetails(memberId: number, signal?: AbortSignal): Promise<ContactDetails>;
 }
@@ -23,7 +26,8 @@ export function createProfileApi(createClient: CreateClient): ProfileApi {
   return {
     getMember: (memberId, signal) => getMember(createClient(signal), memberId),
     getServicePeriods: (memberId, signal) => getServicePeriods(createClient(signal), memberId),
-    getRoles: (memberId, signal) => getRoles(createClient(signal), memberId),
+    getBiography: (memberId, signal) => getBiography(createClient(signal), memberId),
+    getElectionResult: (seatId, signal) => getElectionResult(createClient(signal), seatId),
     getInterests: (memberId, signal) => getInterests(createClient(signal), memberId),
     getContactDetails: (memberId, signal) => getContactDetails(createClient(signal), memberId),
   };

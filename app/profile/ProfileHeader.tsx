@@ -1,96 +1,98 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, Switch, useWindowDimensions } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { AppText } from '@/components/primitives/AppText';
 import { Badge, DotLabel } from '@/components/primitives/Badge';
 import { Card, Divider } from '@/components/primitives/Card';
 import { Row, Stack } from '@/components/primitives/Stack';
 import { Portrait } from '@/components/profile/Portrait';
-import { describeMemberStatus, type Member } from '@/model/member/member';
-import { NOT_RECORDED } from '@/model/text/messages';
-import { useMyMp } from '@/store/myMpStore';
-import { useRecentLookups } from '@/store/recentLookupStore';
+import { formatLongDate } from '@/model/dates/formatDate';
+import { describePartyAndSeat, type Member } from '@/model/member/member';
+import { joinDetails } from '@/model/text/formatText';
+import { HOUR_MS, PROFILE_TTL_HOURS } from '@/queries/lifetimes';
+import { useRoles } from '@/queries/useRoles';
+import { useToday } from '@/services/useToday';
 import { layoutStyles } from '@/theme/layoutStyles';
-import { MIN_TOUCH_SIZE, SPACING } from '@/theme/metrics';
-import { useTheme } from '@/theme/theme';
+import { SPACING } from '@/theme/metrics';
+import { findCurrentPost } from './currentPost';
+import { MyMpSwitch } from './MyMpSwitch';
 
-export const PROFILE_PORTRAIT_SIZE = 86;
+export const PROFILE_PORTRAIT_SIZE = 64;
 
-const TITLE_CHARACTER_WIDTH = 12.5;
-const MIN_LINE_LENGTH = 12;
+// From this text scale, only the name lies beside the portrait, and the details take the full width.
+const LARGE_FONT_SCALE = 1.3;
+const SMALL_PORTRAIT_SIZE = 44;
 
-function MyMpSwitch({ member }: { member: Member }): ReactNode {
-  const { lookups } = useRecentLookups();
-  const { colors } = useTheme();
-  const { myMp, setMyMp, unsetMyMp } = useMyMp();
+/** Reads the roles that the profile loads, and makes no request. */
+function useCurrentPost(member: Member): string | null {
+  const today = useToday();
+  const { data: roles, fetchedAt } = useRoles(member.id, { isFetchEnabled: false });
+  if (!roles || fetchedAt === null) return null;
+  // An old copy of the roles would name a lost post beside an up-to-date party and status.
+  const isOutdated = member.lastFetched - fetchedAt > PROFILE_TTL_HOURS * HOUR_MS;
+  return isOutdated ? null : findCurrentPost(roles, member, today);
+}
 
-  function changeMyMp(isMyMp: boolean): void {
-    if (!isMyMp) return unsetMyMp();
-    const postcodeLookup = lookups.find(
-      ({ kind, memberId }) => kind === 'postcode' && memberId === member.id,
-    );
-    setMyMp(member, postcodeLookup?.query ?? null);
-  }
-
-  return (
-    <Row style={styles.switchRow}>
-      <AppText aria-hidden variant="strong" style={layoutStyles.fill}>
-        Set as my MP
+function MemberStatus({
+  member,
+  maxLineCount,
+}: {
+  member: Member;
+  maxLineCount: number;
+}): ReactNode {
+  const post = useCurrentPost(member);
+  if (member.status === 'current') {
+    return (
+      <AppText variant="secondary" numberOfLines={maxLineCount}>
+        {joinDetails(['Current MP', post])}
       </AppText>
-      <Switch
-        accessible
-        accessibilityLabel="Set as my MP"
-        value={myMp?.member.id === member.id}
-        onValueChange={changeMyMp}
-        thumbColor={colors.switchThumb}
-        trackColor={{ true: colors.brand, false: colors.switchTrack }}
-      />
+    );
+  }
+  const endDate = member.latestService?.endDate;
+  return (
+    <Row canWrap>
+      <Badge label="Former MP" color="warning" background="warningTint" />
+      <AppText variant="secondary" style={layoutStyles.shrink}>
+        {endDate ? `Until ${formatLongDate(endDate)}` : 'No end date recorded'}
+      </AppText>
     </Row>
   );
 }
 
-/** Estimates whether the longest word of `name` fits beside the portrait without breaking. */
-function useFitsBesidePortrait(name: string): boolean {
-  const { width, fontScale } = useWindowDimensions();
-  const availableWidth = width - 2 * SPACING.gutter - 3 * SPACING.card - PROFILE_PORTRAIT_SIZE;
-  const wordLength = Math.max(MIN_LINE_LENGTH, ...name.split(/[ -]/).map((word) => word.length));
-  return wordLength * TITLE_CHARACTER_WIDTH * fontScale <= availableWidth;
-}
-
 export function ProfileHeader({ member }: { member: Member }): ReactNode {
-  const isSideBySide = useFitsBesidePortrait(member.displayName);
+  const isLargeText = useWindowDimensions().fontScale >= LARGE_FONT_SCALE;
+  const details = (
+    <Stack style={styles.lines}>
+      <DotLabel label={describePartyAndSeat(member)} dotColor={member.partyColor} />
+      <MemberStatus member={member} maxLineCount={isLargeText ? 2 : 3} />
+    </Stack>
+  );
+
   return (
-    <Card style={styles.card}>
-      <Row gap="card" style={[styles.identity, !isSideBySide && styles.stacked]}>
-        <Portrait person={member} size={PROFILE_PORTRAIT_SIZE} />
-        <Stack isFlexible={isSideBySide} style={styles.details}>
-          <AppText role="heading" variant="title">
+    <Card gap="sm" style={styles.card}>
+      <Row gap="md" style={!isLargeText && layoutStyles.alignTop}>
+        <Portrait
+          person={member}
+          size={isLargeText ? SMALL_PORTRAIT_SIZE : PROFILE_PORTRAIT_SIZE}
+        />
+        <Stack isFlexible style={styles.lines}>
+          <AppText role="heading" variant="title" style={styles.name}>
             {member.displayName}
           </AppText>
-          <DotLabel label={member.party ?? `Party: ${NOT_RECORDED}`} dotColor={member.partyColor} />
-          <AppText variant="secondary">
-            {member.constituencyName ?? `Constituency: ${NOT_RECORDED}`}
-          </AppText>
-          <Row canWrap>
-            {member.status === 'former' && (
-              <Badge label="Former MP" color="warning" background="warningTint" />
-            )}
-            <AppText variant="secondary" style={layoutStyles.shrink}>
-              {describeMemberStatus(member)}
-            </AppText>
-          </Row>
+          {!isLargeText && details}
         </Stack>
       </Row>
-      <Divider />
-      <MyMpSwitch member={member} />
+      {isLargeText && details}
+      <Stack>
+        <Divider />
+        <MyMpSwitch member={member} />
+      </Stack>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: SPACING.xs, paddingBottom: SPACING.xs },
-  identity: { alignItems: 'flex-start', paddingBottom: SPACING.sm },
-  stacked: { flexDirection: 'column', alignItems: 'stretch' },
-  details: { gap: 2 },
-  switchRow: { minHeight: MIN_TOUCH_SIZE },
+  card: { paddingTop: SPACING.md, paddingBottom: 2 },
+  lines: { gap: 2 },
+  name: { fontSize: 20, lineHeight: 24 },
 });

@@ -2,7 +2,6 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { type ReactNode, useLayoutEffect, useState } from 'react';
 
 import { ActivityScreen } from '@/activity/screens/ActivityScreen';
-import { Banner } from '@/components/primitives/Note';
 import { ProfileContext } from '@/components/profile/useProfile';
 import { ResourceStatus } from '@/components/states/ResourceStatus';
 import { ContactScreen } from '@/member/contact/ContactScreen';
@@ -10,11 +9,12 @@ import { InterestsScreen } from '@/member/interests/InterestsScreen';
 import { RolesScreen } from '@/member/roles/RolesScreen';
 import type { Member } from '@/model/member/member';
 import { useHasFirstActivity } from '@/queries/feed/useHasFirstActivity';
+import { useBiography } from '@/queries/useBiography';
 import { useContactDetails } from '@/queries/useContactDetails';
 import { useInterests } from '@/queries/useInterests';
 import type { ResourceState } from '@/queries/useResource';
-import { useRoles } from '@/queries/useRoles';
 import { useAppNavigation } from '@/services/useAppNavigation';
+import { FormerMemberNotice } from './FormerMemberNotice';
 import { ProfileActions } from './ProfileActions';
 import { ProfileHeader } from './ProfileHeader';
 import { ProfileTabBar } from './ProfileTabBar';
@@ -22,10 +22,12 @@ import { ProfileTabBar } from './ProfileTabBar';
 const Tabs = createBottomTabNavigator();
 
 /** Loads the other tabs, so that a profile that has been viewed is whole offline. */
-function useTabPrefetch({ id }: Member, isEnabled: boolean): void {
-  useRoles(id, { isFetchEnabled: isEnabled });
-  useInterests(id, { isFetchEnabled: isEnabled });
-  useContactDetails(id, { isFetchEnabled: isEnabled });
+function useTabPrefetch({ id, status }: Member, isEnabled: boolean): void {
+  useBiography(id, { isFetchEnabled: isEnabled });
+  // A former MP's tabs show neither of these.
+  const options = { isFetchEnabled: isEnabled && status === 'current' };
+  useInterests(id, options);
+  useContactDetails(id, options);
 }
 
 interface Props {
@@ -49,10 +51,10 @@ export function ProfileTabs({ member, memberState, vacantSeatName }: Props): Rea
 
   const profileHeader = (
     <>
-      {vacantSeatName && member.status === 'former' && (
-        <Banner text={`The seat of ${vacantSeatName} is vacant. This is its last member.`} />
-      )}
       <ProfileHeader member={member} />
+      {member.status === 'former' && (
+        <FormerMemberNotice member={member} vacantSeatName={vacantSeatName} />
+      )}
       <ResourceStatus state={memberState} subject="This MP’s details" />
     </>
   );

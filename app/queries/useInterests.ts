@@ -7,7 +7,7 @@ export function useInterests(
   options?: ResourceOptions,
 ): ResourceState<InterestCategory[]> {
   return useResource(
-    defineProfileResource(memberId, 'interests', (api, signal) =>
+    defineProfileResource(memberId, 'register', (api, signal) =>
       api.getInterests(memberId, signal),
     ),
     options,

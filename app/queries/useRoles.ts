@@ -1,10 +1,8 @@
 import type { Role } from '@/model/member/profile';
-import { defineProfileResource } from './resource';
-import { type ResourceOptions, type ResourceState, useResource } from './useResource';
+import { useBiography } from './useBiography';
+import type { ResourceOptions, ResourceState } from './useResource';
 
 export function useRoles(memberId: number, options?: ResourceOptions): ResourceState<Role[]> {
-  return useResource(
-    defineProfileResource(memberId, 'roles', (api, signal) => api.getRoles(memberId, signal)),
-    options,
-  );
+  const state = useBiography(memberId, options);
+  return { ...state, data: state.data?.roles };
 }

@@ -2,13 +2,10 @@ import * as v from 'valibot';
 import { useStore } from 'zustand';
 
 import { isNewerRecord, type Member } from '@/model/member/member';
-import {
-  createPersistedStore,
-  type PersistedStore,
-  type UserStorage,
-} from './createPersistedStore';
+import { createPersistedStore, type PersistedStore } from './createPersistedStore';
 import { storedMemberSchema } from './memberSchema';
 import { useStores } from './storesContext';
+import type { UserStorage } from './userStorage';
 
 export interface MyMp {
   /** A copy of the record, so that Home needs neither the network nor the cache. */
@@ -21,6 +18,8 @@ export interface MyMpState {
   myMp: MyMp | null;
   setMyMp: (member: Member, postcode: string | null) => void;
   unsetMyMp: () => void;
+  /** Puts back a value that `setMyMp` replaced. */
+  restoreMyMp: (myMp: MyMp) => void;
   clearPostcode: () => void;
   updateMember: (member: Member) => void;
 }
@@ -36,6 +35,7 @@ export function createMyMpStore(storage: UserStorage): PersistedStore<MyMpState>
     myMp: null,
     setMyMp: (member, postcode) => set({ myMp: { member, postcode, setAt: Date.now() } }),
     unsetMyMp: () => set({ myMp: null }),
+    restoreMyMp: (myMp) => set({ myMp }),
     clearPostcode: () => set(({ myMp }) => ({ myMp: myMp && { ...myMp, postcode: null } })),
     updateMember: (member) => {
       const { myMp } = get();

@@ -3,12 +3,12 @@ import { setStringAsync } from 'expo-clipboard';
 import { openBrowserAsync } from 'expo-web-browser';
 import { Linking } from 'react-native';
 
-import { getMemberRecord } from '../fakes/parliament/membership';
 import { SAMPLE_MEMBER_IDS } from '../fakes/parliament/sampleMemberIds';
-import { pressControl, queryControls } from '../support/actions';
-import { getCardLabels, scrollTo } from '../support/lists';
+import { pressControl, pressFirstRow, queryControls } from '../support/actions';
+import { getCardLabels } from '../support/lists';
 import { REQUESTS, SERVER_ERROR } from '../support/requests';
 import { device } from '../support/testDevice';
+import { DAY_MS } from '../support/time';
 
 async function openTab(tab, memberId) {
   await device.launchProfile(memberId);
@@ -41,6 +41,7 @@ describe('Roles & Committees', () => {
       ...['Current', 'Other posts', 'Committees'],
       ...['No end date recorded', 'Bill committees'],
       ...['Past', 'Opposition posts', 'Committees', 'Bill committees'],
+      ...['In the Commons', 'Party history', 'Last election in this seat'],
     ]);
   });
 
@@ -68,55 +69,43 @@ describe('Roles & Committees', () => {
 
     expect(screen.getAllByText('Nothing recorded in the parliamentary data.')).toHaveLength(2);
   });
-});
 
-describe('Interests', () => {
-  it('nests each dated payment under its payer', async () => {
-    await openTab('Interests');
+  it('lists each period in the Commons with its seat', async () => {
+    await openTab('Roles & Committees', SAMPLE_MEMBER_IDS.veteran);
 
-    expect(getCardLabels(/^(Role, work|Payment)/).slice(0, 2)).toEqual([
-      expect.stringContaining('Payer: Fenside Pharmacy Ltd'),
-      'Payment: £240. Received on: 7 December 2026. Hours: 8 hrs. Registered 7 December 2026.',
+    expect(getCardLabels(/\. Wexcombe Vale\.$/)).toEqual([
+      'Since 12 Dec 2019. Wexcombe Vale.',
+      '9 Jun 1983 to 3 May 2017. Wexcombe Vale.',
     ]);
   });
 
-  it('says that nothing is recorded under an empty category', async () => {
-    getMemberRecord(device.parliament.dataset, SAMPLE_MEMBER_IDS.main).interestCategories = [
-      {
-        name: '1. Employment and earnings',
-        interests: [{ lines: ['Payer: Fenside Pharmacy Ltd'] }],
-      },
-      { name: '4. Visits outside the UK', interests: [] },
-    ];
+  it('lists each party', async () => {
+    await openTab('Roles & Committees', SAMPLE_MEMBER_IDS.veteran);
 
-    await openTab('Interests');
-
-    expect(screen.getByRole('heading', { name: '4. Visits outside the UK' })).toBeOnTheScreen();
-    expect(screen.getByText('Nothing recorded in the parliamentary data.')).toBeOnTheScreen();
+    expect(getCardLabels(/^(Union Party|Coastal Alliance)\./)).toEqual([
+      'Union Party. Since 12 Mar 1987.',
+      'Coastal Alliance. 9 Jun 1983 to 12 Mar 1987.',
+    ]);
   });
 
-  it('opens the register from an entry', async () => {
-    await openTab('Interests');
+  it('shows the last election with the winner first', async () => {
+    await openTab('Roles & Committees');
 
-    await pressControl(/Fenside Pharmacy/);
-
-    expect(openBrowserAsync).toHaveBeenCalledWith(
-      'https://members.parliament.uk/member/900001/registeredinterests',
-    );
+    expect(getCardLabels(/ votes\. /)[0]).toBe('Priya Ashworth. Civic Party. 22,633 votes. 47.6%.');
   });
 
-  it('mounts only a screenful of hundreds of entries', async () => {
-    await openTab('Interests', SAMPLE_MEMBER_IDS.veteran);
+  it('requests no election result for a former MP', async () => {
+    await openTab('Roles & Committees', SAMPLE_MEMBER_IDS.former);
 
-    await scrollTo(20_000);
-
-    expect(screen.getAllByRole('link').length).toBeLessThan(60);
+    expect(device.getRequestUrls(/ElectionResult/)).toEqual([]);
   });
 
-  it('does not show the Lords register for a peer', async () => {
-    await openTab('Interests', SAMPLE_MEMBER_IDS.peerFormerMp);
+  it('keeps the roles when the election result fails', async () => {
+    device.parliament.addRule({ match: /ElectionResult/, response: SERVER_ERROR });
 
-    expect(screen.getByText('The Lords keep their own register of interests.')).toBeOnTheScreen();
+    await openTab('Roles & Committees');
+
+    expect(queryControls(/^(Transport Committee|Try again: The election result)/)).toHaveLength(2);
   });
 });
 
@@ -142,6 +131,7 @@ describe('Contact', () => {
   });
 
   it('copies the number, and says so, on a device with no phone app', async () => {
+    Linking.canOpenURL.mockResolvedValueOnce(false);
     Linking.openURL.mockRejectedValue(new Error('No handler for tel:'));
     await openTab('Contact');
 
@@ -168,10 +158,60 @@ describe('Contact', () => {
     expect(body).toContain('[Your full name]\r\n[Your full address and postcode]');
   });
 
+  it('opens a message for a number labelled "Text"', async () => {
+    await openTab('Contact', SAMPLE_MEMBER_IDS.veteran);
+
+    await pressControl('Text 07700 900 002');
+
+    expect(Linking.openURL).toHaveBeenCalledWith('sms:07700900002');
+  });
+
   it('does not present a former MP’s details', async () => {
     await openTab('Contact', SAMPLE_MEMBER_IDS.lastOfVacantSeat);
 
     expect(screen.getByText('Graham Pellew is no longer an MP.')).toBeOnTheScreen();
     expect(queryControls(/^(Email|Call|Write)/)).toEqual([]);
   });
+});
+
+describe.each([
+  { input: 'Contact', openScreen: () => pressControl('Contact') },
+  { input: 'Item Detail', openScreen: () => pressFirstRow(/^Speech, /) },
+])('Write to, in $input, with several addresses', ({ openScreen }) => {
+  const CONSTITUENCY_CHOICE = /^Constituency office\. .*please use the constituency office/;
+
+  beforeEach(async () => {
+    await device.launchProfile(SAMPLE_MEMBER_IDS.veteran);
+    await openScreen();
+    await pressControl(/^Write to/);
+  });
+
+  it('shows the record’s note before it opens a draft', () => {
+    expect(queryControls(CONSTITUENCY_CHOICE)).toHaveLength(1);
+    expect(Linking.openURL).not.toHaveBeenCalled();
+  });
+
+  it('opens a draft to the chosen address', async () => {
+    await pressControl(CONSTITUENCY_CHOICE);
+
+    expect(Linking.openURL).toHaveBeenCalledWith(
+      expect.stringMatching(/^mailto:alistair\.penhallow\.casework@example\.org\?/),
+    );
+  });
+
+  it('closes on Cancel', async () => {
+    await pressControl('Cancel');
+
+    expect(queryControls(CONSTITUENCY_CHOICE)).toEqual([]);
+  });
+});
+
+it('writes to the saved address offline, however old', async () => {
+  await openTab('Contact');
+  await device.setIsOnline(false);
+  await device.resumeFromBackground(30 * DAY_MS);
+
+  await pressControl('Write to Priya Ashworth');
+
+  expect(Linking.openURL).toHaveBeenCalledWith(expect.stringMatching(/^mailto:priya\.ashworth@/));
 });

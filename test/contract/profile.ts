@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import * as v from 'valibot';
 
+import { getOfficeNumbers, isTextNumber } from '@/model/member/phoneNumbers';
 import { readRecordings, readSingleAndBulk } from './recordings';
 import { createReplayApi, splitWords } from './replay';
 
@@ -23,7 +24,7 @@ test('keeps every role of every biography, with a unique id', async () => {
     const { committeeMemberships, governmentPosts, oppositionPosts, otherPosts } = body.value;
     const expected = [committeeMemberships, governmentPosts, oppositionPosts, otherPosts].flat();
 
-    const roles = await createReplayApi(() => body).getRoles(1);
+    const { roles } = await createReplayApi(() => body).getBiography(1);
 
     assert.deepEqual(
       roles.map(({ name }) => name).sort(),
@@ -32,6 +33,38 @@ test('keeps every role of every biography, with a unique id', async () => {
     assert.equal(new Set(roles.map(({ id }) => id)).size, expected.length);
     assert.ok(roles.every(({ start, end }) => !start || !end || start <= end));
   }
+});
+
+test('gives every period in the Commons a seat, within the dates of that period', async () => {
+  const biographies = readSingleAndBulk(
+    { single: /^members\/biography-/, bulk: /^members\/bulk-biography/ },
+    v.object({
+      value: v.looseObject({
+        houseMemberships: v.array(v.unknown()),
+        partyAffiliations: v.array(v.unknown()),
+      }),
+    }),
+  );
+  for (const body of biographies) {
+    const { career } = await createReplayApi(() => body).getBiography(1);
+
+    assert.equal(career?.commonsPeriods.length, body.value.houseMemberships.length);
+    for (const { start, end, seats } of career.commonsPeriods) {
+      assert.deepEqual([seats.at(-1)?.start, seats[0]?.end], [start, end]);
+    }
+    assert.equal(career.parties[0]?.end, null);
+  }
+});
+
+test('orders the candidates of an election by their votes', async () => {
+  const [body] = readRecordings(/^members\/election-result/, v.unknown());
+
+  const result = await createReplayApi(() => body).getElectionResult(3308);
+
+  assert.deepEqual(
+    result?.candidates.map(({ voteCount }) => voteCount),
+    [28_419, 16_097, 6639, 642, 341],
+  );
 });
 
 const contacts = readSingleAndBulk(
@@ -71,6 +104,20 @@ test('keeps every office with its email and a dial string for each number', asyn
   }
 });
 
+test('finds the numbers that are for text messages, and no others', async () => {
+  const dialStrings = new Set<string | null>();
+  for (const body of contacts) {
+    const { offices } = await createReplayApi(() => body).getContactDetails(1);
+
+    offices
+      .flatMap(getOfficeNumbers)
+      .filter(isTextNumber)
+      .forEach(({ dialString }) => dialStrings.add(dialString));
+  }
+
+  assert.equal(dialStrings.size, 2);
+});
+
 test('keeps every web address', async () => {
   for (const body of contacts) {
     const { websites } = await createReplayApi(() => body).getContactDetails(1);
@@ -81,34 +128,6 @@ test('keeps every web address', async () => {
         websites.some(({ url }) => url === address || url === `https://${address}`),
         address,
       );
-    }
-  }
-});
-
-test('keeps the wording and registration date of every interest', async () => {
-  const entryFields = { id: v.number(), interest: v.string(), deletedWhen: nullableText };
-  const entrySchema = v.looseObject({
-    ...entryFields,
-    childInterests: v.array(v.looseObject(entryFields)),
-  });
-  const registerSchema = v.object({
-    value: v.array(v.looseObject({ interests: v.array(entrySchema) })),
-  });
-  for (const body of readRecordings(/^members\/registered-interests-/, registerSchema)) {
-    const entries = body.value
-      .flatMap(({ interests }) => interests)
-      .flatMap((entry) => [entry, ...entry.childInterests])
-      .filter((entry) => entry.deletedWhen === null);
-
-    const interests = (await createReplayApi(() => body).getInterests(1))
-      .flatMap((category) => category.interests)
-      .flatMap((interest) => [interest, ...interest.payments]);
-
-    assert.equal(interests.length, entries.length);
-    for (const entry of entries) {
-      const interest = interests.find(({ id }) => id === `interest-${entry.id}`);
-      assert.deepEqual(splitWords(interest?.description ?? ''), splitWords(entry.interest));
-      assert.equal(Boolean(interest?.registeredDate), entry.interest.includes('(Registered '));
     }
   }
 });

@@ -1,83 +1,129 @@
 import * as v from 'valibot';
 
+import { removeDuplicates, sortDescending } from '@/api/collections';
 import { type Client, HOSTS } from '@/api/http/client';
+import { createMalformedBodyError } from '@/api/http/fetchJson';
+import { type Batch, fetchRowsConcurrently } from '@/api/http/paging';
 import {
-  createEnvelopeSchema,
-  createOptionalRowsSchema,
-  createRowsSchema,
-  optionalMultilineText,
+  optionalDate,
+  optionalFlag,
+  optionalNumber,
   optionalText,
+  requiredDate,
+  requiredText,
 } from '@/api/http/schemas';
-import { type CalendarDate, isCalendarDate } from '@/model/dates/calendarDate';
-import type { Interest, InterestCategory } from '@/model/member/interest';
+import {
+  findDate,
+  getLatestRegisteredDate,
+  type Interest,
+  type InterestCategory,
+} from '@/model/member/interest';
 import { NOT_RECORDED } from '@/model/text/messages';
+import { fieldsSchema } from './interestFields';
 
-const entryFields = { id: v.number(), interest: optionalMultilineText, deletedWhen: optionalText };
+/** The Interests API caps `Take` at 20. */
+const BATCH_SIZE = 20;
 
-const entrySchema = v.object({
-  ...entryFields,
-  childInterests: createOptionalRowsSchema(v.object(entryFields)),
+const rowSchema = v.object({
+  id: v.number(),
+  parentInterestId: optionalNumber,
+  summary: optionalText,
+  registrationDate: optionalDate,
+  publishedDate: optionalDate,
+  updatedDates: v.nullish(v.array(requiredDate), []),
+  rectified: optionalFlag,
+  rectifiedDetails: optionalText,
+  category: v.object({ number: requiredText, name: requiredText }),
+  member: v.object({ id: v.number() }),
+  fields: fieldsSchema,
 });
 
-// Categories are validated strictly: a dropped one would read as "nothing declared".
-const registerSchema = createEnvelopeSchema(
-  v.array(v.object({ name: optionalText, interests: createRowsSchema(entrySchema) })),
-);
+// One malformed row fails the response: without it, the rest would read as the whole register.
+const batchSchema = v.object({ items: v.array(rowSchema), totalResults: v.number() });
 
-type Entry = v.InferOutput<typeof entrySchema>;
-type ChildEntry = Entry['childInterests'][number];
-
-const MONTH_PREFIXES = 'jan feb mar apr may jun jul aug sep oct nov dec'.split(' ');
+type Row = v.InferOutput<typeof rowSchema>;
 
 export async function getInterests(client: Client, memberId: number): Promise<InterestCategory[]> {
-  const categories = await client.fetchJson({
-    host: HOSTS.members,
-    path: `/api/Members/${memberId}/RegisteredInterests`,
-    schema: registerSchema,
-  });
+  return groupByCategory(await fetchRegister(client, memberId));
+}
 
-  // The source can list one category several times.
-  const interestsByName = new Map<string, Interest[]>();
-  for (const category of categories) {
-    const name = category.name ?? NOT_RECORDED;
-    const interests = category.interests
-      .filter(isOnRegister)
-      .map((entry) => toInterest(entry, entry.childInterests));
-    interestsByName.set(name, [...(interestsByName.get(name) ?? []), ...interests]);
+/** Returns every row of the member's register, or rejects. */
+async function fetchRegister(client: Client, memberId: number): Promise<Row[]> {
+  const host = HOSTS.interests;
+  const totalCounts: number[] = [];
+
+  async function fetchBatch(skip: number): Promise<Batch<Row>> {
+    const { items, totalResults } = await client.fetchJson({
+      host,
+      path: '/api/v1/Interests',
+      query: {
+        MemberId: memberId,
+        SortOrder: 'PublishingDateDescending',
+        Skip: skip,
+        Take: BATCH_SIZE,
+      },
+      schema: batchSchema,
+    });
+    if (items.some(({ member }) => member.id !== memberId)) {
+      throw createMalformedBodyError(host, `rows do not belong to member ${memberId}`);
+    }
+    totalCounts.push(totalResults);
+    return { rows: items, rowCount: items.length, totalCount: totalResults };
   }
-  return [...interestsByName]
-    .map(([name, interests]) => ({ name, interests }))
-    .sort(compareCategories);
+
+  const fetchedRows = await fetchRowsConcurrently({ host, fetchBatch }, await fetchBatch(0));
+  const rows = removeDuplicates(fetchedRows, ({ id }) => id);
+  // A register that is republished between two requests shifts its rows across the pages.
+  if (totalCounts.some((totalCount) => totalCount !== rows.length)) {
+    throw createMalformedBodyError(host, `${rows.length} distinct rows differ from totalResults`);
+  }
+  return rows;
 }
 
-function isOnRegister(entry: ChildEntry): boolean {
-  return entry.deletedWhen === null;
+function groupByCategory(rows: Row[]): InterestCategory[] {
+  const paymentsByPayerId = new Map<number | null, Row[]>(
+    rows.filter((row) => row.parentInterestId === null).map(({ id }) => [id, []]),
+  );
+  const entries: Row[] = [];
+  // A payment whose payer is absent stays as an entry of its own.
+  for (const row of rows) (paymentsByPayerId.get(row.parentInterestId) ?? entries).push(row);
+
+  return removeDuplicates(
+    entries.map(({ category }) => category),
+    ({ number }) => number,
+  )
+    .sort((first, second) => parseFloat(first.number) - parseFloat(second.number))
+    .map(({ number, name }) => {
+      const interests = entries
+        .filter(({ category }) => category.number === number)
+        .map((row) => toInterest(row, paymentsByPayerId.get(row.id)));
+      return {
+        number,
+        name,
+        interests: sortDescending(interests, (interest) => [getEntryDate(interest)]),
+      };
+    });
 }
 
-function toInterest(entry: ChildEntry, payments: ChildEntry[]): Interest {
+function toInterest(row: Row, paymentRows: Row[] = []): Interest {
+  const payments = paymentRows.map((paymentRow) => toInterest(paymentRow));
   return {
-    id: `interest-${entry.id}`,
-    description: entry.interest ?? NOT_RECORDED,
-    registeredDate: findRegisteredDate(entry.interest ?? ''),
-    payments: payments.filter(isOnRegister).map((payment) => toInterest(payment, [])),
+    id: `interest-${row.id}`,
+    summary: row.summary ?? NOT_RECORDED,
+    registeredDate: row.registrationDate,
+    publishedDate: row.publishedDate,
+    updatedDates: row.updatedDates,
+    rectification: row.rectified ? { details: row.rectifiedDetails } : null,
+    fields: row.fields,
+    payments: sortDescending(payments, (payment) => [getPaymentDate(payment)]),
   };
 }
 
-// The source's createdWhen is the time of data entry. The registration date is only in the text.
-function findRegisteredDate(description: string): CalendarDate | null {
-  const match = /\(Registered (\d{1,2}) ([A-Za-z]{3})[a-z]* (\d{4})/.exec(description);
-  if (!match) return null;
-  const [, day = '', monthPrefix = '', year = ''] = match;
-  const month = String(MONTH_PREFIXES.indexOf(monthPrefix.toLowerCase()) + 1);
-  const date = `${year}-${month.padStart(2, '0')}-${day.padStart(2, '0')}`;
-  return isCalendarDate(date) ? date : null;
+function getEntryDate(interest: Interest): string {
+  return getLatestRegisteredDate(interest) ?? interest.publishedDate ?? '';
 }
 
-function compareCategories(first: InterestCategory, second: InterestCategory): number {
-  const difference = getCategoryNumber(first.name) - getCategoryNumber(second.name);
-  return difference || first.name.localeCompare(second.name);
-}
-
-function getCategoryNumber(name: string): number {
-  return Number(/\d+/.exec(name)?.[0] ?? Number.MAX_SAFE_INTEGER);
+function getPaymentDate(payment: Interest): string {
+  const { fields } = payment;
+  return findDate(fields, 'ReceivedDate') ?? findDate(fields, 'StartDate') ?? getEntryDate(payment);
 }

@@ -10,9 +10,10 @@ import {
   optionalNumber,
   optionalText,
 } from '@/api/http/schemas';
-import type { Role } from '@/model/member/profile';
+import type { MemberBiography, Role } from '@/model/member/profile';
 import { getCommitteeUrl, getMemberPageUrl } from '@/model/recordUrls';
 import { NOT_RECORDED } from '@/model/text/messages';
+import { toCareer } from './career';
 import { LORDS_HOUSE_ID } from './membersApi';
 
 const entrySchema = v.object({
@@ -22,6 +23,8 @@ const entrySchema = v.object({
   startDate: optionalDate,
   endDate: optionalDate,
   additionalInfo: optionalText,
+  /** Only on a representation. */
+  constituencyEnd: optionalDate,
 });
 
 const optionalEntries = createOptionalRowsSchema(entrySchema);
@@ -46,8 +49,12 @@ export function fetchBiography(client: Client, memberId: number): Promise<Biogra
   return client.fetchJson({ host: HOSTS.members, path, schema: biographySchema });
 }
 
-export async function getRoles(client: Client, memberId: number): Promise<Role[]> {
+export async function getBiography(client: Client, memberId: number): Promise<MemberBiography> {
   const biography = await fetchBiography(client, memberId);
+  return { roles: listRoles(memberId, biography), career: toCareer(biography) };
+}
+
+function listRoles(memberId: number, biography: Biography): Role[] {
   const toRoles = (entries: BiographyEntry[], kind: Role['kind']): Role[] =>
     entries
       .filter((entry) => !isLordsRole(entry, biography))

@@ -1,7 +1,7 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import type { ReactNode, Ref } from 'react';
+import { View } from 'react-native';
 
-import { layoutStyles } from '@/theme/layoutStyles';
 import { useScrollProps } from './ScrollScreen';
 import { Stack } from './Stack';
 
@@ -28,11 +28,11 @@ export function ListScreen<Item>({
       {...useScrollProps()}
       {...listProps}
       ListHeaderComponent={
-        header ? (
-          <Stack gap="md" style={layoutStyles.listItem}>
-            {header}
-          </Stack>
-        ) : null
+        <Stack gap="md">
+          {header}
+          {/* Gives a gap above the rows only when the header renders something. */}
+          <View />
+        </Stack>
       }
       ListFooterComponent={<Stack gap="md">{footer}</Stack>}
     />

@@ -31,7 +31,7 @@ interface Props<Item> extends Omit<ListScreenProps<Item>, 'onRefresh' | 'ref'> {
   isToolbarFocused?: boolean;
   /** When the tab's data was fetched. Null when it has none. */
   fetchedAt: number | null;
-  onRefresh: () => Promise<unknown>;
+  onRefresh?: () => Promise<unknown>;
 }
 
 /** A profile tab: the profile header scrolls with the tab's rows. */
@@ -72,7 +72,7 @@ export function ProfileList<Item>({
 
   async function refreshProfile(): Promise<void> {
     setIsRefreshing(true);
-    await Promise.all([onRefresh(), refetchMember()]);
+    await Promise.all([onRefresh?.(), refetchMember()]);
     setIsRefreshing(false);
     if (!onlineManager.isOnline())
       showToast('You are offline, so this cannot be refreshed.', 'info');

@@ -4,8 +4,8 @@ import { ExternalLink } from '@/components/primitives/ExternalLink';
 import { ProfileList } from '@/components/profile/ProfileList';
 import { useProfile } from '@/components/profile/useProfile';
 import { MessageCard } from '@/components/states/MessageCard';
-import { ResourceStatus } from '@/components/states/ResourceStatus';
 import { Skeleton } from '@/components/states/Skeleton';
+import { TabStatus } from '@/member/TabStatus';
 import { getMemberPageUrl } from '@/model/recordUrls';
 import { useContactDetails } from '@/queries/useContactDetails';
 import { ContactSections } from './ContactSections';
@@ -22,12 +22,12 @@ export function ContactScreen(): ReactNode {
     <ProfileList
       data={[]}
       renderItem={null}
-      fetchedAt={state.fetchedAt}
-      onRefresh={state.refetch}
+      fetchedAt={isCurrent ? state.fetchedAt : null}
+      onRefresh={isCurrent ? state.refetch : undefined}
       header={
         isCurrent ? (
           <>
-            <ResourceStatus
+            <TabStatus
               state={state}
               subject="Contact details"
               skeleton={<Skeleton label="Loading contact details" squareSize={36} />}

@@ -4,9 +4,10 @@ import { Button } from '@/components/primitives/Button';
 import { ListCard } from '@/components/primitives/Card';
 import { ListRow } from '@/components/primitives/ListRow';
 import { SectionHeading } from '@/components/primitives/SectionHeading';
+import { EmailChoices } from '@/components/profile/EmailChoices';
 import { useWriteToMember } from '@/components/profile/useWriteToMember';
 import { EmptyGroupCard } from '@/member/EmptyGroupCard';
-import { getPreferredEmail } from '@/model/member/emailDraft';
+import { getEmailChoices } from '@/model/member/emailDraft';
 import type { Member } from '@/model/member/member';
 import type { ContactDetails } from '@/model/member/profile';
 import { openWebPage } from '@/services/deviceActions';
@@ -24,7 +25,7 @@ export function ContactSections({
   member: Member;
   details: ContactDetails;
 }): ReactNode {
-  const { writeToMember } = useWriteToMember(member);
+  const { writeToMember, choices } = useWriteToMember(member);
   const sections = [
     ...STANDARD_OFFICES.map(({ kind, title }) => ({
       title,
@@ -37,13 +38,14 @@ export function ContactSections({
 
   return (
     <>
-      {getPreferredEmail(details) && (
+      {getEmailChoices(details).length > 0 && (
         <Button
           icon="create-outline"
           label={`Write to ${member.displayName}`}
           onPress={writeToMember}
         />
       )}
+      {choices && <EmailChoices {...choices} />}
       {sections.map(({ title, offices }, sectionIndex) => (
         <Fragment key={sectionIndex}>
           <SectionHeading title={title} />

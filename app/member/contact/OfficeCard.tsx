@@ -5,9 +5,10 @@ import { ListCard } from '@/components/primitives/Card';
 import { ListRow } from '@/components/primitives/ListRow';
 import { Note } from '@/components/primitives/Note';
 import { createMailtoUrl } from '@/model/member/emailDraft';
+import { getOfficeNumbers, isTextNumber } from '@/model/member/phoneNumbers';
 import type { ContactPoint, PhoneNumber } from '@/model/member/profile';
 import { NOT_RECORDED } from '@/model/text/messages';
-import { copyText, openEmailApp, openPhoneApp } from '@/services/deviceActions';
+import { copyText, openEmailApp, openMessagingApp, openPhoneApp } from '@/services/deviceActions';
 import { SPACING } from '@/theme/metrics';
 
 type RowProps = ComponentProps<typeof ListRow>;
@@ -33,13 +34,25 @@ function createEmailRow(email: string): RowProps {
 
 function createPhoneRow({ number, label, dialString }: PhoneNumber): RowProps {
   const action = createCopyAction(number, 'Phone number');
-  const suffix = label ? ` (${label})` : '';
+  const suffix = label && label !== 'Call' ? ` (${label})` : '';
   return {
     icon: 'call-outline',
     title: number,
     subtitle: `Phone${suffix}`,
     spokenLabel: `${dialString ? 'Call' : 'Phone:'} ${number}${suffix}`,
     onPress: dialString ? () => openPhoneApp(dialString, number) : action.onPress,
+    action,
+  };
+}
+
+function createTextRow({ number, dialString }: PhoneNumber): RowProps {
+  const action = createCopyAction(number, 'Phone number');
+  return {
+    icon: 'chatbubble-outline',
+    title: number,
+    subtitle: 'Text message',
+    spokenLabel: `Text ${number}`,
+    onPress: dialString ? () => openMessagingApp(dialString, number) : action.onPress,
     action,
   };
 }
@@ -55,29 +68,28 @@ function createAddressRow(address: string): RowProps {
   };
 }
 
-export function OfficeCard({
-  office: { emails, phones, address, notes },
-}: {
-  office: ContactPoint;
-}): ReactNode {
+export function OfficeCard({ office }: { office: ContactPoint }): ReactNode {
+  const { emails, phones, address, notes } = office;
   const recordedRows = [
     ...emails.map(createEmailRow),
-    ...phones.map(createPhoneRow),
+    ...getOfficeNumbers(office).map((phone) =>
+      isTextNumber(phone) ? createTextRow(phone) : createPhoneRow(phone),
+    ),
     ...(address ? [createAddressRow(address)] : []),
   ];
   return (
     <ListCard>
+      {notes && (
+        <View style={styles.notes}>
+          <Note text={notes} />
+        </View>
+      )}
       {recordedRows.map((row, index) => (
         <ListRow key={index} {...row} />
       ))}
       {emails.length === 0 && <ListRow icon="mail-outline" title={NOT_RECORDED} subtitle="Email" />}
       {phones.length === 0 && <ListRow icon="call-outline" title={NOT_RECORDED} subtitle="Phone" />}
       {!address && <ListRow icon="business-outline" title={NOT_RECORDED} subtitle="Address" />}
-      {notes && (
-        <View style={styles.notes}>
-          <Note text={notes} />
-        </View>
-      )}
     </ListCard>
   );
 }

@@ -9,11 +9,13 @@ import { Icon, type IconName } from '@/components/primitives/Icon';
 import { Row, Stack } from '@/components/primitives/Stack';
 import { Touchable } from '@/components/primitives/Touchable';
 import type { Role } from '@/model/member/profile';
+import type { RolePeriod } from '@/model/member/rolePeriod';
 import { joinSentences } from '@/model/text/formatText';
 import { openWebPage } from '@/services/deviceActions';
 import { layoutStyles } from '@/theme/layoutStyles';
 import { SPACING } from '@/theme/metrics';
-import { describeRoleDates, type RoleGroup, type RolePeriod } from './roleGroups';
+import { describePeriod } from './describePeriod';
+import type { RoleGroup } from './roleGroups';
 
 const COLLAPSED_ROLE_COUNT = 5;
 
@@ -26,7 +28,7 @@ const KINDS: Record<Role['kind'], { title: string; icon: IconName }> = {
 };
 
 function RoleRow({ role, period }: { role: Role; period: RolePeriod }): ReactNode {
-  const dates = describeRoleDates(role, period);
+  const dates = describePeriod(role, period === 'current');
   const isChair = role.detail === 'Chair';
   return (
     <Touchable

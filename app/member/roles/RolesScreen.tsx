@@ -1,18 +1,25 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
+import { ExternalLink } from '@/components/primitives/ExternalLink';
 import { Note } from '@/components/primitives/Note';
 import { SectionHeading } from '@/components/primitives/SectionHeading';
 import { Stack } from '@/components/primitives/Stack';
 import { ProfileList } from '@/components/profile/ProfileList';
 import { useProfile } from '@/components/profile/useProfile';
-import { ResourceStatus } from '@/components/states/ResourceStatus';
 import { Skeleton } from '@/components/states/Skeleton';
 import { EmptyGroupCard } from '@/member/EmptyGroupCard';
-import { useRoles } from '@/queries/useRoles';
+import { TabStatus } from '@/member/TabStatus';
+import { getRolePeriod, type RolePeriod } from '@/model/member/rolePeriod';
+import { getMemberPageUrl } from '@/model/recordUrls';
+import { useBiography } from '@/queries/useBiography';
+import { useElectionResult } from '@/queries/useElectionResult';
 import { useToday } from '@/services/useToday';
 import { layoutStyles } from '@/theme/layoutStyles';
+import { CareerSections } from './CareerSections';
+import { ElectionSection } from './ElectionSection';
 import { RoleGroupCard } from './RoleGroupCard';
-import { getRolePeriod, groupRoles, type RoleGroup, type RolePeriod } from './roleGroups';
+import { groupRoles, type RoleGroup } from './roleGroups';
 
 const PERIODS: { period: RolePeriod; title: string }[] = [
   { period: 'current', title: 'Current' },
@@ -44,12 +51,13 @@ function RoleSection({ period, title, groups }: PeriodSection): ReactNode {
 export function RolesScreen(): ReactNode {
   const { member } = useProfile();
   const today = useToday();
-  const state = useRoles(member.id);
+  const state = useBiography(member.id);
+  const electionState = useElectionResult(member, { isFetchEnabled: useIsFocused() });
   const sections = PERIODS.map(({ period, title }) => ({
     period,
     title,
     groups: groupRoles(
-      (state.data ?? []).filter((role) => getRolePeriod(role, member, today) === period),
+      (state.data?.roles ?? []).filter((role) => getRolePeriod(role, member, today) === period),
     ),
   })).filter(({ period, groups }) => period !== 'noEndDate' || groups.length > 0);
 
@@ -61,13 +69,25 @@ export function RolesScreen(): ReactNode {
       getItemType={({ period }) => period}
       renderItem={({ item }) => <RoleSection {...item} />}
       fetchedAt={state.fetchedAt}
-      onRefresh={state.refetch}
+      onRefresh={() => Promise.all([state.refetch(), electionState?.refetch()])}
       header={
-        <ResourceStatus
+        <TabStatus
           state={state}
           subject="Roles and committees"
           skeleton={<Skeleton label="Loading roles" />}
         />
+      }
+      footer={
+        state.data && (
+          <>
+            {state.data.career && <CareerSections career={state.data.career} member={member} />}
+            {electionState && <ElectionSection state={electionState} />}
+            <ExternalLink
+              label="View original record"
+              url={getMemberPageUrl(member.id, 'career')}
+            />
+          </>
+        )
       }
     />
   );

@@ -3,11 +3,25 @@ import { labelItemDate, TYPE_LABELS } from '@/model/activity/activityLabels';
 import { formatLongDate } from '@/model/dates/formatDate';
 import { collapseWhitespace } from '@/model/text/whitespace';
 import type { Member } from './member';
-import type { ContactDetails } from './profile';
+import type { ContactDetails, ContactPoint } from './profile';
 
-export function getPreferredEmail({ offices }: ContactDetails): string | null {
-  const parliamentaryOffices = offices.filter(({ kind }) => kind === 'parliamentary');
-  return [...parliamentaryOffices, ...offices].flatMap(({ emails }) => emails)[0] ?? null;
+export interface EmailChoice {
+  address: string;
+  /** The offices that give this address. */
+  offices: ContactPoint[];
+}
+
+/** Returns each distinct address, in the record's order. */
+export function getEmailChoices({ offices }: ContactDetails): EmailChoice[] {
+  const choices = new Map<string, EmailChoice>();
+  for (const office of offices) {
+    for (const address of office.emails) {
+      const choice = choices.get(address.toLowerCase()) ?? { address, offices: [] };
+      choice.offices.push(office);
+      choices.set(address.toLowerCase(), choice);
+    }
+  }
+  return [...choices.values()];
 }
 
 /** Encodes `address`, so that its text cannot add a recipient or a header. */

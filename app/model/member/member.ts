@@ -1,5 +1,4 @@
 import type { CalendarDate } from '@/model/dates/calendarDate';
-import { formatLongDate } from '@/model/dates/formatDate';
 import { isFutureTime } from '@/model/dates/timestamp';
 
 export interface ServicePeriod {
@@ -36,16 +35,6 @@ export interface Seat {
 /** Returns null unless `text` is a plain positive integer that Parliament could have issued. */
 export function parseMemberId(text: string): number | null {
   return /^[1-9]\d{0,8}$/.test(text) ? Number(text) : null;
-}
-
-export function describeMemberStatus({ status, latestService }: Member): string {
-  if (status === 'current') {
-    return latestService
-      ? `Current MP, since ${latestService.startDate.slice(0, 4)}`
-      : 'Current MP';
-  }
-  const endDate = latestService?.endDate;
-  return endDate ? `Until ${formatLongDate(endDate)}` : 'No end date recorded';
 }
 
 /** "Civic Party · Northwold and Eastmere" */

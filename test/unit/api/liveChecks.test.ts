@@ -21,9 +21,12 @@ it('stops when the lookup fails', async () => {
 });
 
 it.each([
-  { parameter: 'MemberId', expected: 'Bills are filtered by member' },
-  { parameter: 'expandMember', expected: 'An answer names its minister' },
-  { parameter: 'searchTerm', expected: 'A question search matches a phrase' },
+  {
+    parameter: 'MemberId',
+    expected: ['The register has dated interests with fields', 'Bills are filtered by member'],
+  },
+  { parameter: 'expandMember', expected: ['An answer names its minister'] },
+  { parameter: 'searchTerm', expected: ['A question search matches a phrase'] },
 ])('detects a source that ignores $parameter', async ({ parameter, expected }) => {
   const fake = createFakeParliament();
   const api = createParliamentApi({
@@ -34,5 +37,5 @@ it.each([
     },
   });
 
-  expect(await getFailures(api)).toMatchObject([{ name: expected }]);
+  expect((await getFailures(api)).map(({ name }) => name)).toEqual(expected);
 });

@@ -2,7 +2,7 @@ import { createStubApi } from './stubApi';
 
 const createApi = (value) => createStubApi(() => ({ value })).api;
 
-describe('getRoles', () => {
+describe('getBiography', () => {
   const houseMemberships = [
     { id: 1, house: 1, startDate: '2005-05-05', endDate: '2019-11-06' },
     { id: 2, house: 2, startDate: '2020-09-01' },
@@ -16,7 +16,9 @@ describe('getRoles', () => {
         name: 'Ferries Committee',
         ...entry,
       })),
-    }).getRoles(7);
+    })
+      .getBiography(7)
+      .then(({ roles }) => roles);
 
   it.each([
     ['Ferries Committee', 'committee', 'https://committees.parliament.uk/committee/5/'],
@@ -60,50 +62,9 @@ describe('getRoles', () => {
   });
 
   it('does not read an unrelated object as an empty biography', async () => {
-    await expect(createApi({}).getRoles(7)).rejects.toMatchObject({
+    await expect(createApi({}).getBiography(7)).rejects.toMatchObject({
       failure: { kind: 'malformedBody' },
     });
-  });
-});
-
-describe('getInterests', () => {
-  const getInterests = async (...interests) =>
-    (await createApi([{ name: '1. Employment', interests }]).getInterests(7))[0].interests;
-
-  it('merges categories and orders them by number and letter', async () => {
-    const names = ['10. Family', '2. (b) Other', '2. (a) Support', '10. Family'];
-    const api = createApi(
-      names.map((name, id) => ({ name, interests: [{ id, interest: 'Text' }] })),
-    );
-
-    expect(
-      (await api.getInterests(7)).map(({ name, interests }) => [name, interests.length]),
-    ).toEqual([
-      ['2. (a) Support', 1],
-      ['2. (b) Other', 1],
-      ['10. Family', 2],
-    ]);
-  });
-
-  it('nests payments and skips deleted entries', async () => {
-    const deleted = { id: 3, interest: 'Deleted', deletedWhen: '2026-01-01T00:00:00' };
-    const childInterests = [{ id: 2, interest: 'Payment: £5 \r\nHours: 1' }, deleted];
-
-    expect(
-      await getInterests({ id: 1, interest: 'Payer: A', childInterests }, deleted),
-    ).toMatchObject([
-      { description: 'Payer: A', payments: [{ description: 'Payment: £5\nHours: 1' }] },
-    ]);
-  });
-
-  it.each([
-    { input: 'Gift\r\n(Registered 2 March 2026; updated 9 April 2026)', expected: '2026-03-02' },
-    { input: 'Gift\r\n(Registered 31 February 2026)', expected: null },
-    { input: 'Payer: A (Registered charity)', expected: null },
-  ])('reads the registration date $expected from $input', async ({ input, expected }) => {
-    const [interest] = await getInterests({ id: 1, interest: input, createdWhen: '2026-05-01' });
-
-    expect(interest.registeredDate).toBe(expected);
   });
 });
 

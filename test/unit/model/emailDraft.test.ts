@@ -1,4 +1,4 @@
-import { createDraftUrl, createMailtoUrl } from '@/model/member/emailDraft';
+import { createDraftUrl, createMailtoUrl, getEmailChoices } from '@/model/member/emailDraft';
 
 const MEMBER = { displayName: 'Priya Ashworth' };
 const ITEM = {
@@ -26,4 +26,10 @@ it('keeps the whole link in the body', () => {
   const url = new URL(createDraftUrl('mp@example.org', MEMBER, { ...ITEM, title: 'Buses' }));
 
   expect(url.searchParams.get('body')).toContain(ITEM.sourceUrl);
+});
+
+it('offers an address once when two offices share it', () => {
+  const offices = [{ emails: ['MP@example.org'] }, { emails: ['mp@example.org'] }];
+
+  expect(getEmailChoices({ offices })).toEqual([{ address: 'MP@example.org', offices }]);
 });

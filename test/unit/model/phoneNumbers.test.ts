@@ -1,4 +1,4 @@
-import { parsePhoneNumbers } from '@/model/member/phoneNumbers';
+import { getOfficeNumbers, isTextNumber, parsePhoneNumbers } from '@/model/member/phoneNumbers';
 
 it.each([
   { input: '01632 960 001 ', expected: '01632960001' },
@@ -20,4 +20,24 @@ it.each([
     { number: '01632 960001', label: labels[0] },
     { number: '01632 960002', label: labels[1] },
   ]);
+});
+
+it.each([
+  { input: 'Text: 07700 900001', expected: true },
+  { input: '07700 900001 (SMS only)', expected: true },
+  { input: 'Text or call: 07700 900001', expected: false },
+  { input: 'Textphone: 01632 960001', expected: false },
+  { input: '07700 900001', expected: false },
+])('reads $input as a text number: $expected', ({ input, expected }) => {
+  expect(parsePhoneNumbers(input).map(isTextNumber)).toEqual([expected]);
+});
+
+it.each([
+  { input: 'Text number only - 07700 900001', expected: ['01632960001', '07700900001'] },
+  { input: 'Text the office for an appointment.', expected: ['01632960001'] },
+  { input: 'Out of hours: 01632 960002', expected: ['01632960001'] },
+])('gives $expected for an office with the note $input', ({ input, expected }) => {
+  const numbers = getOfficeNumbers({ phones: parsePhoneNumbers('01632 960001'), notes: input });
+
+  expect(numbers.map(({ dialString }) => dialString)).toEqual(expected);
 });

@@ -1,8 +1,9 @@
 import { findMember } from '../membership';
 import { drawPortrait } from '../portraits/drawPortrait';
 import type { MemberRecord } from '../records/member';
+import { getLatestElectionResult } from './electionResult';
 import { toHistoryJson, toMemberJson } from './memberJson';
-import { toBiographyJson, toContactJson, toInterestsJson } from './profileJson';
+import { toBiographyJson, toContactJson } from './profileJson';
 import {
   createJsonResponse,
   createNotFoundResponse,
@@ -36,8 +37,8 @@ export const PROFILE_ROUTES: Route[] = [
   { path: /^\/api\/Members\/(\d+)$/, handle: createMemberHandler(toMemberJson) },
   { path: /^\/api\/Members\/(\d+)\/Biography$/, handle: createMemberHandler(toBiographyJson) },
   {
-    path: /^\/api\/Members\/(\d+)\/RegisteredInterests$/,
-    handle: createMemberHandler(toInterestsJson),
+    path: /^\/api\/Location\/Constituency\/(\d+)\/ElectionResult\/Latest$/,
+    handle: getLatestElectionResult,
   },
   { path: /^\/api\/Members\/(\d+)\/Contact$/, handle: createMemberHandler(toContactJson) },
   { path: /^\/api\/Members\/(\d+)\/Thumbnail$/, handle: getThumbnail },

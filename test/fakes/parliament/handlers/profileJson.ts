@@ -1,11 +1,5 @@
 import { getTextHash } from '../hash';
-import type {
-  InterestRecord,
-  MemberRecord,
-  MembershipRecord,
-  OfficeRecord,
-  RoleRecord,
-} from '../records/member';
+import type { MemberRecord, MembershipRecord, OfficeRecord, RoleRecord } from '../records/member';
 import { getHouseId } from './memberJson';
 import { type JsonObject, toTimestamp } from './route';
 
@@ -16,9 +10,6 @@ const OFFICE_TYPE_IDS: Record<OfficeRecord['type'], number> = {
 };
 
 const WEBSITE_TYPE_ID = 6;
-
-// As in the real register, createdWhen is unrelated to the registration date.
-const INTEREST_TIMESTAMP = '2024-04-18T09:30:00.12';
 
 function toRoleJson(role: RoleRecord): JsonObject {
   return {
@@ -45,13 +36,32 @@ function toPeriodJson(membership: MembershipRecord, id: number, name: string): J
   };
 }
 
+/** As in the real API, an affiliation runs on through a break in service. */
+function toPartyAffiliationsJson({ party, earlierParty, memberships }: MemberRecord): JsonObject[] {
+  const [first] = memberships;
+  if (!party || !first) return [];
+  const startDate = earlierParty?.endDate ?? first.startDate;
+  const endDate = memberships.at(-1)?.endDate ?? null;
+  const latestJson = toPeriodJson({ ...first, startDate, endDate }, party.id, party.name);
+  if (!earlierParty) return [latestJson];
+  const { id, name } = earlierParty.party;
+  return [latestJson, toPeriodJson({ ...first, endDate: startDate }, id, name)];
+}
+
 export function toBiographyJson(member: MemberRecord): JsonObject {
   const memberships = [...member.memberships].reverse();
   const getRoles = (kind: RoleRecord['kind']): JsonObject[] =>
     member.roles.filter((role) => role.kind === kind).map(toRoleJson);
   return {
     representations: memberships.flatMap((membership) =>
-      membership.seat ? [toPeriodJson(membership, membership.seat.id, membership.seat.name)] : [],
+      membership.seat
+        ? [
+            {
+              ...toPeriodJson(membership, membership.seat.id, membership.seat.name),
+              constituencyEnd: toTimestamp(membership.seatEndDate),
+            },
+          ]
+        : [],
     ),
     electionsContested: [],
     houseMemberships: memberships.map((membership) =>
@@ -60,34 +70,9 @@ export function toBiographyJson(member: MemberRecord): JsonObject {
     governmentPosts: getRoles('government'),
     oppositionPosts: getRoles('opposition'),
     otherPosts: getRoles('other'),
-    partyAffiliations: memberships.flatMap((membership) =>
-      member.party ? [toPeriodJson(membership, member.party.id, member.party.name)] : [],
-    ),
+    partyAffiliations: toPartyAffiliationsJson(member),
     committeeMemberships: getRoles('committee'),
   };
-}
-
-export function toInterestsJson(member: MemberRecord): JsonObject[] {
-  let nextId = 900_001;
-
-  function toInterestJson(interest: InterestRecord): JsonObject {
-    return {
-      id: nextId++,
-      interest: interest.lines.join('\r\n'),
-      createdWhen: INTEREST_TIMESTAMP,
-      lastAmendedWhen: null,
-      deletedWhen: interest.isDeleted ? INTEREST_TIMESTAMP : null,
-      isCorrection: false,
-      childInterests: (interest.payments ?? []).map(toInterestJson),
-    };
-  }
-
-  return member.interestCategories.map((category, index) => ({
-    id: index + 1,
-    name: category.name,
-    sortOrder: index,
-    interests: category.interests.map(toInterestJson),
-  }));
 }
 
 function toContactEntryJson(

@@ -1,4 +1,5 @@
 import type { CalendarDate } from '@/model/dates/calendarDate';
+import type { InterestRecord } from './interest';
 
 /** Shared between datasets. To change a party, assign a new record to `MemberRecord.party`. */
 export interface PartyRecord {
@@ -19,6 +20,8 @@ export interface MembershipRecord {
   seat: SeatRecord | null;
   startDate: CalendarDate;
   endDate: CalendarDate | null;
+  /** When the seat, as the member held it, was abolished or redrawn. */
+  seatEndDate?: CalendarDate;
 }
 
 export interface RoleRecord {
@@ -28,18 +31,6 @@ export interface RoleRecord {
   detail?: string;
   startDate: CalendarDate;
   endDate?: CalendarDate;
-}
-
-export interface InterestRecord {
-  /** The register's wording, one element a line. */
-  lines: string[];
-  payments?: InterestRecord[];
-  isDeleted?: boolean;
-}
-
-export interface InterestCategoryRecord {
-  name: string;
-  interests: InterestRecord[];
 }
 
 export interface OfficeRecord {
@@ -62,13 +53,16 @@ export interface MemberRecord {
   /** Surname first. */
   listName: string;
   party: PartyRecord | null;
+  /** The party that the member left for `party`. */
+  earlierParty?: { party: PartyRecord; endDate: CalendarDate };
   /** Oldest first. */
   memberships: MembershipRecord[];
   hasPhoto: boolean;
   /** False for the Speaker and the Deputy Speakers. */
   isVoting: boolean;
   roles: RoleRecord[];
-  interestCategories: InterestCategoryRecord[];
+  interests: InterestRecord[];
+  interestCategories?: unknown;
   offices: OfficeRecord[];
   websites: WebsiteRecord[];
 }

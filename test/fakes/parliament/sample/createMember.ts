@@ -1,5 +1,4 @@
 import type { CalendarDate } from '@/model/dates/calendarDate';
-import { formatLongDate } from '@/model/dates/formatDate';
 import { getCyclicItem, getHash } from '../hash';
 import type { MemberRecord, OfficeRecord, RoleRecord } from '../records/member';
 import { createOrdinaryInterests } from './interests';
@@ -63,7 +62,6 @@ function createCommitteeRoles({ id, memberships }: MemberFields): RoleRecord[] {
 
 /** Returns a factory that fills in an ordinary profile, with interests registered on `dates`. */
 export function createMemberFactory(dates: CalendarDate[]): MemberFactory {
-  const formattedDates = dates.map(formatLongDate);
   return (fields) => {
     const { title, firstName, surname, ...recordFields } = fields;
     const { id, memberships } = fields;
@@ -79,7 +77,7 @@ export function createMemberFactory(dates: CalendarDate[]): MemberFactory {
       hasPhoto: true,
       isVoting: true,
       roles: createCommitteeRoles(fields),
-      interestCategories: seatName ? createOrdinaryInterests(id, formattedDates) : [],
+      interests: seatName ? createOrdinaryInterests(id, dates) : [],
       offices: seatName ? createOffices(id, slug, seatName) : [],
       websites: seatName ? [{ type: 'Website', address: `https://example.org/${slug}` }] : [],
       ...recordFields,

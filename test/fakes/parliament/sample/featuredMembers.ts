@@ -32,7 +32,7 @@ function createMainFields(today: CalendarDate): MemberFields {
     surname: 'Ashworth',
     party: PARTIES.civic,
     roles: createMainRoles(),
-    interestCategories: createMainInterests(today),
+    interests: createMainInterests(today),
     offices: [
       createParliamentaryOffice('020 7946 0142', 'priya.ashworth@example.org'),
       {
@@ -58,8 +58,20 @@ function createSittingMemberFields(today: CalendarDate): MemberFields[] {
       firstName: 'Alistair',
       surname: 'Penhallow',
       party: PARTIES.union,
+      earlierParty: { party: PARTIES.coastal, endDate: '1987-03-12' },
       roles: createVeteranRoles(),
-      interestCategories: createVeteranInterests(today),
+      offices: [
+        createParliamentaryOffice('020 7946 0002', 'alistair.penhallow@example.org'),
+        {
+          type: 'Constituency office',
+          addressLines: ['3 Station Road', 'Wexcombe'],
+          phone: 'Call: 01632 960 002; Text: 07700 900 002',
+          email: 'alistair.penhallow.casework@example.org',
+          notes:
+            'If you live in Wexcombe Vale, please use the constituency office contact details.',
+        },
+      ],
+      interests: createVeteranInterests(today),
     },
     {
       ...createService(IDS.sittingSmith, 'Harrowdene', ['2017-06-08']),
@@ -100,7 +112,7 @@ function createSittingMemberFields(today: CalendarDate): MemberFields[] {
       firstName: 'Imogen',
       surname: 'Varley',
       party: PARTIES.commonweal,
-      interestCategories: [],
+      interests: [],
     },
     {
       ...createService(IDS.noPhoto, 'High Nent', ['2024-07-04']),
@@ -164,7 +176,15 @@ function createFormerMemberFields(today: CalendarDate): MemberFields[] {
   ]);
   return [
     {
-      ...createService(IDS.formerSmith, 'Cinderhill', ['2005-05-05', '2024-05-30']),
+      id: IDS.formerSmith,
+      memberships: [
+        {
+          seat: { id: getSampleSeatId(IDS.formerSmith), name: 'Cinderhill' },
+          startDate: '2005-05-05',
+          endDate: '2024-05-30',
+          seatEndDate: '2024-05-30',
+        },
+      ],
       firstName: 'Desmond',
       surname: 'Smith',
       party: PARTIES.civic,

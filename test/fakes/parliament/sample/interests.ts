@@ -1,16 +1,13 @@
 import { addCalendarDays, type CalendarDate } from '@/model/dates/calendarDate';
 import { formatLongDate } from '@/model/dates/formatDate';
 import { getCyclicItem, getHash } from '../hash';
-import type { InterestCategoryRecord, InterestRecord } from '../records/member';
-
-const EMPLOYMENT = '1. Employment and earnings';
-const SUPPORT = '2. (b) Any other support not included in Category 2(a)';
-const GIFTS = '3. Gifts, benefits and hospitality from UK sources';
-const VISITS = '4. Visits outside the UK';
-const PROPERTY =
-  '6. Land and property portfolio with a value over £100,000 and where indicated, the portfolio provides a rental income of over £10,000 a year';
-const MISCELLANEOUS = '8. Miscellaneous';
-const FAMILY_LOBBYING = '10. Family members engaged in third-party lobbying';
+import {
+  buildDonation,
+  buildPayer,
+  buildPayment,
+  type InterestFields,
+  type InterestRecord,
+} from '../records/interest';
 
 const GIFT_OFFERS = [
   { donor: 'Eastmere Agricultural Society', gift: 'Two tickets and lunch at the county show' },
@@ -31,173 +28,149 @@ const UNPAID_POSTS = [
 ];
 
 const VETERAN_ENGAGEMENTS = [
-  { work: 'Weekly column', payer: 'The Wexcombe Courier, 2 Printworks Yard, Wexcombe' },
-  { work: 'Book reviews', payer: 'The Quarterly Folio Ltd, 18 Lantern Court, London' },
-  { work: 'Lectures on parliamentary history', payer: 'Orrminster College, Orrminster' },
-  { work: 'Radio commentary', payer: 'Vale Sound Broadcasting Ltd, Mill Quay, Wexcombe' },
-  { work: 'Royalties for “A Seat by the Door”', payer: 'Heron & Larch Publishers, London' },
-  { work: 'Non-executive director', payer: 'Vale Orchards Co-operative Ltd, Wexcombe' },
-  { work: 'Opinion surveys', payer: 'Plumbline Research Ltd, 40 Tanner Row, London' },
-  { work: 'After-dinner speaking', payer: 'Lectern Speakers Agency Ltd, Halbridge' },
+  { work: 'Weekly column', payer: 'The Wexcombe Courier', address: '2 Printworks Yard, Wexcombe' },
+  { work: 'Book reviews', payer: 'The Quarterly Folio Ltd', address: '18 Lantern Court, London' },
+  { work: 'Lectures on parliamentary history', payer: 'Orrminster College', address: 'Orrminster' },
+  {
+    work: 'Radio commentary',
+    payer: 'Vale Sound Broadcasting Ltd',
+    address: 'Mill Quay, Wexcombe',
+  },
+  {
+    work: 'Royalties for “A Seat by the Door”',
+    payer: 'Heron & Larch Publishers',
+    address: 'London',
+  },
+  { work: 'Non-executive director', payer: 'Vale Orchards Co-operative Ltd', address: 'Wexcombe' },
+  { work: 'Opinion surveys', payer: 'Plumbline Research Ltd', address: '40 Tanner Row, London' },
+  { work: 'After-dinner speaking', payer: 'Lectern Speakers Agency Ltd', address: 'Halbridge' },
 ];
 
-// Each `date` below is formatted as the register prints it: "20 March 2026".
-
-function createGift(index: number, date: string): InterestRecord {
+function createGift(index: number, date: CalendarDate): InterestRecord {
   const { donor, gift } = getCyclicItem(GIFT_OFFERS, index);
+  return buildDonation('3', donor, 310 + (getHash(index, 40) % 40) * 10, date, {
+    PaymentType: 'In kind',
+    PaymentDescription: gift,
+    IsSoleBeneficiary: !gift.startsWith('Two'),
+  });
+}
+
+function createUnpaidPost(post: string, date: CalendarDate): InterestRecord {
+  const summary = `${post} This is an unpaid role.`;
+  const fields = { Description: summary, MiscellaneousInterestType: 'Unpaid role' };
+  return { categoryNumber: '8', summary, date, fields };
+}
+
+function createVisit(startDate: CalendarDate, date: CalendarDate): InterestRecord {
+  const endDate = addCalendarDays(startDate, 3);
+  const createDonor = (name: string, description: string, value: number): InterestFields => ({
+    Name: name,
+    IsPrivateIndividual: false,
+    PaymentType: 'In kind',
+    PaymentDescription: description,
+    Value: value,
+    IsSoleBeneficiary: true,
+  });
   return {
-    lines: [
-      `Name of donor: ${donor}`,
-      `Amount of donation or nature and value if donation in kind: ${gift}, value £${310 + (getHash(index, 40) % 40) * 10}`,
-      `Date received: ${date}`,
-      'Donor status: company',
-      `(Registered ${date})`,
-    ],
+    categoryNumber: '4',
+    summary: `International visit to Netherlands between ${formatLongDate(startDate)} and ${formatLongDate(endDate)}`,
+    date,
+    fields: {
+      VisitLocations: [{ Country: 'Netherlands', Destination: 'Rotterdam and Nijmegen' }],
+      Purpose: 'To study flood defences and river management.',
+      StartDate: startDate,
+      EndDate: endDate,
+      Appg: null,
+      Donors: [
+        createDonor('North Sea Lowlands Forum', 'Rail travel and accommodation', 860),
+        createDonor('Waal Delta Institute', 'Meals and local transport', 145.5),
+      ],
+    },
   };
 }
 
-function createPayment(amount: number, hours: number, date: string): InterestRecord {
-  return {
-    lines: [
-      `Payment: £${amount}`,
-      `Received on: ${date}. Hours: ${hours} hrs.`,
-      `(Registered ${date})`,
-    ],
-  };
-}
-
-function createEngagement(work: string, payer: string, payments: InterestRecord[]): InterestRecord {
-  return { lines: [`Role, work or services: ${work}`, `Payer: ${payer}`], payments };
-}
-
-function createUnpaidPost(description: string, date: string): InterestRecord {
-  return { lines: [`${description} This is an unpaid role.`, `(Registered ${date})`] };
-}
-
-export function createOrdinaryInterests(
-  memberId: number,
-  dates: string[],
-): InterestCategoryRecord[] {
-  const post = getCyclicItem(UNPAID_POSTS, memberId);
+export function createOrdinaryInterests(memberId: number, dates: CalendarDate[]): InterestRecord[] {
   return [
-    { name: GIFTS, interests: [createGift(memberId, getCyclicItem(dates, memberId))] },
-    {
-      name: MISCELLANEOUS,
-      interests: [createUnpaidPost(post, getCyclicItem(dates, memberId + 5))],
-    },
+    createGift(memberId, getCyclicItem(dates, memberId)),
+    createUnpaidPost(getCyclicItem(UNPAID_POSTS, memberId), getCyclicItem(dates, memberId + 5)),
   ];
 }
 
-export function createMainInterests(today: CalendarDate): InterestCategoryRecord[] {
-  const formatPastDate = (dayCount: number): string =>
-    formatLongDate(addCalendarDays(today, -dayCount));
+export function createMainInterests(today: CalendarDate): InterestRecord[] {
+  const getPastDate = (dayCount: number): CalendarDate => addCalendarDays(today, -dayCount);
   return [
+    buildPayer('Locum pharmacist', 'Fenside Pharmacy Ltd', '12 Market Hill, Eastmere', [
+      buildPayment(240, getPastDate(34), { HoursWorked: '8.00' }),
+      buildPayment(180, getPastDate(125), { HoursWorked: '6.00' }),
+      buildPayment(240, getPastDate(216), { HoursWorked: '8.00' }),
+    ]),
+    buildPayer('Writing an article', 'The Northwold Chronicle', '3 Sheep Street, Northwold', [
+      buildPayment(150, getPastDate(76), {
+        HoursWorked: '3.00',
+        IsPaymentDonated: true,
+        DonateePaidBy: 'Paid direct to the recipient by the payer',
+        DonateeType: 'Charity',
+      }),
+    ]),
     {
-      name: EMPLOYMENT,
-      interests: [
-        createEngagement('Locum pharmacist', 'Fenside Pharmacy Ltd, 12 Market Hill, Eastmere', [
-          createPayment(240, 8, formatPastDate(34)),
-          createPayment(180, 6, formatPastDate(125)),
-          createPayment(240, 8, formatPastDate(216)),
-        ]),
-        createEngagement(
-          'Writing an article',
-          'The Northwold Chronicle, 3 Sheep Street, Northwold',
-          [createPayment(150, 3, formatPastDate(76))],
-        ),
-      ],
+      ...buildDonation('2', 'Helena Marchbank', 2500, getPastDate(188), {
+        DonationSource: '(b) Any other support not included in Category 2(a)',
+        PaymentDescription: 'Towards the cost of a summer internship',
+        DonorStatus: 'Individual',
+      }),
+      updatedDate: getPastDate(153),
+      rectifiedDetails: 'This interest was registered late.',
     },
-    {
-      name: SUPPORT,
-      interests: [
-        {
-          lines: [
-            'Name of donor: Helena Marchbank',
-            'Address of donor: private',
-            'Amount of donation or nature and value if donation in kind: £2,500 towards the cost of a summer internship',
-            'Donor status: individual',
-            `(Registered ${formatPastDate(188)}; updated ${formatPastDate(153)})`,
-          ],
-        },
-      ],
-    },
-    {
-      name: GIFTS,
-      interests: [
-        createGift(0, formatPastDate(174)),
-        { ...createGift(2, formatPastDate(340)), isDeleted: true },
-      ],
-    },
-    {
-      name: VISITS,
-      interests: [
-        {
-          lines: [
-            'Name of donor: North Sea Lowlands Forum',
-            'Estimate of the probable value (or amount of any donation): Rail travel and accommodation, value £860',
-            'Destination of visit: Netherlands (Rotterdam and Nijmegen)',
-            'Purpose of visit: To study flood defences and river management.',
-            `(Registered ${formatPastDate(104)})`,
-          ],
-        },
-      ],
-    },
-    {
-      name: MISCELLANEOUS,
-      interests: [
-        createUnpaidPost('Trustee of Eastmere Community Transport.', formatPastDate(300)),
-      ],
-    },
+    createGift(0, getPastDate(174)),
+    createGift(5, getPastDate(27)),
+    createVisit(getPastDate(118), getPastDate(104)),
+    createUnpaidPost('Trustee of Eastmere Community Transport.', getPastDate(300)),
   ];
 }
 
-/** Over 300 entries, in categories whose alphabetical order is not their numerical order. */
-export function createVeteranInterests(today: CalendarDate): InterestCategoryRecord[] {
-  const dates = Array.from({ length: 48 }, (_, index) =>
-    formatLongDate(addCalendarDays(today, -10 - index * 7)),
-  );
+/** Over 300 rows, in categories whose alphabetical order is not their numerical order. */
+export function createVeteranInterests(today: CalendarDate): InterestRecord[] {
+  const dates = Array.from({ length: 48 }, (_, index) => addCalendarDays(today, -10 - index * 7));
   const oldestDate = getCyclicItem(dates, dates.length - 1);
-  const engagements = VETERAN_ENGAGEMENTS.map(({ work, payer }, engagementIndex) => {
-    const payments = dates.slice(engagementIndex * 3).map((date, index) => {
-      const hash = getHash(index, engagementIndex);
-      return createPayment(75 + (hash % 30) * 25, 2 + (hash % 5), date);
-    });
-    return createEngagement(work, payer, payments);
+  const payers = VETERAN_ENGAGEMENTS.map(({ work, payer, address }, payerIndex) => {
+    const payments = dates
+      .slice(payerIndex * 3)
+      .map((date, index) => buildPayment(75 + (getHash(index, payerIndex) % 30) * 25, date));
+    return buildPayer(work, payer, address, payments);
   });
   return [
-    { name: EMPLOYMENT, interests: engagements },
-    {
-      name: FAMILY_LOBBYING,
-      interests: [
-        {
-          lines: [
-            'Name: Harriet Penhallow',
-            'Relationship: Daughter',
-            'Role: Policy adviser, Association of Orchard Growers',
-            `(Registered ${oldestDate})`,
-          ],
+    ...payers,
+    buildPayer('Adviser on heritage', 'Wexcombe Canal Company', 'Lock House, Wexcombe', [
+      {
+        categoryNumber: '1.2',
+        summary: `Agreement starting ${formatLongDate(oldestDate)} - £1,250.00`,
+        date: oldestDate,
+        fields: {
+          RegularityOfPayment: 'Monthly',
+          StartDate: oldestDate,
+          PaymentType: 'Monetary',
+          Value: 1250,
         },
-      ],
-    },
+      },
+    ]),
     {
-      name: GIFTS,
-      interests: GIFT_OFFERS.map((_, index) => createGift(index, getCyclicItem(dates, index * 6))),
+      categoryNumber: '10',
+      summary: 'Harriet Penhallow employed as Lobbyist',
+      date: oldestDate,
+      fields: {
+        JobTitle: 'Policy adviser',
+        Employer: 'Association of Orchard Growers',
+        PersonName: 'Harriet Penhallow',
+        FamilyRelationType: 'Daughter',
+      },
     },
+    ...GIFT_OFFERS.map((_, index) => createGift(index, getCyclicItem(dates, index * 6))),
     {
-      name: PROPERTY,
-      interests: [
-        {
-          lines: [
-            'Type of land/property: Agricultural land (orchard)',
-            'Location: Wexcombe',
-            `(Registered ${oldestDate})`,
-          ],
-        },
-      ],
+      categoryNumber: '6',
+      summary: 'Land in Wexcombe',
+      date: oldestDate,
+      fields: { IsSoleOwner: true, Location: 'Wexcombe', IsLand: true, LandUse: 'Orchard' },
     },
-    {
-      name: MISCELLANEOUS,
-      interests: UNPAID_POSTS.map((post) => createUnpaidPost(post, oldestDate)),
-    },
+    ...UNPAID_POSTS.map((post) => createUnpaidPost(post, oldestDate)),
   ];
 }
