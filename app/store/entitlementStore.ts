@@ -4,13 +4,10 @@ import { useStore } from 'zustand';
 import type { PurchaseState, PurchaseTransition } from '@/billing/purchaseState';
 import { PRODUCT_IDS } from '@/billing/storeProducts';
 import { type Entitlement, FREE_ENTITLEMENT } from '@/model/entitlement';
-import {
-  createPersistedStore,
-  type PersistedStore,
-  type UserStorage,
-} from './createPersistedStore';
+import { createPersistedStore, type PersistedStore } from './createPersistedStore';
 import { showPurchaseEventToast } from './purchaseToasts';
 import { useStores } from './storesContext';
+import type { UserStorage } from './userStorage';
 
 export type EntitlementState = PurchaseState;
 export type EntitlementStore = PersistedStore<EntitlementState>;

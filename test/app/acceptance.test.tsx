@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { openBrowserAsync } from 'expo-web-browser';
 
+import { addCalendarDays, getToday } from '@/model/dates/calendarDate';
 import { SAMPLE_MEMBER_IDS } from '../fakes/parliament/sampleMemberIds';
 import { goBack, pressControl, queryControls, searchFor } from '../support/actions';
 import { getCardLabels, readWholeList } from '../support/lists';
@@ -13,6 +14,17 @@ function getSpeechEnding() {
     ({ title }) => title === 'Rural Bus Services',
   );
   return speech.text.slice(-40);
+}
+
+function countRecentRecords(records, dayCount) {
+  const cutoffDate = addCalendarDays(getToday(), -dayCount);
+  return records.filter(({ date }) => date > cutoffDate).length;
+}
+
+function getMainSpeeches() {
+  return device.parliament.dataset.speeches.filter(
+    ({ memberId }) => memberId === SAMPLE_MEMBER_IDS.main,
+  );
 }
 
 it('1. opens one profile for a valid postcode', async () => {
@@ -46,7 +58,8 @@ it('4. shows only votes, each with an outcome, under the Votes chip', async () =
   await pressControl('Votes');
 
   const labels = await readWholeList();
-  expect(labels).toHaveLength(60);
+  expect(labels).toHaveLength(countRecentRecords(device.parliament.dataset.divisions, 90));
+  expect(labels).not.toEqual([]);
   for (const label of labels) {
     expect(label).toMatch(/^Vote, .* (Passed|Failed|Outcome not recorded), \d+ to \d+\.$/);
   }
@@ -73,13 +86,9 @@ describe('6. the one-off purchase', () => {
   });
 
   it('loads older history', async () => {
-    const speeches = device.parliament.dataset.speeches.filter(
-      ({ memberId }) => memberId === SAMPLE_MEMBER_IDS.main,
-    );
-
     await goBack();
 
-    expect(await readWholeList()).toHaveLength(speeches.length);
+    expect(await readWholeList()).toHaveLength(getMainSpeeches().length);
   });
 });
 
@@ -97,7 +106,7 @@ it('7. restores full access after a reinstall, with no charge', async () => {
 it.each([
   {
     input: 'Votes',
-    expected: /^https:\/\/votes\.parliament\.uk\/Votes\/Commons\/Division\/929999$/,
+    expected: /^https:\/\/votes\.parliament\.uk\/Votes\/Commons\/Division\/930000$/,
   },
   {
     input: 'Speeches',
@@ -151,6 +160,8 @@ it('12. shows a member the labelled Summary without a request', async () => {
   await pressControl('Summary');
 
   expect(screen.getByText('Generated on this device from the record')).toBeOnTheScreen();
-  expect(screen.getByLabelText('Speeches: 12.')).toBeOnTheScreen();
+  expect(
+    screen.getByLabelText(`Speeches: ${countRecentRecords(getMainSpeeches(), 30)}.`),
+  ).toBeOnTheScreen();
   expect(device.getRequestUrls()).toEqual(earlierRequests);
 });

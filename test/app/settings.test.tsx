@@ -103,6 +103,17 @@ it.each([
   expect(screen.getByText(expected)).toBeOnTheScreen();
 });
 
+it.each([/^Clear saved postcode/, /^Clear recent lookups/, /^Clear viewing history/])(
+  'reports a failed write after %s',
+  async (name) => {
+    device.storage.failWrites('user/');
+
+    await pressControl(name);
+
+    expect(screen.getByText(/could not be cleared\. Try again\.$/)).toBeOnTheScreen();
+  },
+);
+
 it('lists the sources in the privacy policy', async () => {
   await pressControl('Privacy policy');
 

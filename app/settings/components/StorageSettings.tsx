@@ -8,14 +8,14 @@ import { clearSavedData, useQueryRuntime } from '@/queries/queryRuntime';
 import { showToast } from '@/services/toast';
 import { useAppNavigation } from '@/services/useAppNavigation';
 import { useRecentLookups } from '@/store/recentLookupStore';
+import { useClearHistory } from '@/store/useClearHistory';
 import { useClearPostcodes } from '@/store/useClearPostcodes';
-import { useVisits } from '@/store/visitStore';
 
 export function StorageSettings(): ReactNode {
   const runtime = useQueryRuntime();
-  const clearStoredPostcodes = useClearPostcodes();
-  const { lookups, clearLookups } = useRecentLookups();
-  const { clearVisits } = useVisits();
+  const clearPostcodes = useClearPostcodes();
+  const { clearLookups, clearVisits } = useClearHistory();
+  const { lookups } = useRecentLookups();
   const navigation = useAppNavigation();
   const routeKey = useRoute().key;
   const [cacheByteCount, setCacheByteCount] = useState(() => runtime.cache.getByteCount());
@@ -25,35 +25,17 @@ export function StorageSettings(): ReactNode {
     navigation.reset({ index: 1, routes: [{ name: 'Home' }, { key: routeKey, name: 'Settings' }] });
   }
 
-  function clearPostcode(): void {
-    clearStoredPostcodes().then(
-      () => showToast('Saved postcode cleared.'),
-      () => showToast('The saved postcode could not be cleared. Try again.', 'error'),
+  function clearData(name: string, clear: () => Promise<void>): void {
+    clear().then(
+      () => showToast(`${name} cleared.`),
+      () => showToast(`${name} could not be cleared. Try again.`, 'error'),
     );
     remountHome();
   }
 
-  function clearRecentLookups(): void {
-    clearLookups();
-    showToast('Recent lookups cleared.');
-    remountHome();
-  }
-
-  function clearViewingHistory(): void {
-    clearVisits();
-    showToast('Viewing history cleared.');
-    remountHome();
-  }
-
-  function clearCache(): void {
-    clearSavedData(runtime).then(
-      () => {
-        setCacheByteCount(0);
-        showToast('Cache cleared.');
-      },
-      () => showToast('The cache could not be cleared.', 'error'),
-    );
-    remountHome();
+  async function clearCache(): Promise<void> {
+    await clearSavedData(runtime);
+    setCacheByteCount(0);
   }
 
   return (
@@ -62,25 +44,25 @@ export function StorageSettings(): ReactNode {
         icon="location-outline"
         title="Clear saved postcode"
         subtitle="Your MP stays set"
-        onPress={clearPostcode}
+        onPress={() => clearData('Saved postcode', clearPostcodes)}
       />
       <ListRow
         icon="time-outline"
         title="Clear recent lookups"
         subtitle={lookups.length > 0 ? `${lookups.length} saved` : 'None saved'}
-        onPress={clearRecentLookups}
+        onPress={() => clearData('Recent lookups', clearLookups)}
       />
       <ListRow
         icon="eye-outline"
         title="Clear viewing history"
         subtitle="Used to mark items as new"
-        onPress={clearViewingHistory}
+        onPress={() => clearData('Viewing history', clearVisits)}
       />
       <ListRow
         icon="trash-outline"
         title="Clear cache"
         subtitle={`${formatByteCount(cacheByteCount)} saved for offline use`}
-        onPress={clearCache}
+        onPress={() => clearData('Cache', clearCache)}
       />
     </ListCard>
   );
