@@ -1,5 +1,5 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { ContributionSegment } from '@/components/debate/ContributionSegment';
 import type { PassageDisplay } from '@/components/debate/passageDisplay';
@@ -15,7 +15,7 @@ import { UnlockBanner } from '@/components/states/UnlockBanner';
 import { toCitedDebate } from '@/model/debate/citation';
 import type { Debate } from '@/model/debate/debate';
 import { createPassageRows, type PassageRow } from '@/model/debate/passageRows';
-import { createPassages, isContributionBy } from '@/model/debate/passages';
+import { getDebatePassages, isContributionBy } from '@/model/debate/passages';
 import type { Member } from '@/model/member/member';
 import { NOTHING_RECORDED } from '@/model/text/messages';
 import { SPACING } from '@/theme/metrics';
@@ -30,40 +30,29 @@ import { DebateHeading } from './DebateHeading';
 import { DivisionCard } from './DivisionCard';
 import { SpeakerLink } from './SpeakerLink';
 
-/** The title stays above the list only while it takes about two lines. */
-const MAX_FIXED_TITLE_LINE_COUNT = 2;
-const TITLE_CHARACTER_WIDTH = 12;
-
 interface Props {
   debate: Debate;
   member: Member;
   /** The contribution or division at which the reader opens. */
   itemId: string | undefined;
   isUnlocked: boolean;
+  /** False lets the title scroll away with the text. */
+  isTitleFixed: boolean;
   fetchedAt: number | null;
   /** The state of a refresh, shown above the text. */
   status: ReactNode;
 }
 
-export function DebateReader({
-  debate,
-  member,
-  itemId,
-  isUnlocked,
-  fetchedAt,
-  status,
-}: Props): ReactNode {
+export function DebateReader(props: Props): ReactNode {
+  const { debate, member, itemId, isUnlocked, isTitleFixed, fetchedAt, status } = props;
   const { paddingHorizontal } = useContentInsets();
-  const { width, fontScale } = useWindowDimensions();
   const [filter, setFilter] = useState<DebateFilter>('everyone');
   const [selectedKey, setSelectedKey] = useState<string | null>(null);
 
-  const passages = createPassages(debate.items);
+  const passages = getDebatePassages(debate);
   const filterOptions = listFilterOptions(passages, member);
   const rows = createPassageRows(filterPassages(passages, filter, member.id), isUnlocked);
   const openingIndex = filter === 'everyone' && itemId ? findOpeningIndex(rows, itemId) : 0;
-  const titleWidth = debate.title.length * TITLE_CHARACTER_WIDTH * fontScale;
-  const isTitleFixed = titleWidth <= MAX_FIXED_TITLE_LINE_COUNT * (width - 2 * paddingHorizontal);
   const display: PassageDisplay = {
     debate: toCitedDebate(debate),
     isUnlocked,

@@ -1,4 +1,5 @@
 import { type ReactNode, useLayoutEffect } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { IconButton } from '@/components/primitives/Button';
 import { ExternalLink } from '@/components/primitives/ExternalLink';
@@ -17,7 +18,18 @@ import { isUnknownDebateError, useDebate } from '@/queries/useDebate';
 import { shareText } from '@/services/deviceActions';
 import type { ScreenProps } from '@/services/useAppNavigation';
 import { useAccess } from '@/store/useAccess';
+import { useContentInsets } from '@/theme/useContentInsets';
 import { DebateReader } from './DebateReader';
+
+const MAX_FIXED_TITLE_LINE_COUNT = 2;
+const TITLE_CHARACTER_WIDTH = 12;
+
+/** Whether `title` can stay above the text and still leave room to read. */
+function useIsTitleShort(title: string): boolean {
+  const { width, fontScale } = useWindowDimensions();
+  const lineWidth = width - 2 * useContentInsets().paddingHorizontal;
+  return title.length * TITLE_CHARACTER_WIDTH * fontScale <= MAX_FIXED_TITLE_LINE_COUNT * lineWidth;
+}
 
 export function DebateScreen({ navigation, route }: ScreenProps<'Debate'>): ReactNode {
   const { member, debateId, itemId } = route.params;
@@ -26,16 +38,18 @@ export function DebateScreen({ navigation, route }: ScreenProps<'Debate'>): Reac
   const debate = state.data;
   const citedDebate = debate && toCitedDebate(debate);
   const sharedText = citedDebate && createDebateShareText(citedDebate);
+  const isTitleFixed = useIsTitleShort(debate?.title ?? '');
+  const navigationTitle = debate && !isTitleFixed ? debate.title : 'Debate';
 
   useLayoutEffect(() => {
     navigation.setOptions({
-      title: 'Debate',
+      title: navigationTitle,
       headerRight: () =>
         sharedText && (
           <IconButton icon={SHARE_ICON} label="Share" onPress={() => shareText(sharedText)} />
         ),
     });
-  }, [navigation, sharedText]);
+  }, [navigation, navigationTitle, sharedText]);
 
   const status = (
     <ResourceStatus
@@ -60,6 +74,7 @@ export function DebateScreen({ navigation, route }: ScreenProps<'Debate'>): Reac
           member={member}
           itemId={itemId}
           isUnlocked={isUnlocked}
+          isTitleFixed={isTitleFixed}
           fetchedAt={state.fetchedAt}
           status={status}
         />

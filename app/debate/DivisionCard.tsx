@@ -43,6 +43,11 @@ export function DivisionCard({ division, debate, member, hasTitle }: Props): Rea
   const result = getPlainText(division.resultMarkup);
   const counts = ayeCount !== null && noCount !== null ? { ayeCount, noCount } : null;
   const nonVotingNote = vote && getNonVotingNote(vote);
+  const resultText = result !== '' && (
+    <AppText variant="secondary" style={layoutStyles.shrink}>
+      {result}
+    </AppText>
+  );
 
   const content = (
     <>
@@ -55,9 +60,9 @@ export function DivisionCard({ division, debate, member, hasTitle }: Props): Rea
       </Row>
       {vote && hasTitle && <VoteTitle vote={vote} />}
       {counts && <TallyBar {...counts} />}
-      {result !== '' && <AppText variant="secondary">{result}</AppText>}
+      {state.status !== 'none' && resultText}
       <Row canWrap>
-        <MemberVoteStatus state={state} />
+        {state.status === 'none' ? resultText : <MemberVoteStatus state={state} />}
         {counts && (
           <AppText variant="secondary" style={styles.counts}>{`${ayeCount} to ${noCount}`}</AppText>
         )}
@@ -99,7 +104,11 @@ function VoteTitle({ vote }: { vote: VoteItem }): ReactNode {
   );
 }
 
-function MemberVoteStatus({ state }: { state: DivisionVote }): ReactNode {
+function MemberVoteStatus({
+  state,
+}: {
+  state: Exclude<DivisionVote, { status: 'none' }>;
+}): ReactNode {
   switch (state.status) {
     case 'found':
       return (
@@ -123,8 +132,6 @@ function MemberVoteStatus({ state }: { state: DivisionVote }): ReactNode {
           />
         </Stack>
       );
-    case 'none':
-      return null;
   }
 }
 

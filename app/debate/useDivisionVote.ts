@@ -8,7 +8,8 @@ import { useFeed } from '@/queries/feed/useFeed';
 /** `none` means that Commons Votes has no such division, as for one in a committee. */
 export type DivisionVote =
   | { status: 'found'; vote: VoteItem }
-  | { status: 'loading' | 'none' }
+  | { status: 'loading' }
+  | { status: 'none' }
   | { status: 'unavailable'; retry: () => void };
 
 const VOTE_TYPES: ActivityType[] = ['vote'];

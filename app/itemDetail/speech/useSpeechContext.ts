@@ -1,6 +1,6 @@
 import type { SpeechItem } from '@/model/activity/speech';
 import type { Debate } from '@/model/debate/debate';
-import { countContributions, createPassages } from '@/model/debate/passages';
+import { countContributions, getDebatePassages } from '@/model/debate/passages';
 import type { Member } from '@/model/member/member';
 import { isUnknownDebateError, useDebate } from '@/queries/useDebate';
 import { createStandaloneContext, findSpeechContext, type SpeechContext } from './speechContext';
@@ -19,7 +19,7 @@ interface SpeechContextState extends SpeechContext {
 export function useSpeechContext(speech: SpeechItem, member: Member): SpeechContextState {
   const { debateId } = speech;
   const state = useDebate(debateId ?? '', { isFetchEnabled: debateId !== null });
-  const passages = createPassages(state.data?.items ?? []);
+  const passages = state.data ? getDebatePassages(state.data) : [];
   const context = findSpeechContext(passages, speech);
 
   function getStatus(): ContextStatus {

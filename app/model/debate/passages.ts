@@ -1,5 +1,5 @@
 import { getPlainText } from '@/model/text/markup';
-import type { DebateItem, DivisionItem, TextItem } from './debate';
+import type { Debate, DebateItem, DivisionItem, TextItem } from './debate';
 import { getParagraphRole, type Paragraph, splitParagraphs } from './paragraphs';
 import { createSpeakerResolver, type Speaker } from './speaker';
 
@@ -155,6 +155,15 @@ export function createPassages(items: DebateItem[]): Passage[] {
   const builder = new PassageBuilder();
   items.forEach((item) => builder.addItem(item));
   return builder.passages;
+}
+
+const passagesByDebate = new WeakMap<Debate, Passage[]>();
+
+/** Cached, because a speech and the reader above it both read the same debate. */
+export function getDebatePassages(debate: Debate): Passage[] {
+  const passages = passagesByDebate.get(debate) ?? createPassages(debate.items);
+  passagesByDebate.set(debate, passages);
+  return passages;
 }
 
 export function isContributionBy(passage: Passage, memberId: number): boolean {
