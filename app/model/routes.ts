@@ -1,4 +1,5 @@
 import type { ActivityItem } from './activity/activity';
+import type { SummarySelection } from './activity/summarySelection';
 import type { Lookup, LookupResult } from './member/lookup';
 import type { Member } from './member/member';
 
@@ -9,11 +10,13 @@ export type RootStackParams = {
   /** `memberId` is text because a deep link can hold anything. */
   Profile: { memberId?: string; vacantSeatName?: string };
   ItemDetail: { member: Member; item: ActivityItem; searchText?: string };
+  RecordSearch: { member: Member; searchText?: string };
   ContributionSearch: { member: Member; searchText?: string };
   /** `itemId` is Hansard's id of the contribution or division at which the debate opens. */
   Debate: { member: Member; debateId: string; itemId?: string };
   Bill: { member: Member; billId: number; title: string };
   Summary: { member: Member };
+  SummaryItems: { member: Member; selection: SummarySelection };
   Upgrade: undefined;
   Settings: undefined;
   Legal: { document: 'privacy' | 'terms' };

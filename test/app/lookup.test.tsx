@@ -113,7 +113,7 @@ describe('a vacant seat', () => {
     jest.setSystemTime(Date.now() + elapsedMs);
     await device.launchApp();
 
-    await pressControl('YO8 6ZZ. Ouse Bridge · Seat vacant.');
+    await pressControl(/^YO8 6ZZ. Ouse Bridge · Seat vacant/);
 
     expect(screen.getByText(/^The seat of Ouse Bridge is vacant/)).toBeOnTheScreen();
   });

@@ -106,6 +106,10 @@ describe('a recent postcode 60 days later', () => {
     expect(getProfileName()).toHaveTextContent('Owen Tranter');
   });
 
+  it('dates its saved answer', () => {
+    expect(screen.getByText('Priya Ashworth · as of 10 Jan 2027')).toBeOnTheScreen();
+  });
+
   it('shows its progress in its own row', async () => {
     device.parliament.setCondition('slow');
 

@@ -1,57 +1,120 @@
 import type { ReactNode } from 'react';
 
+import { FeedFailureCard, FeedStatus } from '@/components/feed/FeedStatus';
 import { AppText } from '@/components/primitives/AppText';
-import { Button } from '@/components/primitives/Button';
 import { Card, Divider } from '@/components/primitives/Card';
+import { Note } from '@/components/primitives/Note';
 import { Touchable } from '@/components/primitives/Touchable';
 import { describeMemberRow, getStatusBadges, MemberRow } from '@/components/profile/MemberRow';
+import { RetryCard } from '@/components/states/RetryCard';
+import { type LatestActivity, useLatestActivity } from '@/home/hooks/useLatestActivity';
 import type { LookupControls } from '@/home/hooks/useLookup';
-import type { Lookup } from '@/model/member/lookup';
-import { useMember } from '@/queries/useMember';
+import { ACTIVITY_NOT_SAVED, NO_RECENT_ACTIVITY } from '@/home/latestEntries';
 import { useOpenMember } from '@/queries/useOpenMember';
+import { useAppNavigation } from '@/services/useAppNavigation';
 import type { MyMp } from '@/store/myMpStore';
 import { useTheme } from '@/theme/theme';
-import { LookupFailure } from './LookupFailure';
+import { LatestEntryRow } from './LatestEntryRow';
+import { SeatChangeNotice } from './SeatChangeNotice';
 
-/** A postcode finds the right seat even after a boundary change. */
-function getSeatLookup({ postcode, member }: MyMp): Lookup | null {
-  if (postcode) return { kind: 'postcode', query: postcode };
-  return member.constituencyName ? { kind: 'constituency', query: member.constituencyName } : null;
+const ENTRY_COUNT = 3;
+
+interface EntryListProps {
+  activity: LatestActivity;
+  isFetchEnabled: boolean;
+}
+
+function EntryList({ activity, isFetchEnabled }: EntryListProps): ReactNode {
+  const navigation = useAppNavigation();
+  const { member, entries, range, feed, unseenItems, markAsSeen } = activity;
+  const isUnsavedOffline = feed.sources.every(
+    ({ status, checkedAt }) => status === 'offline' && checkedAt === null,
+  );
+
+  return (
+    <>
+      <Divider />
+      {entries.map((entry) => (
+        <LatestEntryRow
+          key={entry.item.id}
+          entry={entry}
+          isNew={unseenItems.includes(entry.item)}
+          isFetchEnabled={isFetchEnabled}
+          onPress={() => {
+            markAsSeen([entry.item]);
+            navigation.navigate('ItemDetail', { member, item: entry.item });
+          }}
+        />
+      ))}
+      {entries.length === 0 && feed.gaps.length === 0 && (
+        <AppText color="textSecondary">{NO_RECENT_ACTIVITY}</AppText>
+      )}
+      {isUnsavedOffline ? (
+        <Note icon="cloud-offline-outline" text={ACTIVITY_NOT_SAVED} />
+      ) : (
+        <FeedStatus feed={feed} range={range} fetchedAt={feed.fetchedAt} />
+      )}
+    </>
+  );
+}
+
+/** One retry card: the feed's if a source failed, or else the member record's. */
+function RefreshFailureCard({ activity }: { activity: LatestActivity }): ReactNode {
+  const { member, memberState, feed } = activity;
+  const isMemberFailed = memberState.status === 'failed';
+
+  function retryRequests(): void {
+    feed.retry();
+    if (isMemberFailed) void memberState.refetch();
+  }
+
+  if (member.status === 'current' && feed.sources.some(({ status }) => status === 'failed')) {
+    return <FeedFailureCard feed={{ ...feed, retry: retryRequests }} />;
+  }
+  return (
+    isMemberFailed && (
+      <RetryCard
+        subject="Your MP’s details"
+        error={memberState.error}
+        hasSavedData
+        onRetry={retryRequests}
+      />
+    )
+  );
 }
 
 interface Props {
   myMp: MyMp;
   controls: LookupControls;
+  isFetchEnabled: boolean;
 }
 
-export function MyMpCard({ myMp, controls }: Props): ReactNode {
+export function MyMpCard({ myMp, controls, isFetchEnabled }: Props): ReactNode {
   const { colors } = useTheme();
   const openMember = useOpenMember();
-  const member = useMember(myMp.member.id).data ?? myMp.member;
-  const row = { person: member, badges: getStatusBadges(member) };
-  const seatLookup = getSeatLookup(myMp);
-  const state = controls.state?.origin === 'myMp' ? controls.state : null;
+  const activity = useLatestActivity(myMp.member, { entryCount: ENTRY_COUNT, isFetchEnabled });
+  const { member, newCountLabel } = activity;
+  const row = { person: member, badges: getStatusBadges(member), newCountLabel };
 
   return (
-    <Card edgeColor={member.partyColor ?? colors.divider} gap="md">
-      <Touchable aria-label={`My MP: ${describeMemberRow(row)}`} onPress={() => openMember(member)}>
-        <MemberRow {...row} />
-      </Touchable>
-      {member.status === 'former' && (
-        <>
-          <Divider />
-          <AppText>{member.displayName} is no longer an MP.</AppText>
-          {seatLookup && (
-            <Button
-              variant="tinted"
-              label="Find the current MP"
-              isBusy={state?.status === 'loading'}
-              onPress={() => controls.runLookup(seatLookup, 'myMp')}
-            />
-          )}
-          {state && <LookupFailure state={state} onRetry={controls.runLookup} />}
-        </>
-      )}
-    </Card>
+    <>
+      <SeatChangeNotice
+        myMp={{ ...myMp, member }}
+        controls={controls}
+        isFetchEnabled={isFetchEnabled}
+      />
+      <Card edgeColor={member.partyColor ?? colors.divider} gap="md">
+        <Touchable
+          aria-label={`My MP: ${describeMemberRow(row)}`}
+          onPress={() => openMember(member)}
+        >
+          <MemberRow {...row} />
+        </Touchable>
+        {member.status === 'current' && (
+          <EntryList activity={activity} isFetchEnabled={isFetchEnabled} />
+        )}
+      </Card>
+      <RefreshFailureCard activity={activity} />
+    </>
   );
 }

@@ -8,8 +8,11 @@ import { SectionHeading } from '@/components/primitives/SectionHeading';
 import { Row, Stack } from '@/components/primitives/Stack';
 import type { LookupControls } from '@/home/hooks/useLookup';
 import { LOOKUP_KINDS } from '@/home/lookupKinds';
+import { type CalendarDate, getUkDate } from '@/model/dates/calendarDate';
+import { formatShortDate } from '@/model/dates/formatDate';
 import { getLookupId, type SavedLookup } from '@/model/member/lookup';
 import { useAnnouncement } from '@/services/useAnnouncement';
+import { useToday } from '@/services/useToday';
 import { useRecentLookups } from '@/store/recentLookupStore';
 import { layoutStyles } from '@/theme/layoutStyles';
 import { SPACING } from '@/theme/metrics';
@@ -18,9 +21,13 @@ import { LookupFailure } from './LookupFailure';
 
 const LOOKING_UP = 'Looking up…';
 
-function describeAnswer({ kind, memberName, vacantSeatName }: SavedLookup): string {
-  if (vacantSeatName) return `${vacantSeatName} · Seat vacant`;
-  return memberName ?? `${LOOKUP_KINDS[kind].label} search`;
+function describeAnswer(lookup: SavedLookup, today: CalendarDate): string {
+  const { kind, memberName, vacantSeatName, createdAt } = lookup;
+  const answer = vacantSeatName ? `${vacantSeatName} · Seat vacant` : memberName;
+  if (!answer || answer === lookup.query) return `${LOOKUP_KINDS[kind].label} search`;
+  // A seat can have changed hands since.
+  const date = getUkDate(createdAt);
+  return kind === 'name' || date === today ? answer : `${answer} · as of ${formatShortDate(date)}`;
 }
 
 interface RowProps {
@@ -31,6 +38,7 @@ interface RowProps {
 function RecentLookupRow({ lookup, controls }: RowProps): ReactNode {
   const { removeLookup } = useRecentLookups();
   const { colors } = useTheme();
+  const today = useToday();
   const { state, runLookup, repeatLookup, cancelLookup } = controls;
   const isActive = state?.origin === 'recent' && getLookupId(state.lookup) === lookup.id;
   const isLoading = isActive && state.status === 'loading';
@@ -43,7 +51,7 @@ function RecentLookupRow({ lookup, controls }: RowProps): ReactNode {
           <ListRow
             icon={LOOKUP_KINDS[lookup.kind].icon}
             title={lookup.query}
-            subtitle={isLoading ? LOOKING_UP : describeAnswer(lookup)}
+            subtitle={isLoading ? LOOKING_UP : describeAnswer(lookup, today)}
             onPress={() => repeatLookup(lookup)}
           />
         </Stack>

@@ -1,25 +1,28 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { FlashListRef } from '@shopify/flash-list';
-import { type ReactNode, useEffect, useEffectEvent, useRef } from 'react';
+import { type ReactNode, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { ListScreen } from '@/components/primitives/ListScreen';
 import { Banner } from '@/components/primitives/Note';
 import { SectionHeading } from '@/components/primitives/SectionHeading';
-import { Stack } from '@/components/primitives/Stack';
-import { getStatusBadges, MemberCard } from '@/components/profile/MemberRow';
+import { useRefreshControl } from '@/components/primitives/useRefreshControl';
 import { MessageCard } from '@/components/states/MessageCard';
 import { OfflineBanner } from '@/components/states/OfflineBanner';
+import { BookmarkRow } from '@/home/components/BookmarkRow';
 import { HomeHeader } from '@/home/components/HomeHeader';
 import { LookupForm } from '@/home/components/LookupForm';
 import { MyMpCard } from '@/home/components/MyMpCard';
 import { RecentLookups } from '@/home/components/RecentLookups';
+import { useIsMyMpRefreshed } from '@/home/hooks/useIsMyMpRefreshed';
 import { useLookup } from '@/home/hooks/useLookup';
 import { useLookupForm } from '@/home/hooks/useLookupForm';
 import type { Lookup } from '@/model/member/lookup';
 import type { Member } from '@/model/member/member';
 import { CONNECT_TO_LOOK_UP } from '@/model/text/messages';
-import { useOpenMember } from '@/queries/useOpenMember';
+import { useRefreshMembers } from '@/queries/useRefreshMembers';
 import type { ScreenProps } from '@/services/useAppNavigation';
+import { useIsAppActive } from '@/services/useIsAppActive';
 import { useIsOnline } from '@/services/useIsOnline';
 import { useBookmarks } from '@/store/bookmarkStore';
 import { useMyMp } from '@/store/myMpStore';
@@ -31,10 +34,23 @@ export function HomeScreen({ route: { params } }: ScreenProps<'Home'>): ReactNod
   const bookmarks = useBookmarks().members;
   const hasLookups = useRecentLookups().lookups.length > 0;
   const isOnline = useIsOnline();
-  const openMember = useOpenMember();
   const form = useLookupForm(params);
   const controls = useLookup(() => form.updateValues({ text: '' }));
   const list = useRef<FlashListRef<Member>>(null);
+
+  const isFocused = useIsFocused();
+  const isVisible = useIsAppActive() && isFocused;
+  const isMyMpRefreshed = useIsMyMpRefreshed(myMp?.member, isVisible);
+  const [visibleIndexes, setVisibleIndexes] = useState<(number | null)[]>([]);
+  const refreshMembers = useRefreshMembers();
+  const refreshControl = useRefreshControl(() =>
+    refreshMembers([
+      ...(myMp ? [myMp.member] : []),
+      ...bookmarks.filter(
+        ({ id }, index) => id !== myMp?.member.id && visibleIndexes.includes(index),
+      ),
+    ]),
+  );
 
   const applyParams = useEffectEvent((lookup: Lookup | undefined) => {
     list.current?.scrollToTop();
@@ -52,24 +68,33 @@ export function HomeScreen({ route: { params } }: ScreenProps<'Home'>): ReactNod
       <ListScreen
         ref={list}
         data={bookmarks}
-        renderItem={({ item: member }) => (
-          <Stack style={layoutStyles.listItem}>
-            <MemberCard
-              person={member}
-              badges={getStatusBadges(member)}
-              onPress={() => openMember(member)}
-            />
-          </Stack>
+        keyExtractor={({ id }) => String(id)}
+        refreshControl={refreshControl}
+        onViewableItemsChanged={({ viewableItems }) =>
+          setVisibleIndexes(viewableItems.map(({ index }) => index))
+        }
+        renderItem={({ item, index }) => (
+          <BookmarkRow
+            savedMember={item}
+            isFirst={index === 0}
+            isLast={index === bookmarks.length - 1}
+            isFetchEnabled={isMyMpRefreshed && visibleIndexes.includes(index)}
+          />
         )}
         header={
           <>
             <HomeHeader />
-            <OfflineBanner fetchedAt={myMp?.member.lastFetched ?? null} />
+            <OfflineBanner fetchedAt={(myMp?.member ?? bookmarks[0])?.lastFetched ?? null} />
             <LookupForm form={form} controls={controls} isCompact={myMp !== null} />
             {myMp && (
               <>
                 <SectionHeading title="My MP" />
-                <MyMpCard key={myMp.member.id} myMp={myMp} controls={controls} />
+                <MyMpCard
+                  key={myMp.member.id}
+                  myMp={myMp}
+                  controls={controls}
+                  isFetchEnabled={isVisible}
+                />
               </>
             )}
             {bookmarks.length > 0 && <SectionHeading title="Bookmarks" />}

@@ -64,3 +64,13 @@ export function suggestPostcode(input: string): string | null {
   const variants = listSubstitutions(text);
   return findPostcode(variants) ?? findPostcode(variants.flatMap(listSubstitutions));
 }
+
+/** Whether `input` holds a full postcode anywhere, or is a mistyped one. */
+export function containsPostcode(input: string): boolean {
+  const text = normalizeAddress(input);
+  return (
+    COMPACT_POSTCODE_PATTERN.test(text.replaceAll(' ', '')) ||
+    text.search(EMBEDDED_POSTCODE_PATTERN) !== -1 ||
+    suggestPostcode(input) !== null
+  );
+}
