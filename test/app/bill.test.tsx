@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { openBrowserAsync } from 'expo-web-browser';
 
+import { BILL_TYPES } from '../fakes/parliament/billTypes';
 import { buildBill, buildDivision } from '../fakes/parliament/builders';
 import { SAMPLE_MEMBER_IDS } from '../fakes/parliament/sampleMemberIds';
 import { pressControl, queryControls } from '../support/actions';
@@ -219,6 +220,17 @@ describe('an Act whose votes span years', () => {
       expect(getVoteTitles()).toEqual([OLD_VOTE, RECENT_VOTE, 'Ferries Bill: Lords Amendment 1']);
     });
   });
+});
+
+it('lists the vote that let a ten-minute rule bill be introduced', async () => {
+  const title = 'Community orchards: Ten Minute Rule Motion';
+  const { bills, divisions } = device.parliament.dataset;
+  bills.push(buildBill({ date: '2027-01-05', typeId: BILL_TYPES.tenMinuteRule.id }));
+  divisions.push(buildDivision({ date: '2027-01-05', title }));
+
+  await openSponsoredBill(/Community Orchards/);
+
+  expect(getVoteTitles()).toEqual([title]);
 });
 
 it('offers no earlier votes to an MP who was elected after them', async () => {

@@ -3,10 +3,7 @@ import * as v from 'valibot';
 import type { ActivityPageRequest } from '@/api/activityApi';
 import { removeDuplicates, sortDescending } from '@/api/collections';
 import { type Client, HOSTS } from '@/api/http/client';
-import type { Query } from '@/api/http/fetchJson';
-import { fetchRowsInSequence } from '@/api/http/paging';
 import {
-  createItemListSchema,
   createOptionalRowsSchema,
   getDatePart,
   optionalDate,
@@ -22,8 +19,7 @@ import type { ActivityPage } from '@/model/activity/activity';
 import type { BillDetail, BillItem, BillStage, BillSummary, BillType } from '@/model/activity/bill';
 import { getBillUrl } from '@/model/recordUrls';
 import { NOT_RECORDED } from '@/model/text/messages';
-
-const BATCH_SIZE = 100;
+import { fetchList } from './fetchList';
 
 // Royal Assent has the house "Unassigned".
 const houseSchema = v.pipe(
@@ -79,7 +75,7 @@ export async function getBillPage(
   request: ActivityPageRequest,
 ): Promise<ActivityPage> {
   const { id: memberId, peerSince } = request.member;
-  const bills = await fetchAllRows(client, '/api/v1/Bills', billSchema, {
+  const bills = await fetchList(client, '/api/v1/Bills', billSchema, {
     MemberId: memberId,
     SortOrder: 'DateUpdatedDescending',
   });
@@ -105,7 +101,7 @@ export async function getBillDetail(client: Client, billId: number): Promise<Bil
 }
 
 export async function getBillStages(client: Client, billId: number): Promise<BillStage[]> {
-  const stages = await fetchAllRows(client, `/api/v1/Bills/${billId}/Stages`, stageSchema);
+  const stages = await fetchList(client, `/api/v1/Bills/${billId}/Stages`, stageSchema);
   return removeDuplicates(stages, (stage) => stage.id)
     .sort((first, second) => (first.sortOrder ?? 0) - (second.sortOrder ?? 0))
     .map((stage) => ({
@@ -117,23 +113,7 @@ export async function getBillStages(client: Client, billId: number): Promise<Bil
 }
 
 export function getBillTypes(client: Client): Promise<BillType[]> {
-  return fetchAllRows(client, '/api/v1/BillTypes', billTypeSchema);
-}
-
-async function fetchAllRows<Row>(
-  client: Client,
-  path: string,
-  rowSchema: v.GenericSchema<unknown, Row>,
-  query: Query = {},
-): Promise<Row[]> {
-  const host = HOSTS.bills;
-  const schema = createItemListSchema(rowSchema);
-  const { rows } = await fetchRowsInSequence({
-    host,
-    fetchBatch: (skip) =>
-      client.fetchJson({ host, path, schema, query: { ...query, Skip: skip, Take: BATCH_SIZE } }),
-  });
-  return rows;
+  return fetchList(client, '/api/v1/BillTypes', billTypeSchema);
 }
 
 function toBillItem(memberId: number, bill: Bill): BillItem {

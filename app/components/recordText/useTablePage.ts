@@ -4,7 +4,7 @@ import { createNameMatcher } from '@/model/member/nameMatching';
 import { type SearchPatterns, splitAtMatches } from '@/model/text/textSearch';
 import { getCellText, type PositionedCell } from './tableLayout';
 
-const PAGE_ROW_COUNT = 25;
+export const PAGE_ROW_COUNT = 25;
 
 type Row = PositionedCell[];
 

@@ -11,7 +11,6 @@ import { describeBillStage } from '@/model/activity/billStage';
 import type { Member } from '@/model/member/member';
 import { joinDetails } from '@/model/text/formatText';
 import { NOT_RECORDED } from '@/model/text/messages';
-import { useBillTypes } from '@/queries/useBillTypes';
 import { useToday } from '@/services/useToday';
 import { useTheme } from '@/theme/theme';
 
@@ -19,6 +18,7 @@ interface Props {
   member: Member;
   summary: BillSummary | undefined;
   detail: BillDetail | undefined;
+  typeName: string | undefined;
 }
 
 function SponsorByline({ sponsor, member }: { sponsor: BillSponsor; member: Member }): ReactNode {
@@ -35,11 +35,9 @@ function SponsorByline({ sponsor, member }: { sponsor: BillSponsor; member: Memb
 }
 
 /** What the bill is, how far it got and who sponsors it. */
-export function BillOverview({ member, summary, detail }: Props): ReactNode {
+export function BillOverview({ member, summary, detail, typeName }: Props): ReactNode {
   const today = useToday();
   const { colors } = useTheme();
-  const typesState = useBillTypes();
-  const typeName = typesState.data?.find(({ id }) => id === summary?.billTypeId)?.name;
 
   if (!summary && !detail) return null;
 
@@ -54,7 +52,6 @@ export function BillOverview({ member, summary, detail }: Props): ReactNode {
         <Stack gap="xs">
           <StatusLabel status={summary.status} />
           <ExplainedText variant="strong" text={describeBillStage(summary, today)} />
-          {/* The type is an addition, so its failure shows nothing. */}
           {typeName && <ExplainedText variant="secondary" text={typeName} />}
         </Stack>
       )}

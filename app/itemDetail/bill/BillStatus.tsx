@@ -2,17 +2,17 @@ import type { ReactNode } from 'react';
 
 import { ResourceStatus } from '@/components/states/ResourceStatus';
 import { Skeleton } from '@/components/states/Skeleton';
-import type { BillDetail, BillStage } from '@/model/activity/bill';
+import type { BillStage } from '@/model/activity/bill';
 import type { ResourceState } from '@/queries/useResource';
 
 interface Props {
-  detailState: ResourceState<BillDetail>;
   stagesState: ResourceState<BillStage[]>;
+  detailStates: ResourceState<unknown>[];
 }
 
-/** The two requests go to one host and usually fail together, so they share one card. */
-export function BillStatus({ detailState, stagesState }: Props): ReactNode {
-  const pendingStates = [stagesState, detailState].filter(({ status }) => status !== 'ready');
+/** The requests go to one host and usually fail together, so they share one card. */
+export function BillStatus({ stagesState, detailStates }: Props): ReactNode {
+  const pendingStates = [stagesState, ...detailStates].filter(({ status }) => status !== 'ready');
   const state = pendingStates.find(({ status }) => status !== 'loading') ?? pendingStates[0];
   if (!state) return null;
   return (

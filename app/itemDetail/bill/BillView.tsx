@@ -14,6 +14,7 @@ import type { Member } from '@/model/member/member';
 import { NOTHING_RECORDED } from '@/model/text/messages';
 import { useBillDetail } from '@/queries/useBillDetail';
 import { useBillStages } from '@/queries/useBillStages';
+import { useBillTypes } from '@/queries/useBillTypes';
 import { useNonVotingNotes } from '@/queries/useNonVotingNotes';
 import { useToday } from '@/services/useToday';
 import { useAccess } from '@/store/useAccess';
@@ -39,13 +40,15 @@ export function BillView({ member, billId, title, listed }: Props): ReactNode {
   const { isUnlocked } = useAccess();
   const detailState = useBillDetail(billId);
   const stagesState = useBillStages(billId);
+  const typesState = useBillTypes();
   const detail = detailState.data;
   const stages = stagesState.data;
   const isListedNewer = !!listed && listed.fetchedAt > (detailState.fetchedAt ?? 0);
   const summary = isListedNewer ? listed.summary : (detail?.summary ?? listed?.summary);
 
-  const billNames = [title, summary?.title, detail?.formerTitle].flatMap((name) => name ?? []);
-  const billVotes = useBillVotes(member, billNames, stages ?? []);
+  const typeName = typesState.data?.find(({ id }) => id === summary?.billTypeId)?.name;
+  const names = [title, summary?.title, detail?.formerTitle].flatMap((name) => name ?? []);
+  const billVotes = useBillVotes(member, { names, typeName, stages: stages ?? [] });
   const { votes, hasLockedDates } = billVotes;
   const getNonVotingNote = useNonVotingNotes(member);
   const [visibleIndexes, setVisibleIndexes] = useState<(number | null)[]>([]);
@@ -78,8 +81,8 @@ export function BillView({ member, billId, title, listed }: Props): ReactNode {
             item={{ type: 'bill', title: summary?.title ?? title }}
             details={summary ? `Last updated ${formatLongDate(summary.date)}` : ''}
           />
-          <BillOverview member={member} summary={summary} detail={detail} />
-          <BillStatus detailState={detailState} stagesState={stagesState} />
+          <BillOverview member={member} summary={summary} detail={detail} typeName={typeName} />
+          <BillStatus stagesState={stagesState} detailStates={[detailState, typesState]} />
           {stages && (
             <>
               <SectionHeading title={`How ${member.displayName} voted`} />
@@ -94,11 +97,6 @@ export function BillView({ member, billId, title, listed }: Props): ReactNode {
             <Note text="Oldest first. A vote whose title does not name the bill is not listed here." />
           )}
           {hasLockedDates && <FullRecordLinks memberId={member.id} types={['vote']} />}
-          {!isUnlocked && (
-            <UnlockBanner
-              title={hasLockedDates ? 'See earlier votes here' : 'Get the complete record'}
-            />
-          )}
           {stages && <SectionHeading title="Stages" />}
           {stages?.length === 0 && <Note text={NOTHING_RECORDED} />}
           {!!stages?.length && (
@@ -107,6 +105,7 @@ export function BillView({ member, billId, title, listed }: Props): ReactNode {
               confirmedDate={getEarlierDate(yesterday, summary?.date ?? yesterday)}
             />
           )}
+          {!isUnlocked && <UnlockBanner title="Get the complete record" />}
         </>
       }
     />

@@ -1,7 +1,9 @@
 import type { ReactNode } from 'react';
 
+import { AppText } from '@/components/primitives/AppText';
+import { Card } from '@/components/primitives/Card';
 import { Note } from '@/components/primitives/Note';
-import { MessageCard, OfflineCard } from '@/components/states/MessageCard';
+import { OfflineCard } from '@/components/states/MessageCard';
 import { RetryCard } from '@/components/states/RetryCard';
 import { Skeleton } from '@/components/states/Skeleton';
 import { FREE_WINDOW_DAYS } from '@/model/access';
@@ -39,11 +41,14 @@ function LoadState({ member, billVotes }: Props): ReactNode {
     case 'ready':
       return (
         !hasVotes && (
-          <MessageCard
-            icon="checkmark-done-outline"
-            title={`No votes on this bill found${hasLockedDates ? ` in the last ${FREE_WINDOW_DAYS} days` : ''}.`}
-            detail={`Many stages pass without a counted vote. Only days when ${member.displayName} was an MP are listed.`}
-          />
+          <Card gap="xs">
+            <AppText variant="strong">
+              {`No votes on this bill found${hasLockedDates ? ` in the last ${FREE_WINDOW_DAYS} days` : ''}.`}
+            </AppText>
+            <AppText variant="secondary">
+              {`Many stages pass without a counted vote. Only days when ${member.displayName} was an MP are listed.`}
+            </AppText>
+          </Card>
         )
       );
   }

@@ -5,16 +5,26 @@ import { getBillKey, splitDivisionTitle } from '@/model/activity/billTitle';
 import type { VoteItem } from '@/model/activity/vote';
 import type { CalendarDate } from '@/model/dates/calendarDate';
 
+export const TEN_MINUTE_RULE_LABEL = /\bten[- ]minute rule( motion)?/i;
+
 const MAX_TYPO_DISTANCE = 2;
 /** Shorter names can differ by a typo's distance and still be different bills. */
 const MIN_TYPO_KEY_LENGTH = 20;
 const MIN_SHORTENED_WORD_COUNT = 3;
 
-/** The days up to `today` on which the Commons could divide on the bill, oldest first. */
-export function getCommonsSittingDates(stages: BillStage[], today: CalendarDate): CalendarDate[] {
+/**
+ * The days up to `today` on which the Commons could divide on the bill, oldest first. A first
+ * reading has no vote, except the one that lets a ten-minute rule bill be introduced.
+ */
+export function getCommonsSittingDates(
+  stages: BillStage[],
+  today: CalendarDate,
+  isTenMinuteRuleBill = false,
+): CalendarDate[] {
   const dates = stages
-    // A first reading is a formality without a vote.
-    .filter(({ house, name }) => house === 'Commons' && name !== '1st reading')
+    .filter(
+      ({ house, name }) => house === 'Commons' && (isTenMinuteRuleBill || name !== '1st reading'),
+    )
     .flatMap(({ sittingDates }) => sittingDates);
   return [...new Set(dates)].filter((date) => date <= today).sort();
 }
@@ -31,7 +41,7 @@ export function selectBillVotes(
   return votes
     .filter(({ date }) => sittingDates.includes(date))
     .filter(({ title }) => {
-      const typedName = splitDivisionTitle(title)?.billName;
+      const typedName = getTypedName(title);
       return !!typedName && billNames.some((name) => isNameOfBill(typedName, name));
     })
     .sort(
@@ -40,6 +50,12 @@ export function selectBillVotes(
         (first.divisionNumber ?? 0) - (second.divisionNumber ?? 0) ||
         first.divisionId - second.divisionId,
     );
+}
+
+function getTypedName(title: string): string | undefined {
+  return TEN_MINUTE_RULE_LABEL.test(title)
+    ? title.replace(TEN_MINUTE_RULE_LABEL, '')
+    : splitDivisionTitle(title)?.billName;
 }
 
 /** Division titles are typed by hand: "Pensions Scheme Bill", "Safety of Rwanda Bill". */

@@ -9,7 +9,7 @@ import { useVotesOnDates, type VotesOnDates } from '@/queries/feed/useVotesOnDat
 import { useServicePeriods } from '@/queries/useServicePeriods';
 import { useToday } from '@/services/useToday';
 import { useAccess } from '@/store/useAccess';
-import { getCommonsSittingDates, selectBillVotes } from './billVotes';
+import { getCommonsSittingDates, selectBillVotes, TEN_MINUTE_RULE_LABEL } from './billVotes';
 
 export interface BillVotes extends Omit<VotesOnDates, 'votes'> {
   /** Oldest first. */
@@ -24,11 +24,20 @@ function getSourceLimitNote(date: CalendarDate | undefined): string | null {
   return (date && getSourceLimitNotes(['vote'], [{ startDate: date, endDate: date }])[0]) || null;
 }
 
-/** `billNames` holds the bill's present and earlier names. */
-export function useBillVotes(member: Member, billNames: string[], stages: BillStage[]): BillVotes {
+interface BillIdentity {
+  /** Its present and earlier names. */
+  names: string[];
+  typeName: string | undefined;
+  stages: BillStage[];
+}
+
+export function useBillVotes(
+  member: Member,
+  { names, typeName = '', stages }: BillIdentity,
+): BillVotes {
   const today = useToday();
   const { cutoffDate } = useAccess();
-  const sittingDates = getCommonsSittingDates(stages, today);
+  const sittingDates = getCommonsSittingDates(stages, today, TEN_MINUTE_RULE_LABEL.test(typeName));
   const accessibleDates = sittingDates.filter((date) => date > cutoffDate);
   const { votes, ...state } = useVotesOnDates(member, accessibleDates);
 
@@ -45,7 +54,7 @@ export function useBillVotes(member: Member, billNames: string[], stages: BillSt
 
   return {
     ...state,
-    votes: selectBillVotes(votes, billNames, accessibleDates),
+    votes: selectBillVotes(votes, names, accessibleDates),
     hasLockedDates: history ? isServedIn(getKnownPeriods(member, history)) : lockedDates.length > 0,
     sourceLimitNote: getSourceLimitNote(sittingDates[0]),
   };

@@ -51,8 +51,6 @@ export function getVoteNote(item: VoteItem): VoteNote | null {
   return kind && VOTE_NOTES[kind];
 }
 
-export { describeBillStage };
-
 /** Prefixes a formatted date with what it means, where that is not the day of the event. */
 export function labelItemDate(item: ActivityItem, formattedDate: string): string {
   return item.type === 'bill' ? `Last updated ${formattedDate}` : formattedDate;

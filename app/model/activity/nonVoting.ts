@@ -5,9 +5,13 @@ import type { ActivityItem } from './activity';
 import type { VoteItem } from './vote';
 import type { Voter } from './voter';
 
-const SPEAKER_NOTE = 'The Speaker does not vote, except to break a tie.';
-const DEPUTY_SPEAKER_NOTE = 'Deputy Speakers do not vote, except to break a tie.';
-const SINN_FEIN_NOTE = 'Sinn Féin MPs do not take their seats, so they do not vote.';
+export type NonVotingOffice = 'speaker' | 'deputySpeaker' | 'sinnFein';
+
+export const OFFICE_NOTES: Record<NonVotingOffice, string> = {
+  speaker: 'The Speaker does not vote, except to break a tie.',
+  deputySpeaker: 'Deputy Speakers do not vote, except to break a tie.',
+  sinnFein: 'Sinn Féin MPs do not take their seats, so they do not vote.',
+};
 
 export const NON_VOTING_MEMBERS_NOTE =
   'This list includes the Speaker and the Deputy Speakers, who do not vote, and any Sinn Féin MPs, who do not take their seats.';
@@ -22,24 +26,29 @@ export function getNonVotingNote(
   roles: Role[] | undefined,
 ): string | null {
   if (item.type !== 'vote' || item.memberVote !== 'notRecorded') return null;
-  if (member.party === 'Sinn Féin') return SINN_FEIN_NOTE;
-  return getOfficeNote(roles ?? [], item.date) ?? getRestrictionNote(item);
+  const office = getNonVotingOffice(member, roles ?? [], item.date);
+  return office ? OFFICE_NOTES[office] : getRestrictionNote(item);
 }
 
 /** As `getNonVotingNote`, for a row of a division's own list, which has the party of that day. */
 export function getVoterNote(item: VoteItem, voter: Pick<Voter, 'party' | 'vote'>): string | null {
-  if (voter.vote === 'notRecorded' && voter.party === 'Speaker') return SPEAKER_NOTE;
+  if (voter.vote === 'notRecorded' && voter.party === 'Speaker') return OFFICE_NOTES.speaker;
   return getNonVotingNote({ ...item, memberVote: voter.vote }, voter, undefined);
 }
 
-function getOfficeNote(roles: Role[], date: CalendarDate): string | null {
+export function getNonVotingOffice(
+  member: Pick<Member, 'party'>,
+  roles: Role[],
+  date: CalendarDate,
+): NonVotingOffice | null {
+  if (member.party === 'Sinn Féin') return 'sinnFein';
   const postNames = roles
     .filter(({ kind }) => kind === 'other')
     .filter(({ start, end }) => start && start <= date && (!end || date <= end))
     .map(({ name }) => name);
-  if (postNames.some((name) => /^Speaker\b(?!['’])/.test(name))) return SPEAKER_NOTE;
+  if (postNames.some((name) => /^Speaker\b(?!['’])/.test(name))) return 'speaker';
   const isDeputySpeaker = postNames.some((name) => /Deputy Speaker|of Ways and Means/.test(name));
-  return isDeputySpeaker ? DEPUTY_SPEAKER_NOTE : null;
+  return isDeputySpeaker ? 'deputySpeaker' : null;
 }
 
 function getRestrictionNote({ restrictedTo }: VoteItem): string | null {

@@ -14,7 +14,7 @@ function createApi(rows) {
 }
 
 function getPage(bills, member = MEMBER) {
-  return createApi(bills).getActivityPage({ member, type: 'bill', month: null });
+  return createApi(bills).getActivityPage({ member, type: 'bill' });
 }
 
 installFixedClock();
