@@ -29,7 +29,7 @@ export function VoteResultCard({ item, member }: { item: VoteItem; member: Membe
   return (
     <Card gap="md">
       <Row isSpaceBetween canWrap gap="md" style={styles.summary}>
-        <Row gap="md" style={layoutStyles.shrink}>
+        <Row gap="md" style={[layoutStyles.shrink, layoutStyles.alignTop]}>
           <Portrait person={member} size={PORTRAIT_SIZE} />
           <Stack style={layoutStyles.shrink}>
             <AppText variant="secondary">{member.displayName}</AppText>
@@ -40,7 +40,7 @@ export function VoteResultCard({ item, member }: { item: VoteItem; member: Membe
             />
           </Stack>
         </Row>
-        <Stack gap="xs" style={styles.result}>
+        <Stack gap="xs" style={layoutStyles.shrink}>
           {item.outcome === 'none' ? (
             <ExplainedText variant="secondaryStrong" text={OUTCOME_LABELS.none} />
           ) : (
@@ -68,5 +68,4 @@ export function VoteResultCard({ item, member }: { item: VoteItem; member: Membe
 
 const styles = StyleSheet.create({
   summary: { rowGap: SPACING.md },
-  result: { flexShrink: 1 },
 });

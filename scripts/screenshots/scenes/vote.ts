@@ -39,6 +39,7 @@ export const VOTE_SCENES: Record<string, Scene> = {
   'vote-saved': createVoteScene(
     'New Clause 4',
     waitForPrefetch,
+    goBack,
     setControlSheet('Offline', '1 day later'),
     openVote,
   ),
