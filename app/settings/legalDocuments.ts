@@ -27,7 +27,7 @@ const PRIVACY_SECTIONS: Section[] = [
   },
   {
     heading: 'Your postcode',
-    text: 'Your postcode is sent to Parliament’s constituency search to find your MP, and nowhere else. It is kept on this device with your recent lookups and your MP, and is left out of device backups. “Clear saved postcode” in Settings removes it.',
+    text: 'Your postcode is sent to Parliament’s constituency search to find your MP, and nowhere else. If you set your MP from it, the app repeats that search about once a day while you use it, to notice a change of MP. The postcode is kept on this device with your recent lookups and your MP, and is left out of device backups. “Clear saved postcode” in Settings removes it.',
   },
   {
     heading: 'What Parliament sees',
