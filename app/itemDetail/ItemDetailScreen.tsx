@@ -7,8 +7,8 @@ import { MessageCard } from '@/components/states/MessageCard';
 import { UnlockBanner } from '@/components/states/UnlockBanner';
 import { FREE_WINDOW_DAYS } from '@/model/access';
 import type { ActivityItem } from '@/model/activity/activity';
+import { getHighlightPatterns } from '@/model/activity/itemSearch';
 import { createShareText } from '@/model/activity/shareText';
-import { createSearchPatterns } from '@/model/text/textSearch';
 import { useCurrentItem } from '@/queries/feed/useCurrentItem';
 import { useNonVotingNotes } from '@/queries/useNonVotingNotes';
 import { useVoteHeadline } from '@/queries/useVoteSubject';
@@ -73,7 +73,7 @@ export function ItemDetailScreen({ navigation, route }: ScreenProps<'ItemDetail'
           member={member}
           isUnlocked={isUnlocked}
           fetchedAt={fetchedAt ?? member.lastFetched}
-          patterns={createSearchPatterns(searchText, item.type)}
+          patterns={getHighlightPatterns(item, searchText)}
         />
       ) : (
         <LockedItem />

@@ -1,24 +1,13 @@
-import * as v from 'valibot';
-
 import type { ActivityPageRequest } from '@/api/activityApi';
 import { sortDescending } from '@/api/collections';
-import { type Client, HOSTS, prefixQuery } from '@/api/http/client';
-import type { Query } from '@/api/http/fetchJson';
-import { fetchRowsBackTo, type PagedList } from '@/api/http/paging';
-import { createRowListSchema } from '@/api/http/schemas';
+import type { Client } from '@/api/http/client';
+import { fetchRowsBackTo } from '@/api/http/paging';
 import { createPage, getPageRange } from '@/api/pageRange';
 import type { ActivityPage } from '@/model/activity/activity';
 import { getLaterDate } from '@/model/dates/calendarDate';
-import { getRequiredWords } from '@/model/text/textSearch';
+import { getRequiredWords } from '@/model/text/searchPatterns';
+import { createContributionList } from './contributionList';
 import { type Contribution, contributionSchema, toSpeechItem } from './speechItem';
-
-const BATCH_SIZE = 50;
-
-const searchSchema = v.object({
-  Results: createRowListSchema(contributionSchema),
-  TotalResultCount: v.number(),
-  SearchTerms: v.nullish(v.array(v.unknown()), []),
-});
 
 export async function getSpeechPage(
   client: Client,
@@ -27,9 +16,8 @@ export async function getSpeechPage(
   const memberId = request.member.id;
   const range = getPageRange(request);
   const searchTerm = request.searchText && getRequiredWords(request.searchText).join(' ');
-  if (searchTerm === '') return createPage(range, [], null);
-
-  const list = createList(client, { memberId, endDate: range.endDate, searchTerm });
+  const filter = { memberId, endDate: range.endDate, searchTerm };
+  const list = createContributionList(client, filter, contributionSchema);
   const { rows, completeFrom } = await fetchRowsBackTo(
     list,
     range.startDate,
@@ -37,26 +25,6 @@ export async function getSpeechPage(
   );
   const ownRows = rows.filter((row) => row.MemberId === memberId && row.House === 'Commons');
   return createPage(range, sortContributions(ownRows).map(toSpeechItem), completeFrom);
-}
-
-function createList(client: Client, filter: Query): PagedList<Contribution> {
-  const query = { ...filter, house: 'Commons', orderBy: 'SittingDateDesc', take: BATCH_SIZE };
-  return {
-    host: HOSTS.hansard,
-    async fetchBatch(skip) {
-      const body = await client.fetchJson({
-        host: HOSTS.hansard,
-        path: '/search/contributions/Spoken.json',
-        query: prefixQuery({ ...query, skip }),
-        schema: searchSchema,
-      });
-      // Hansard discards a search of only stop words and returns every contribution.
-      const isSearchIgnored = filter.searchTerm !== undefined && body.SearchTerms.length === 0;
-      return isSearchIgnored
-        ? { rows: [], rowCount: 0, totalCount: 0 }
-        : { ...body.Results, totalCount: body.TotalResultCount };
-    },
-  };
 }
 
 /**

@@ -44,15 +44,35 @@ export async function getQuestionPage(
 
   const getWindow: GetWindow = (startDate, endDate) =>
     createList(client, request, startDate, endDate);
-  const { rows, completeFrom } = await (request.range
-    ? fetchOlderQuestions(getWindow, range)
-    : fetchNewestQuestions(getWindow, range.endDate));
+  const { rows, completeFrom } = await fetchQuestions(getWindow, request, range.endDate);
 
   const ownRows = rows.filter(
     (row) => row.askingMemberId === request.member.id && row.house === 'Commons',
   );
   const items = sortDescending(ownRows, (row) => [row.dateTabled, row.id]).map(toQuestionItem);
   return createPage(range, items, completeFrom);
+}
+
+async function fetchQuestions(
+  getWindow: GetWindow,
+  { range, searchText }: ActivityPageRequest,
+  endDate: CalendarDate,
+): Promise<DatedRows<Question>> {
+  if (range) return fetchOlderQuestions(getWindow, range);
+  // The source is slow, and a search usually matches few questions in all years together.
+  const history = searchText === undefined ? null : await fetchShortHistory(getWindow, endDate);
+  return history ?? fetchNewestQuestions(getWindow, endDate);
+}
+
+/** Returns every question up to `endDate` if one response holds them all, and otherwise null. */
+async function fetchShortHistory(
+  getWindow: GetWindow,
+  endDate: CalendarDate,
+): Promise<DatedRows<Question> | null> {
+  const { rows, rowCount, totalCount } = await getWindow(COVERAGE_START_DATE, endDate).fetchBatch(
+    0,
+  );
+  return rowCount >= totalCount ? { rows, completeFrom: null } : null;
 }
 
 function fetchNewestQuestions(
@@ -72,9 +92,8 @@ async function fetchOlderQuestions(
   let window = await fetchWindow(getWindow, firstStartDate, endDate);
   if (window.rows.length > 0 || window.completeFrom === null) return window;
 
-  // One request shows whether the rest of the history is empty or fits in a single response.
-  const rest = await getWindow(COVERAGE_START_DATE, endDate).fetchBatch(0);
-  if (rest.rowCount >= rest.totalCount) return { rows: rest.rows, completeFrom: null };
+  const history = await fetchShortHistory(getWindow, endDate);
+  if (history) return history;
 
   while (window.rows.length === 0 && window.completeFrom !== null) {
     monthCount = Math.min(2 * monthCount, MAX_WINDOW_MONTH_COUNT);

@@ -8,9 +8,9 @@ import { fetchRowsBackTo, type PagedList } from '@/api/http/paging';
 import { createRowListSchema, type RowList } from '@/api/http/schemas';
 import { createPage, getPageRange } from '@/api/pageRange';
 import type { ActivityPage } from '@/model/activity/activity';
+import { getVoteSearchTerm } from '@/model/activity/itemSearch';
 import type { MemberVote, VoteItem } from '@/model/activity/vote';
 import { addCalendarDays, getLaterDate } from '@/model/dates/calendarDate';
-import { collapseWhitespace } from '@/model/text/whitespace';
 import { type Division, divisionSchema, getDivisionDate, toVoteItem } from './voteItem';
 
 // The Commons Votes API caps take at 25 and returns no total count.
@@ -34,11 +34,10 @@ export async function getVotePage(
 ): Promise<ActivityPage> {
   const memberId = request.member.id;
   const range = getPageRange(request);
-  const titleParts = splitAtApostrophes(request.searchText ?? '');
   const query = {
     // The source may read endDate as midnight, which would exclude that day's divisions.
     endDate: addCalendarDays(range.endDate, 1),
-    searchTerm: sortDescending(titleParts, (part) => [part.length])[0],
+    searchTerm: request.searchText && getVoteSearchTerm(request.searchText),
   };
   const divisionList = createList(client, 'search', query, divisionListSchema);
   const recordList = createList(
@@ -52,23 +51,9 @@ export async function getVotePage(
     fetchRowsBackTo(recordList, range.startDate, (row) => getDivisionDate(row.PublishedDivision)),
   ]);
 
-  const items = joinVotes(memberId, divisions.rows, records.rows).filter((item) =>
-    includesTitleParts(item.title, titleParts),
-  );
+  const items = joinVotes(memberId, divisions.rows, records.rows);
   const completeFrom = getLaterDate(divisions.completeFrom ?? '', records.completeFrom ?? '');
   return createPage(range, items, completeFrom || null);
-}
-
-// Titles mix straight and curly apostrophes, so the source is sent only the longest part of the
-// search text and the device checks the other parts.
-function splitAtApostrophes(searchText: string): string[] {
-  return searchText.split(/['‘’]/).map(collapseWhitespace).filter(Boolean);
-}
-
-function includesTitleParts(title: string, parts: string[]): boolean {
-  return (
-    parts.length < 2 || parts.every((part) => title.toLowerCase().includes(part.toLowerCase()))
-  );
 }
 
 // Any bad row fails the response, because a dropped row would read as "No vote recorded".

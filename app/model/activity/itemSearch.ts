@@ -1,7 +1,19 @@
-import { getPlainText } from '@/model/text/markup';
-import { createSearchPatterns, createSnippet, matchesAllPatterns } from '@/model/text/textSearch';
-import type { ActivityItem } from './activity';
+import { getSpokenMarkup } from '@/model/debate/passages';
+import { findBlockMatches } from '@/model/text/blockMatches';
+import { getReadableText } from '@/model/text/readableText';
+import type { TextBlock } from '@/model/text/richText';
+import { getSearchableText } from '@/model/text/searchableText';
+import {
+  createPhrasePatterns,
+  createPrefixPatterns,
+  createWordPatterns,
+  getRequiredWords,
+} from '@/model/text/searchPatterns';
+import { createSnippet } from '@/model/text/snippet';
+import { findMatchRanges, matchesAllPatterns, type SearchPatterns } from '@/model/text/textSearch';
+import type { ActivityItem, ActivityType } from './activity';
 import type { QuestionDetail, QuestionItem } from './question';
+import type { SpeechItem } from './speech';
 
 export interface Snippet {
   text: string;
@@ -9,40 +21,89 @@ export interface Snippet {
   author: 'member' | 'minister';
 }
 
-function getQuestionTexts(item: QuestionItem, detail: QuestionDetail | undefined): Snippet[] {
-  const question = detail?.questionText ? getPlainText(detail.questionText) : item.excerpt;
-  const answer = detail?.answer ? getPlainText(detail.answer.fullText) : item.answerExcerpt;
-  return [
-    { text: question, author: 'member' },
-    { text: answer ?? '', author: 'minister' },
-  ];
+/** Nearly every title has some of these, so they would make the source return most divisions. */
+const PROCEDURAL_WORD =
+  /^(act|amendment|bill|clause|committee|day|draft|lord|motion|new|opposition|order|reading|reasoned|regulation|report|second|stage|third|vote)?$/;
+
+export function createSearchPatterns(searchText: string, type: ActivityType): SearchPatterns {
+  if (type === 'question') return createPhrasePatterns(searchText);
+  return type === 'speech' ? createWordPatterns(searchText) : createPrefixPatterns(searchText);
 }
 
-function getSearchableTexts(item: ActivityItem, detail: QuestionDetail | undefined): Snippet[] {
-  if (item.type === 'question') return getQuestionTexts(item, detail);
-  const text = item.type === 'speech' ? getPlainText(item.fullText ?? '') : item.title;
-  return [{ text, author: 'member' }];
+/**
+ * The Commons Votes API matches one literal substring. Returns the most selective that every title
+ * matching `searchText` holds: the stem of "childrens" is also in "Children’s".
+ */
+export function getVoteSearchTerm(searchText: string): string {
+  const stems = getRequiredWords(searchText).map((word) => word.replace(/'.*|s$/, ''));
+  const topicStems = stems.filter((stem) => !PROCEDURAL_WORD.test(stem));
+  return (topicStems.length > 0 ? topicStems : stems).reduce(
+    (longest, stem) => (stem.length > longest.length ? stem : longest),
+    '',
+  );
 }
 
-/** Applies a search on the device. `detail` is the question's full text, where it is loaded. */
+/** The member's own words, without the witnesses' answers that Hansard files with them. */
+function getSpokenText({ fullText, excerpt }: SpeechItem): string {
+  return fullText === null ? excerpt : getSearchableText(getSpokenMarkup(fullText));
+}
+
+function getQuestionTexts(
+  item: QuestionItem,
+  detail: QuestionDetail | undefined,
+): Record<Snippet['author'], TextBlock[]> {
+  return {
+    member: getReadableText(detail?.questionText, item.excerpt, true).blocks,
+    minister: getReadableText(detail?.answer?.fullText, item.answerExcerpt ?? '', true).blocks,
+  };
+}
+
+/**
+ * The one matching rule, for the source's rows and for saved items. Without its `detail`, a question
+ * is matched on its heading and excerpts only.
+ */
 export function matchesSearch(
   item: ActivityItem,
-  searchText: string,
-  detail: QuestionDetail | undefined,
+  patterns: SearchPatterns,
+  detail?: QuestionDetail,
 ): boolean {
-  const patterns = createSearchPatterns(searchText, item.type);
-  return getSearchableTexts(item, detail).some(({ text }) => matchesAllPatterns(text, patterns));
+  if (item.type === 'speech') return matchesAllPatterns(getSpokenText(item), patterns);
+  if (item.type !== 'question') return matchesAllPatterns(item.title, patterns);
+  const { member, minister } = getQuestionTexts(item, detail);
+  return (
+    matchesAllPatterns(item.title, patterns) ||
+    findBlockMatches([...member, ...minister], patterns).length > 0
+  );
 }
 
-export function getSnippet(
-  item: ActivityItem,
-  searchText: string,
+/** Where a speech holds the words as a phrase, their other occurrences would bury it. */
+export function getHighlightPatterns(item: ActivityItem, searchText: string): SearchPatterns {
+  const patterns = createSearchPatterns(searchText, item.type);
+  if (item.type !== 'speech' || patterns.length < 2) return patterns;
+  const phrasePatterns = createPhrasePatterns(searchText);
+  return matchesAllPatterns(getSpokenText(item), phrasePatterns) ? phrasePatterns : patterns;
+}
+
+/** Returns the words around the first match in the member's own words, or null without one. */
+export function findSpeechSnippet(item: SpeechItem, patterns: SearchPatterns): string | null {
+  const paragraphs = getSpokenText(item).split('\n');
+  for (const paragraph of paragraphs) {
+    const [range] = findMatchRanges(paragraph, patterns);
+    if (range) return createSnippet(paragraph, range);
+  }
+  return null;
+}
+
+/** Returns the words around the first match in the question, or else in its answer. */
+export function findQuestionSnippet(
+  item: QuestionItem,
+  patterns: SearchPatterns,
   detail: QuestionDetail | undefined,
 ): Snippet | null {
-  const patterns = createSearchPatterns(searchText, item.type);
-  for (const { text, author } of getSearchableTexts(item, detail)) {
-    const snippet = createSnippet(text, patterns);
-    if (snippet) return { text: snippet, author };
+  const texts = getQuestionTexts(item, detail);
+  for (const author of ['member', 'minister'] as const) {
+    const [match] = findBlockMatches(texts[author], patterns);
+    if (match) return { text: createSnippet(match.text, match), author };
   }
   return null;
 }

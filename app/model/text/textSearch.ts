@@ -1,71 +1,131 @@
-import type { ActivityType } from '@/model/activity/activity';
+// Hermes runs lookbehind and \p{…} very slowly over long text, so these scan a folded copy with indexOf.
 
-const WORD_PATTERN = /[\p{L}\p{N}]+(?:'\p{L}+)*/gu;
-const NON_WORD_CHARACTER = '[^\\p{L}\\p{N}]';
-const SNIPPET_CONTEXT_LENGTH = 110;
+export interface SearchPattern {
+  /** Any one of them matches. Each is a sequence of words, folded by `foldText`. */
+  spellings: string[][];
+  /** Whether the last word also matches the start of a longer word. */
+  isPrefix: boolean;
+}
 
-/** One pattern for each term that must occur: a phrase in written answers, every word elsewhere. */
-export type SearchPatterns = RegExp[];
+/** One pattern for each term that must occur. */
+export type SearchPatterns = SearchPattern[];
+
+export interface TextRange {
+  startIndex: number;
+  /** Exclusive. */
+  endIndex: number;
+}
 
 export interface TextSegment {
   text: string;
   isMatch: boolean;
 }
 
-/** Letters, digits and inner apostrophes are all that a search reads. */
-function splitWords(searchText: string): string[] {
-  return searchText.toLowerCase().replaceAll('’', "'").match(WORD_PATTERN) ?? [];
+const FOLDED_CHARACTER = /[\u00c0-\u024f‘’]/g;
+const LETTER = /\p{L}/u;
+
+/** Removes case, accents and the style of apostrophes. Every character keeps its index. */
+export function foldText(text: string): string {
+  return text.replace(FOLDED_CHARACTER, foldCharacter).toLowerCase();
 }
 
-/** Leaves out "and" and "or", which Hansard reads as operators. */
-export function getRequiredWords(searchText: string): string[] {
-  return splitWords(searchText).filter((word) => word !== 'and' && word !== 'or');
+function foldCharacter(character: string): string {
+  return character === '’' || character === '‘' ? "'" : character.normalize('NFD').charAt(0);
 }
 
-export function createSearchPatterns(searchText: string, type: ActivityType): SearchPatterns {
-  const terms =
-    type === 'question' ? [splitWords(searchText).join(' ')] : getRequiredWords(searchText);
-  return terms.filter(Boolean).map((term) => {
-    const source = term.replaceAll("'", "['’]").replaceAll(' ', `${NON_WORD_CHARACTER}+`);
-    return new RegExp(`(?<![\\p{L}\\p{N}])${source}(?![\\p{L}\\p{N}])`, 'iu');
-  });
+function isWordCharacter(character: string): boolean {
+  if (character > '\u007f') return LETTER.test(character);
+  return (character >= 'a' && character <= 'z') || (character >= '0' && character <= '9');
+}
+
+/** Returns the index of the next word on the same line, or else that of the line's end. */
+function skipSeparators(text: string, startIndex: number): number {
+  let index = startIndex;
+  while (index < text.length && text[index] !== '\n' && !isWordCharacter(text.charAt(index))) {
+    index += 1;
+  }
+  return index;
+}
+
+/** Returns the index after `words` if they follow each other from `startIndex`, or else null. */
+function matchWordsAt(text: string, startIndex: number, words: string[]): number | null {
+  let index = startIndex;
+  for (const word of words) {
+    index = skipSeparators(text, index);
+    if (isWordCharacter(text.charAt(index - 1)) || !text.startsWith(word, index)) return null;
+    index += word.length;
+  }
+  return index;
+}
+
+function findNextRange(
+  foldedText: string,
+  words: string[],
+  isPrefix: boolean,
+  fromIndex: number,
+): TextRange | null {
+  const [firstWord] = words;
+  if (!firstWord) return null;
+  let startIndex = foldedText.indexOf(firstWord, fromIndex);
+  while (startIndex !== -1) {
+    const endIndex = matchWordsAt(foldedText, startIndex, words);
+    if (endIndex !== null && (isPrefix || !isWordCharacter(foldedText.charAt(endIndex)))) {
+      return { startIndex, endIndex };
+    }
+    startIndex = foldedText.indexOf(firstWord, startIndex + 1);
+  }
+  return null;
 }
 
 export function matchesAllPatterns(text: string, patterns: SearchPatterns): boolean {
-  return patterns.length > 0 && patterns.every((pattern) => pattern.test(text));
+  if (patterns.length === 0) return false;
+  const foldedText = foldText(text);
+  return patterns.every(({ spellings, isPrefix }) =>
+    spellings.some((words) => findNextRange(foldedText, words, isPrefix, 0) !== null),
+  );
 }
 
-function combinePatterns(patterns: SearchPatterns): RegExp {
-  return new RegExp(`(${patterns.map(({ source }) => source).join('|')})`, 'iu');
+/** Returns every match of any pattern, in order. Matches that only a space separates become one. */
+export function findMatchRanges(text: string, patterns: SearchPatterns): TextRange[] {
+  if (patterns.length === 0) return [];
+  const foldedText = foldText(text);
+  const ranges: TextRange[] = [];
+  for (const { spellings, isPrefix } of patterns) {
+    for (const words of spellings) {
+      let range = findNextRange(foldedText, words, isPrefix, 0);
+      while (range) {
+        ranges.push(range);
+        range = findNextRange(foldedText, words, isPrefix, range.endIndex);
+      }
+    }
+  }
+  return mergeRanges(text, ranges);
+}
+
+function mergeRanges(text: string, ranges: TextRange[]): TextRange[] {
+  const mergedRanges: TextRange[] = [];
+  for (const range of [...ranges].sort((first, second) => first.startIndex - second.startIndex)) {
+    const previous = mergedRanges.at(-1);
+    if (previous && ['', ' '].includes(text.slice(previous.endIndex, range.startIndex))) {
+      previous.endIndex = Math.max(previous.endIndex, range.endIndex);
+    } else {
+      mergedRanges.push({ ...range });
+    }
+  }
+  return mergedRanges;
 }
 
 export function splitAtMatches(text: string, patterns: SearchPatterns): TextSegment[] {
-  if (patterns.length === 0) return [{ text, isMatch: false }];
-  // Splitting at a capturing group leaves the matches at the odd indexes.
-  return text
-    .split(combinePatterns(patterns))
-    .map((part, index) => ({ text: part, isMatch: index % 2 === 1 }))
-    .filter((segment) => segment.text !== '');
-}
-
-/** Returns whole words around the first match of the longest term, or null if no term occurs. */
-export function createSnippet(text: string, patterns: SearchPatterns): string | null {
-  const match = [...patterns]
-    .sort((first, second) => second.source.length - first.source.length)
-    .map((pattern) => pattern.exec(text))
-    .find((result) => result !== null);
-  if (!match) return null;
-
-  const matchEnd = match.index + match[0].length;
-  const start = Math.max(0, match.index - SNIPPET_CONTEXT_LENGTH);
-  const end = matchEnd + SNIPPET_CONTEXT_LENGTH;
-  const before = text.slice(start, match.index);
-  const after = text.slice(matchEnd, end);
-  return [
-    start > 0 ? `…${before.replace(/^\S*\s*/, '')}` : before,
-    match[0],
-    end < text.length ? `${after.replace(/\s*\S*$/, '')}…` : after,
-  ]
-    .join('')
-    .replace(/\s+/g, ' ');
+  const segments: TextSegment[] = [];
+  let index = 0;
+  for (const { startIndex, endIndex } of findMatchRanges(text, patterns)) {
+    segments.push(
+      { text: text.slice(index, startIndex), isMatch: false },
+      { text: text.slice(startIndex, endIndex), isMatch: true },
+    );
+    index = endIndex;
+  }
+  return [...segments, { text: text.slice(index), isMatch: false }].filter(
+    (segment) => segment.text !== '',
+  );
 }

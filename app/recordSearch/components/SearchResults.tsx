@@ -1,0 +1,135 @@
+import { type ReactNode, useState } from 'react';
+
+import { formatTypeNames } from '@/components/feed/formatTypeNames';
+import { ListScreen } from '@/components/primitives/ListScreen';
+import { Note } from '@/components/primitives/Note';
+import { ScrollScreen } from '@/components/primitives/ScrollScreen';
+import { SectionHeading } from '@/components/primitives/SectionHeading';
+import { Stack } from '@/components/primitives/Stack';
+import { OfflineCard } from '@/components/states/MessageCard';
+import { OfflineBanner } from '@/components/states/OfflineBanner';
+import { RetryCard } from '@/components/states/RetryCard';
+import type { Member } from '@/model/member/member';
+import { capitalize, joinSentences } from '@/model/text/formatText';
+import { useNonVotingNotes } from '@/queries/useNonVotingNotes';
+import { describeSection } from '@/recordSearch/describeSection';
+import { useRecordSearch } from '@/recordSearch/hooks/useRecordSearch';
+import { createSearchRows, type SearchRow } from '@/recordSearch/searchRows';
+import type { SearchedType, SearchFilter, SearchSection } from '@/recordSearch/searchSection';
+import { useAnnouncement } from '@/services/useAnnouncement';
+import { useAccess } from '@/store/useAccess';
+import { layoutStyles } from '@/theme/layoutStyles';
+import { BillSuggestionCard } from './BillSuggestionCard';
+import { LockedSearch } from './LockedSearch';
+import { SearchFooter } from './SearchFooter';
+import { SearchResultCard } from './SearchResultCard';
+import { SectionFooter } from './SectionFooter';
+
+const SECTION_TITLES: Record<SearchedType, string> = {
+  vote: 'Votes',
+  speech: 'In their own words',
+  question: 'Written questions',
+};
+
+interface Props {
+  member: Member;
+  searchText: string;
+  filter: SearchFilter;
+  onFilterChange: (filter: SearchFilter) => void;
+}
+
+export function SearchResults({ member, searchText, filter, onFilterChange }: Props): ReactNode {
+  const { isUnlocked } = useAccess();
+  const getNonVotingNote = useNonVotingNotes(member);
+  const { sections, suggestionState, loadMore } = useRecordSearch(member, searchText, filter);
+  const [visibleIndexes, setVisibleIndexes] = useState<(number | null)[]>([]);
+  const { suggestions = [], isSample = false } = suggestionState?.data ?? {};
+  const isPreview = filter === 'all';
+
+  const getDescription = (section: SearchSection): string | null =>
+    describeSection(section, { isUnlocked, suggestionCount: suggestions.length });
+  const isSearching = [...sections, suggestionState].some((state) => state?.status === 'loading');
+  useAnnouncement(isSearching ? null : joinSentences(sections.map(getDescription)));
+
+  const failedSections = sections.filter(({ status }) => status === 'failed');
+  const fetchTimes = sections.flatMap(({ fetchedAt }) => fetchedAt ?? []);
+  const retry = (): void => sections.forEach((section) => section.retry());
+
+  function renderRow(row: SearchRow, index: number): ReactNode {
+    switch (row.kind) {
+      case 'heading': {
+        const description = getDescription(row.section);
+        return (
+          <Stack gap="sm" style={layoutStyles.listItem}>
+            <SectionHeading title={SECTION_TITLES[row.section.type]} />
+            {description && <Note text={description} />}
+          </Stack>
+        );
+      }
+      case 'suggestion':
+        return (
+          <BillSuggestionCard
+            suggestion={row.suggestion}
+            isSample={isSample}
+            member={member}
+            searchText={searchText}
+          />
+        );
+      case 'result':
+        return (
+          <SearchResultCard
+            result={row.result}
+            member={member}
+            searchText={searchText}
+            nonVotingNote={getNonVotingNote(row.result.item)}
+            isOnScreen={visibleIndexes.includes(index)}
+          />
+        );
+      case 'footer':
+        return (
+          <SectionFooter
+            section={row.section}
+            suggestionState={suggestionState}
+            isPreview={isPreview}
+            onShowMore={isPreview ? () => onFilterChange(row.section.type) : loadMore}
+          />
+        );
+    }
+  }
+
+  if (sections.length === 0) return <LockedSearch member={member} />;
+  if (fetchTimes.length === 0 && sections.every(({ status }) => status === 'offline')) {
+    return (
+      <ScrollScreen>
+        <OfflineCard title="Connect to the internet to search this record." onRetry={retry} />
+      </ScrollScreen>
+    );
+  }
+  return (
+    <ListScreen
+      // Each filter starts at the top of its own list.
+      key={filter}
+      data={createSearchRows(sections, suggestions, isPreview)}
+      keyExtractor={(row) => row.key}
+      getItemType={(row) => (row.kind === 'result' ? row.result.item.type : row.kind)}
+      renderItem={({ item: row, index }) => <>{renderRow(row, index)}</>}
+      onEndReached={loadMore}
+      onViewableItemsChanged={({ viewableItems }) =>
+        setVisibleIndexes(viewableItems.map(({ index }) => index))
+      }
+      header={
+        <>
+          <OfflineBanner fetchedAt={fetchTimes.length > 0 ? Math.min(...fetchTimes) : null} />
+          {failedSections[0] && (
+            <RetryCard
+              subject={capitalize(formatTypeNames(failedSections))}
+              error={failedSections[0].error}
+              onRetry={retry}
+            />
+          )}
+        </>
+      }
+      footer={<SearchFooter member={member} filter={filter} sections={sections} />}
+    />
+  );
+}
