@@ -32,7 +32,7 @@ const LABELS: Record<string, string> = {
   DonorCompanyIdentifierSource: 'Company number from',
   DonorCompanyUrl: 'Company website',
   Donors: 'Donor',
-  FamilyMemberRelationshipLevel: 'Related through',
+  FamilyMemberRelationshipLevel: 'How they are related',
   FamilyRelationType: 'Relationship',
   HasSoughtAcobaAdvice: 'Consulted the Advisory Committee on Business Appointments',
   IsLand: 'Land, not a building',
