@@ -24,8 +24,8 @@ export function ProfileActions({ member }: { member: Member }): ReactNode {
     <View style={styles.actions}>
       <IconButton
         icon="search-outline"
-        label="Search speeches and answers"
-        onPress={() => navigation.navigate('ContributionSearch', { member })}
+        label="Search this MP’s record"
+        onPress={() => navigation.navigate('RecordSearch', { member })}
       />
       <IconButton
         icon="stats-chart-outline"

@@ -1,6 +1,5 @@
 import { useFocusEffect, useScrollToTop } from '@react-navigation/native';
 import type { FlashListRef } from '@shopify/flash-list';
-import { onlineManager } from '@tanstack/react-query';
 import {
   type ReactNode,
   type RefObject,
@@ -10,12 +9,10 @@ import {
   useRef,
   useState,
 } from 'react';
-import { RefreshControl } from 'react-native';
 
 import { ListScreen, type ListScreenProps } from '@/components/primitives/ListScreen';
+import { useRefreshControl } from '@/components/primitives/useRefreshControl';
 import { OfflineBanner } from '@/components/states/OfflineBanner';
-import { showToast } from '@/services/toast';
-import { useTheme } from '@/theme/theme';
 import { ToolbarLayoutContext, ToolbarScrollView } from './ToolbarScrollView';
 import { useProfile } from './useProfile';
 
@@ -46,8 +43,7 @@ export function ProfileList<Item>({
   ...listProps
 }: Props<Item>): ReactNode {
   const { member, profileHeader, refetchMember, setIsHeaderVisible } = useProfile();
-  const { colors } = useTheme();
-  const [isRefreshing, setIsRefreshing] = useState(false);
+  const refreshControl = useRefreshControl(() => Promise.all([onRefresh?.(), refetchMember()]));
   const [isNameVisible, setIsNameVisible] = useState(true);
   const [toolbarOffset, setToolbarOffset] = useState(0);
   const defaultRef = useRef<FlashListRef<Item>>(null);
@@ -70,14 +66,6 @@ export function ProfileList<Item>({
     if (isToolbarFocused) revealFirstRow();
   }, [isToolbarFocused]);
 
-  async function refreshProfile(): Promise<void> {
-    setIsRefreshing(true);
-    await Promise.all([onRefresh?.(), refetchMember()]);
-    setIsRefreshing(false);
-    if (!onlineManager.isOnline())
-      showToast('You are offline, so this cannot be refreshed.', 'info');
-  }
-
   const leadingContent = (
     <>
       <OfflineBanner fetchedAt={fetchedAt ?? member.lastFetched} />
@@ -95,15 +83,7 @@ export function ProfileList<Item>({
           setIsNameVisible(event.nativeEvent.contentOffset.y < NAME_HIDDEN_OFFSET);
           onScroll?.(event);
         }}
-        refreshControl={
-          <RefreshControl
-            refreshing={isRefreshing}
-            onRefresh={refreshProfile}
-            tintColor={colors.textSecondary}
-            colors={[colors.brand]}
-            progressBackgroundColor={colors.surface}
-          />
-        }
+        refreshControl={refreshControl}
       />
     </ToolbarLayoutContext>
   );

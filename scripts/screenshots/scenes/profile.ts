@@ -89,6 +89,15 @@ export const PROFILE_SCENES: Record<string, Scene> = {
     memberId: SAMPLE_MEMBER_IDS.main,
     steps: [pressControls('Interests'), findInterest('casino')],
   },
+  'interests-outdated': {
+    memberId: SAMPLE_MEMBER_IDS.main,
+    steps: [
+      pressControls('Interests'),
+      waitForPrefetch,
+      setControlSheet('Interests API', '100 days later'),
+      pressControls('Interests'),
+    ],
+  },
   'interests-former-mp': {
     memberId: SAMPLE_MEMBER_IDS.former,
     steps: [pressControls('Interests')],
