@@ -6,11 +6,11 @@ import { TYPE_LABELS } from '@/model/activity/activityLabels';
 import { ACTIVITY_STYLES } from './activityStyles';
 
 /** "Vote", or "3 votes" with a `count`. */
-export function TypeBadge({ type, count }: { type: ActivityType; count?: number }): ReactNode {
+export function TypeBadge({ type, count = 1 }: { type: ActivityType; count?: number }): ReactNode {
   const { singular, plural } = TYPE_LABELS[type];
   return (
     <Badge
-      label={count ? `${count} ${plural.toLowerCase()}` : singular}
+      label={count > 1 ? `${count} ${plural.toLowerCase()}` : singular}
       {...ACTIVITY_STYLES[type]}
     />
   );

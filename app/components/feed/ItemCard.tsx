@@ -71,7 +71,7 @@ export function ItemCard(props: Props): ReactNode {
         <Touchable
           aria-label={label}
           style={styles.content}
-          onPress={() => navigation.navigate('ItemDetail', { member, item, searchText })}
+          onPress={() => navigation.push('ItemDetail', { member, item, searchText })}
         >
           {isFirst && (
             <>

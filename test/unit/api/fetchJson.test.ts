@@ -174,3 +174,19 @@ describe('cancellation', () => {
     expect(fetch).toHaveBeenCalledTimes(1);
   });
 });
+
+it('pauses every request to a host after a 429, and none to another host', async () => {
+  const fetch = jest.fn(respondWithCount).mockImplementationOnce(respondWith('', 429));
+  const fetchJson = createFetchJson(fetch);
+  void startRequest(fetchJson);
+  await jest.advanceTimersByTimeAsync(1000);
+
+  void startRequest(fetchJson);
+  void startRequest(fetchJson, undefined, { ...REQUEST, host: 'other.example.org' });
+  await jest.advanceTimersByTimeAsync(999);
+
+  expect(fetch.mock.calls.map(([url]) => new URL(url).host)).toEqual([
+    'api.example.org',
+    'other.example.org',
+  ]);
+});
