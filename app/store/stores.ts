@@ -1,6 +1,6 @@
 import { type BookmarkState, createBookmarkStore } from './bookmarkStore';
 import type { PersistedStore } from './createPersistedStore';
-import { createEntitlementStore, type EntitlementState } from './entitlementStore';
+import { createEntitlementStore, type EntitlementStore } from './entitlementStore';
 import { createMyMpStore, type MyMpState } from './myMpStore';
 import { createPreferenceStore, type PreferenceState } from './preferenceStore';
 import { createRecentLookupStore, type RecentLookupState } from './recentLookupStore';
@@ -13,7 +13,7 @@ export type Stores = {
   bookmarks: PersistedStore<BookmarkState>;
   visits: PersistedStore<VisitState>;
   preferences: PersistedStore<PreferenceState>;
-  entitlement: PersistedStore<EntitlementState>;
+  entitlement: EntitlementStore;
 };
 
 export async function loadStores(userStorage: UserStorage): Promise<Stores> {

@@ -7,7 +7,7 @@ import { createPersistedStore, type PersistedStore } from './createPersistedStor
 import { useStores } from './storesContext';
 import type { UserStorage } from './userStorage';
 
-const MAX_VISIT_COUNT = 50;
+const MAX_VISIT_COUNT = 200;
 
 export interface VisitState {
   /** Newest first. */

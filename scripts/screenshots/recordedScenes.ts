@@ -42,7 +42,23 @@ export function createRecordedScenes(directory: string): Record<string, Scene> {
     'recorded-question-list': createScene(4934, openQuestion, scrollToText('•')),
     'recorded-bill': createScene(4923, pressControls('Bills', /^Bill, /), scrollDown(400)),
     'recorded-roles': createScene(1442, pressControls('Roles & Committees'), scrollDown(300)),
-    'recorded-interests': createScene(4514, pressControls('Interests'), scrollDown(200)),
+    'recorded-career': createScene(
+      1489,
+      pressControls('Roles & Committees'),
+      scrollToText('Party history'),
+    ),
+    'recorded-election': createScene(
+      4602,
+      pressControls('Roles & Committees'),
+      scrollToText(/^Majority/),
+    ),
+    'recorded-interests': createScene(1489, pressControls('Interests'), scrollDown(150)),
+    'recorded-interest-visit': createScene(
+      1489,
+      pressControls('Interests', /^Visits/, /International visit/),
+      scrollDown(150),
+    ),
+    'recorded-address-choice': createScene(4514, pressControls('Contact', /^Write to/)),
     'recorded-contact': createScene(5120, pressControls('Contact'), scrollDown(400)),
     'recorded-contact-islands': createScene(1442, pressControls('Contact'), scrollDown(400)),
   };

@@ -10,6 +10,9 @@ const envelopeSchema = v.looseObject({
 const billSchema = v.looseObject({
   sponsors: v.array(v.looseObject({ member: v.nullable(v.looseObject({ memberId: v.number() })) })),
 });
+const registerSchema = v.object({
+  items: v.array(v.looseObject({ member: v.looseObject({ id: v.number() }) })),
+});
 const speechSchema = v.looseObject({ MemberId: v.number(), SittingDate: v.string() });
 
 // The member's own votes have no recording, so only the Speaker's, an empty list, can be served.
@@ -36,9 +39,16 @@ export function createRecordingServer(directory: string): AnswerRequest {
     [/Members\/(\d+)\/Biography/, (id) => readBody('members', `biography-${id}-`)],
     [/Members\/(\d+)\/Contact/, (id) => readBody('members', `contact-${id}-`)],
     [
-      /Members\/(\d+)\/RegisteredInterests/,
-      (id) => readBody('members', `registered-interests-${id}-`),
+      /Interests\?MemberId=(\d+)/,
+      (id) => {
+        const items = readBodies('interests', 'v1-(all|member)', registerSchema)
+          .flatMap((body) => body.items)
+          .filter(({ member }) => member.id === Number(id));
+        return items.length > 0 ? { items, totalResults: items.length } : undefined;
+      },
     ],
+    // The one recorded result is Bath's, under the id that the seat had before 2024.
+    [/Constituency\/3895\/ElectionResult/, () => readBody('members', 'election-result-latest-')],
     [
       /Members\/(\d+)$/,
       (id) =>

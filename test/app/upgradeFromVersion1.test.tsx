@@ -5,7 +5,7 @@ import { pressControl, queryControls } from '../support/actions';
 import { readWholeList } from '../support/lists';
 import { device } from '../support/testDevice';
 
-// Every row that release 1.0.0 stored after a visit to a sample MP. Never edit it.
+// The fixture is every row that release 1.0.0 stored after a visit to a sample MP. Never edit it.
 
 beforeEach(async () => {
   Object.entries(versionOneRows).forEach(([key, row]) => device.storage.rows.set(key, row));

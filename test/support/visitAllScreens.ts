@@ -1,7 +1,7 @@
 import { goBack, pressControl, pressFirstRow, searchFor, setMyMp, submitText } from './actions';
 import { device } from './testDevice';
 
-const SEARCH = 'Search speeches and answers';
+const SEARCH = 'Search this MP’s record';
 
 /** Visits every screen, locked and unlocked, and calls `inspectScreen` on each. */
 export async function visitAllScreens(inspectScreen: () => void): Promise<void> {

@@ -6,7 +6,7 @@ import { TypeBadge } from '@/components/activity/TypeBadge';
 import { AppText } from '@/components/primitives/AppText';
 import { Badge } from '@/components/primitives/Badge';
 import { Divider } from '@/components/primitives/Card';
-import { Row } from '@/components/primitives/Stack';
+import { Row, Stack } from '@/components/primitives/Stack';
 import { Touchable } from '@/components/primitives/Touchable';
 import type { ActivityItem } from '@/model/activity/activity';
 import { labelItemDate, TYPE_LABELS } from '@/model/activity/activityLabels';
@@ -74,18 +74,20 @@ export function ItemCard(props: Props): ReactNode {
           onPress={() => navigation.push('ItemDetail', { member, item, searchText })}
         >
           {isFirst && (
-            <>
-              <Row isSpaceBetween canWrap style={styles.heading}>
-                <Row>
-                  <TypeBadge type={item.type} count={group?.itemCount} />
-                  {!group && newBadge}
+            <Stack gap="sm" style={styles.heading}>
+              {!group?.isTitleOnly && (
+                <Row isSpaceBetween canWrap>
+                  <Row>
+                    <TypeBadge type={item.type} count={group?.itemCount} />
+                    {!group && newBadge}
+                  </Row>
+                  <AppText variant="secondary">
+                    {labelItemDate(item, formatWeekdayDate(item.date))}
+                  </AppText>
                 </Row>
-                <AppText variant="secondary">
-                  {labelItemDate(item, formatWeekdayDate(item.date))}
-                </AppText>
-              </Row>
+              )}
               <AppText variant="cardTitle">{group ? group.title : title}</AppText>
-            </>
+            </Stack>
           )}
           {group && (
             <View style={styles.divider}>

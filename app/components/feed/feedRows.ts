@@ -18,6 +18,8 @@ export interface CardGroup {
   title: string;
   index: number;
   itemCount: number;
+  /** Leaves out the badge and the date, for a `title` that is the date. */
+  isTitleOnly?: boolean;
 }
 
 export interface ItemRow {

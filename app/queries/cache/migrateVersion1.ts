@@ -4,10 +4,14 @@ import { BEFORE_ALL_DATES } from '@/model/dates/calendarDate';
 import { getPageKey } from '@/queries/feed/pageStorage';
 import type { CacheEntry } from './cacheEntry';
 import { migrateQuestionState, migrateVersion1Item } from './migrateVersion1Item';
+import { convertInterestsEntry, convertRolesEntry } from './migrateVersion1Profile';
 
 /** Converts an entry that release 1.0.0 saved. An entry that cannot be converted is fetched again. */
 export function migrateVersion1Entry(entry: CacheEntry): CacheEntry[] {
+  const [scope, id = ''] = entry.key.split('/');
   try {
+    if (scope === 'roles') return convertRolesEntry(entry, id);
+    if (scope === 'interests') return convertInterestsEntry(entry, id);
     const converted = convertEntry(entry.key, entry.json);
     return converted
       ? [{ ...entry, key: converted.key, json: JSON.stringify(converted.data) }]
@@ -35,7 +39,6 @@ function convertEntry(key: string, json: string): { key: string; data: unknown }
     }
     case 'member':
     case 'service':
-    case 'roles':
     case 'contact':
       return json === 'null' ? null : { key: `profile/${id}/${scope}`, data: JSON.parse(json) };
     case 'divisionResult':

@@ -5,13 +5,7 @@ import type { QueryRuntime } from '@/queries/queryRuntime';
 import { refetchResource } from '@/queries/resource';
 import { defineMember } from '@/queries/useMember';
 import { defineServicePeriods } from '@/queries/useServicePeriods';
-import {
-  type FeedRequest,
-  type FeedState,
-  isPageRequest,
-  type PageRequest,
-  type SavedPage,
-} from './feedState';
+import { type FeedRequest, type FeedState, isPageRequest } from './feedState';
 import { insertPage } from './pages';
 
 /** One page request covers at most this many days, so that a long range shows as it loads. */
@@ -35,7 +29,7 @@ export async function fetchFeedRequest(
       api.getActivityPage({ member, type, range, searchText }),
     );
     const page = { ...response, startDate: response.startDate ?? BEFORE_ALL_DATES, fetchedAt };
-    return ({ pages }) => ({ pages: { ...pages, [type]: applyPage(pages[type], page, kind) } });
+    return ({ pages }) => ({ pages: { ...pages, [type]: insertPage(pages[type], page) } });
   }
   if (request.kind === 'member') {
     const fetchedMember = await refetchResource(runtime, defineMember(member.id));
@@ -43,12 +37,4 @@ export async function fetchFeedRequest(
   }
   const periods = await refetchResource(runtime, defineServicePeriods(member.id));
   return () => ({ history: { periods, fetchedAt } });
-}
-
-/** The newest page also replaces any later dates, which were saved before the member was known to have left. */
-function applyPage(pages: SavedPage[], page: SavedPage, kind: PageRequest['kind']): SavedPage[] {
-  const updatedPages = insertPage(pages, page);
-  return kind === 'page'
-    ? updatedPages
-    : updatedPages.filter(({ endDate }) => endDate <= page.endDate);
 }

@@ -15,12 +15,18 @@ export interface Gap extends DateRange {
   request: FeedRequest;
 }
 
-/** Whether the source's first page is fresh, and reached the last date that could then hold activity. */
-export function hasCurrentNewestPage(
-  { pages, member, now }: FeedState,
+/** Skips the pages that were saved for later dates before the member was known to have left. */
+export function getNewestPage(
+  { pages, member, today }: FeedState,
   type: ActivityType,
-): boolean {
-  const [page] = pages[type];
+): SavedPage | undefined {
+  return pages[type].find(({ startDate }) => startDate <= getLastServiceDate(member, today));
+}
+
+/** Whether the newest page is fresh, and reached the last date that could then hold activity. */
+export function hasCurrentNewestPage(state: FeedState, type: ActivityType): boolean {
+  const { member, now } = state;
+  const page = getNewestPage(state, type);
   if (!page || isActivityStale(page.fetchedAt, now)) return false;
   return page.endDate >= getLastServiceDate(member, getUkDate(page.fetchedAt));
 }
@@ -48,14 +54,15 @@ export function findGaps(
   return sortDescending(gaps, ({ endDate }) => [endDate]);
 }
 
-/** The day on which a page was fetched was not over, so it counts only while the page is current. */
+/** The day on which a page was fetched was not over, so it counts only while the page is fresh. */
 function getCompleteRanges(state: FeedState, type: ActivityType): DateRange[] {
-  const isCurrent = hasCurrentNewestPage(state, type);
-  return state.pages[type].map((page, index) => {
+  return state.pages[type].map((page) => {
     // Formatting a UK date is slow, and a page fetched well after its last day does not need it.
     if (page.fetchedAt > Date.parse(page.endDate) + 24 * HOUR_MS) return page;
     if (page.endDate < getUkDate(page.fetchedAt)) return page;
-    const endDate = index === 0 && isCurrent ? state.today : addCalendarDays(page.endDate, -1);
+    const endDate = isActivityStale(page.fetchedAt, state.now)
+      ? addCalendarDays(page.endDate, -1)
+      : state.today;
     return { startDate: page.startDate, endDate };
   });
 }

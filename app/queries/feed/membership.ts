@@ -2,6 +2,7 @@ import {
   addCalendarDays,
   BEFORE_ALL_DATES,
   type CalendarDate,
+  getEarlierDate,
   getUkDate,
 } from '@/model/dates/calendarDate';
 import { type DateRange, includesDate } from '@/model/dates/dateRange';
@@ -24,7 +25,8 @@ export function getMembership({ member, history, now, today }: FeedState): Membe
   const latestStartDate = member.latestService?.startDate;
   // A history that is older than the latest period lacks the end of the period before it.
   const hasHistory =
-    history !== null && getUkDate(history.fetchedAt) >= (latestStartDate ?? BEFORE_ALL_DATES);
+    history !== null &&
+    getUkDate(history.fetchedAt) >= getEarlierDate(latestStartDate ?? BEFORE_ALL_DATES, today);
   const periods = getKnownPeriods(member, hasHistory ? history.periods : []);
   const checkedDate = isFutureTime(member.lastFetched, now)
     ? (member.latestService?.endDate ?? latestStartDate ?? BEFORE_ALL_DATES)

@@ -9,7 +9,7 @@ import {
   isOverlappingRequest,
   isPageRequest,
 } from './feedState';
-import { findGaps, hasCurrentNewestPage } from './gaps';
+import { findGaps, getNewestPage, hasCurrentNewestPage } from './gaps';
 import { getMembership, type Membership } from './membership';
 import { isPageStale } from './pages';
 
@@ -49,11 +49,12 @@ function listNeededRequests(
 ): FeedRequest[] {
   if (fetchPolicy === 'none') return [];
   const pages = state.pages[type];
+  const newestPage = getNewestPage(state, type);
   const requests: FeedRequest[] = [];
 
-  const isNewestPageNeeded = !hasCurrentNewestPage(state, type) || pages[0]?.isInvalidated;
+  const isNewestPageNeeded = !hasCurrentNewestPage(state, type) || newestPage?.isInvalidated;
   if (isNewestPageNeeded && range.endDate >= state.today) {
-    const startDate = pages[0]?.startDate ?? BEFORE_ALL_DATES;
+    const startDate = newestPage?.startDate ?? BEFORE_ALL_DATES;
     requests.push({ kind: 'newestPage', type, range: { startDate, endDate: state.today } });
   }
 

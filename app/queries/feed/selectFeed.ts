@@ -19,7 +19,7 @@ import {
   isOverlappingRequest,
   type SavedPage,
 } from './feedState';
-import { findGaps, type Gap } from './gaps';
+import { findGaps, type Gap, getNewestPage } from './gaps';
 import { getMembership } from './membership';
 import { getItemsInRange } from './pages';
 
@@ -87,7 +87,7 @@ export function selectFeed(
       type,
       status: failure ? failureStatus : pendingStatus,
       error: failure?.error ?? null,
-      checkedAt: state.pages[type][0]?.fetchedAt ?? null,
+      checkedAt: getNewestPage(state, type)?.fetchedAt ?? null,
     };
   }
 

@@ -119,13 +119,14 @@ class Simulation {
       this.parliament.addRule({ match: FAILURES[failure], response: { status: 500, body: '' } });
   }
 
-  /** The member leaves or is elected tomorrow, and the app is next opened on the day after. */
+  /** The member leaves or is elected tomorrow, and misses a vote on the day after. */
   changeSeat() {
     const date = addCalendarDays(getToday(), 1);
     const latest = this.record.memberships.at(-1);
     if (latest.endDate === null) latest.endDate = date;
     else this.record.memberships.push({ ...latest, startDate: date, endDate: null });
     this.passTime({ hours: 48 });
+    this.publish({ kind: 'missedVote', count: 1 });
   }
 
   async relaunch() {
@@ -225,6 +226,6 @@ it('shows only true rows, marks every missing range and loses no saved row, what
         expect(simulation.select().gaps.filter(({ status }) => status === 'loading')).toEqual([]);
       }
     }),
-    { seed: 20270110, numRuns: Number(process.env.RUNS ?? 100) },
+    { seed: 20270110, numRuns: 100 },
   );
 }, 300_000);

@@ -90,3 +90,20 @@ it('requests the history before any date that precedes the latest period', () =>
     describeRequests(buildState([FRESH_PAGE], { history: null }), 'missingPages', range),
   ).toEqual(['history']);
 });
+
+it('does not request the history again when the device’s clock is before the election', () => {
+  const member = { ...SITTING_MEMBER, latestService: { startDate: '2029-05-03', endDate: null } };
+
+  expect(describeRequests(buildState([FRESH_PAGE], { member }), 'missingPages')).toEqual([]);
+});
+
+it('does not request the newest page again for a stale page after the member left', () => {
+  const member = {
+    ...SITTING_MEMBER,
+    status: 'former',
+    latestService: { startDate: '2024-07-04', endDate: '2026-12-01' },
+  };
+  const pages = [buildPage('2026-12-02', '2026-12-20', 500), buildPage('2026-10-01', '2026-12-01')];
+
+  expect(describeRequests(buildState(pages, { member }), 'missingPages')).toEqual([]);
+});
