@@ -10,7 +10,7 @@ import { ItemDetailScreen } from '@/itemDetail/ItemDetailScreen';
 import { TYPE_LABELS } from '@/model/activity/activityLabels';
 import type { RootStackParams } from '@/model/routes';
 import { ProfileScreen } from '@/profile/ProfileScreen';
-import { ContributionSearchScreen } from '@/recordSearch/ContributionSearchScreen';
+import { RecordSearchScreen } from '@/recordSearch/screens/RecordSearchScreen';
 import { useIsMotionReduced } from '@/services/useIsMotionReduced';
 import { LEGAL_DOCUMENTS } from '@/settings/legalDocuments';
 import { LegalScreen } from '@/settings/screens/LegalScreen';
@@ -70,9 +70,9 @@ export function RootNavigator({ opensLaunchLink, onReady }: Props): ReactNode {
           options={({ route }) => ({ title: TYPE_LABELS[route.params.item.type].singular })}
         />
         <Root.Screen
-          name="ContributionSearch"
-          component={ContributionSearchScreen}
-          options={{ title: 'Search' }}
+          name="RecordSearch"
+          component={RecordSearchScreen}
+          options={({ route }) => ({ title: `Search ${route.params.member.displayName}’s record` })}
         />
         <Root.Screen name="Debate" component={DebateScreen} />
         <Root.Screen name="Bill" component={BillScreen} />
