@@ -1,81 +1,93 @@
-import { ACTIVITY_TYPES, type ActivityItem, type ActivityType } from '@/model/activity/activity';
+import {
+  ACTIVITY_TYPES,
+  type ActivityItem,
+  type ActivityType,
+  mapActivityTypes,
+} from '@/model/activity/activity';
 import { addCalendarDays, type CalendarDate } from '@/model/dates/calendarDate';
-import { includesDate, subtractRanges } from '@/model/dates/dateRange';
+import { type DateRange, getLastDays } from '@/model/dates/dateRange';
 import type { Member } from '@/model/member/member';
 import { isUnrecordedVote } from '@/model/member/service';
-import { getPlainText } from '@/model/text/markup';
-import type { FeedGap, FeedResult } from '@/queries/feed/selectFeed';
-import { findTopics, type Topic, type TopicSource } from './topics';
+import type { FeedResult } from '@/queries/feed/selectFeed';
+import { type Coverage, coversDate, getCoverage } from './coverage';
+import { groupBy } from './groupBy';
+import { groupSpeechesByDebate, groupVotesByBill, type ItemGroup } from './itemGroups';
+import { findTopics, type Topic } from './topics/topics';
 
 export const SUMMARY_DAY_COUNT = 30;
 
-export type TypeCount = { type: ActivityType } & (
-  | { coverage: 'none' }
-  | { coverage: 'complete'; count: number }
-  | { coverage: 'partial'; count: number; startDate: CalendarDate; endDate: CalendarDate }
-);
+export type SavedActivity = Pick<FeedResult, 'items' | 'gaps'>;
+
+export interface CountedItems {
+  coverage: Record<ActivityType, Coverage>;
+  /** Newest first. */
+  items: ActivityItem[];
+}
 
 export interface DayCount {
   date: CalendarDate;
-  count: number;
+  counts: Record<ActivityType, number>;
+  totalCount: number;
+  /** False when a source is not loaded for this day. */
+  isComplete: boolean;
 }
 
 export interface Summary {
-  startDate: CalendarDate;
-  counts: TypeCount[];
+  coverage: Record<ActivityType, Coverage>;
+  counts: Record<ActivityType, number>;
   /** Oldest first, one for each of the days. */
   days: DayCount[];
   topics: Topic[];
+  bills: ItemGroup[];
+  debates: ItemGroup[];
 }
 
-function countType(
-  type: ActivityType,
-  gaps: FeedGap[],
-  items: ActivityItem[],
-  firstDate: CalendarDate,
-  today: CalendarDate,
-): TypeCount {
-  const [covered] = subtractRanges(
-    { startDate: firstDate, endDate: today },
-    gaps.filter((gap) => gap.type === type),
-  );
-  if (!covered) return { type, coverage: 'none' };
-  const { startDate, endDate } = covered;
-  const count = items.filter(
-    (item) => item.type === type && includesDate(covered, item.date),
-  ).length;
-  return startDate === firstDate && endDate === today
-    ? { type, coverage: 'complete', count }
-    : { type, coverage: 'partial', count, startDate, endDate };
+/** Leaves out "No vote recorded", and the items of dates that a figure does not claim to cover. */
+export function selectCountedItems(
+  { items, gaps }: SavedActivity,
+  member: Member,
+  range: DateRange,
+): CountedItems {
+  const coverage = mapActivityTypes((type) => getCoverage(type, gaps, range, member));
+  return {
+    coverage,
+    items: items.filter(
+      (item) => !isUnrecordedVote(item) && coversDate(coverage[item.type], item.date),
+    ),
+  };
 }
 
-/** The member's own words. A question's opening names a department, not a subject. */
-function getTopicSources(item: ActivityItem): TopicSource[] {
-  if (item.type === 'speech')
-    return [{ title: item.title, text: getPlainText(item.fullText ?? '') }];
-  if (item.type !== 'question') return [];
-  const text = item.excerpt.replace(
-    /^To ask .*?(?=\b(what|whether|how|if|when|which|why|who|for what|pursuant|with reference)\b)/,
-    '',
-  );
-  return [{ title: item.title, text }];
+export function countByType(items: ActivityItem[]): Record<ActivityType, number> {
+  return mapActivityTypes((type) => items.filter((item) => item.type === type).length);
+}
+
+function countDays({ items, coverage }: CountedItems, startDate: CalendarDate): DayCount[] {
+  const itemsByDate = groupBy(items, ({ date }) => date);
+  return Array.from({ length: SUMMARY_DAY_COUNT }, (_, index) => {
+    const date = addCalendarDays(startDate, index);
+    const dayItems = itemsByDate.get(date) ?? [];
+    return {
+      date,
+      counts: countByType(dayItems),
+      totalCount: dayItems.length,
+      isComplete: ACTIVITY_TYPES.every((type) => coversDate(coverage[type], date)),
+    };
+  });
 }
 
 export function createSummary(
-  feed: Pick<FeedResult, 'items' | 'gaps'>,
+  activity: SavedActivity,
   member: Member,
   today: CalendarDate,
 ): Summary {
-  const cutoffDate = addCalendarDays(today, -SUMMARY_DAY_COUNT);
-  const startDate = addCalendarDays(cutoffDate, 1);
-  const items = feed.items.filter((item) => !isUnrecordedVote(item));
+  const range = getLastDays(SUMMARY_DAY_COUNT, today);
+  const { items, coverage } = selectCountedItems(activity, member, range);
   return {
-    startDate,
-    counts: ACTIVITY_TYPES.map((type) => countType(type, feed.gaps, items, startDate, today)),
-    days: Array.from({ length: SUMMARY_DAY_COUNT }, (_, index) => {
-      const date = addCalendarDays(startDate, index);
-      return { date, count: items.filter((item) => item.date === date).length };
-    }),
-    topics: findTopics(items.flatMap(getTopicSources), member.constituencyName ?? ''),
+    coverage,
+    counts: countByType(items),
+    days: countDays({ items, coverage }, range.startDate),
+    topics: findTopics(items, member.constituencyName),
+    bills: groupVotesByBill(items),
+    debates: groupSpeechesByDebate(items),
   };
 }

@@ -3,28 +3,54 @@ import { StyleSheet, View } from 'react-native';
 
 import { joinSentences } from '@/model/text/formatText';
 import type { ColorToken } from '@/theme/colors';
+import { layoutStyles } from '@/theme/layoutStyles';
 import { RADIUS, SPACING } from '@/theme/metrics';
 import { createStyleHook } from '@/theme/theme';
 import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+import { Row } from './Stack';
+import { Touchable } from './Touchable';
 
 interface Props {
   label: string;
+  icon: IconName;
   /** Null when the count is unknown. */
   count: number | null;
   color: ColorToken;
-  caption?: string | null;
+  caption: string | null;
+  /** Opens what was counted. A tile with nothing counted is static. */
+  onPress: () => void;
 }
 
-export function StatTile({ label, count, color, caption }: Props): ReactNode {
+export function StatTile({ label, icon, count, color, caption, onPress }: Props): ReactNode {
   const styles = useStyles();
   const spokenLabel = joinSentences([count === null ? label : `${label}: ${count}`, caption]);
-  return (
-    <View accessible aria-label={spokenLabel} style={styles.tile}>
-      <AppText variant="secondary">{label}</AppText>
-      <AppText variant="figure" color={count === null ? 'textSecondary' : color}>
-        {count ?? '–'}
-      </AppText>
+  const figureColor = count ? color : 'textSecondary';
+  const content = (
+    <>
+      <Row isSpaceBetween>
+        <AppText variant="figure" color={figureColor}>
+          {count ?? '–'}
+        </AppText>
+        <Icon name={icon} color={figureColor} size={22} />
+      </Row>
+      <Row gap="xs">
+        <AppText variant="secondaryStrong" style={layoutStyles.shrink}>
+          {label}
+        </AppText>
+        {!!count && <Icon name="chevron-forward" color="textSecondary" size={14} />}
+      </Row>
       {!!caption && <AppText variant="secondary">{caption}</AppText>}
+    </>
+  );
+
+  return count ? (
+    <Touchable aria-label={spokenLabel} style={styles.tile} onPress={onPress}>
+      {content}
+    </Touchable>
+  ) : (
+    <View accessible aria-label={spokenLabel} style={styles.tile}>
+      {content}
     </View>
   );
 }
@@ -34,8 +60,11 @@ const useStyles = createStyleHook((colors) =>
     tile: {
       flex: 1,
       alignSelf: 'stretch',
+      gap: 2,
       padding: SPACING.md,
-      borderRadius: RADIUS.button,
+      borderWidth: 1,
+      borderColor: colors.divider,
+      borderRadius: RADIUS.card,
       backgroundColor: colors.surfaceMuted,
     },
   }),

@@ -5,42 +5,61 @@ import { Card } from '@/components/primitives/Card';
 import { Note } from '@/components/primitives/Note';
 import { Row } from '@/components/primitives/Stack';
 import { StatTile } from '@/components/primitives/StatTile';
-import { TYPE_LABELS } from '@/model/activity/activityLabels';
-import { formatDayAndMonth } from '@/model/dates/formatDate';
-import type { TypeCount } from '@/summary/summary';
+import { ACTIVITY_TYPES } from '@/model/activity/activity';
+import type { SummarySelection } from '@/model/activity/summarySelection';
+import { type Coverage, formatRanges } from '@/summary/coverage';
+import type { Summary } from '@/summary/summary';
+import { TILE_LABELS } from '@/summary/summaryLabels';
+import type { MissingStatus, SavedFeed } from '@/summary/useSavedFeed';
 
-function describeCoverage(typeCount: TypeCount): string | null {
-  switch (typeCount.coverage) {
-    case 'complete':
-      return null;
-    case 'none':
-      return 'Not loaded';
-    case 'partial':
-      return `${formatDayAndMonth(typeCount.startDate)} to ${formatDayAndMonth(typeCount.endDate)} only`;
-  }
+const TILE_ROWS = [ACTIVITY_TYPES.slice(0, 2), ACTIVITY_TYPES.slice(2)];
+
+const MISSING_CAPTIONS: Record<MissingStatus, string> = {
+  loading: 'Loading…',
+  failed: 'Could not be loaded',
+  offline: 'Not saved',
+  idle: 'Not loaded',
+};
+
+function getCaption({ extent, ranges }: Coverage, status: MissingStatus | null): string | null {
+  if (extent === 'partial') return `${formatRanges(ranges)} only`;
+  return status && MISSING_CAPTIONS[status];
 }
 
-export function CountTiles({ counts }: { counts: TypeCount[] }): ReactNode {
+interface Props {
+  summary: Summary;
+  missingStatuses: SavedFeed['missingStatuses'];
+  /** Explanations of the counts. */
+  notes: string[];
+  onSelect: (selection: SummarySelection) => void;
+}
+
+export function CountTiles({
+  summary: { counts, coverage },
+  missingStatuses,
+  notes,
+  onSelect,
+}: Props): ReactNode {
   return (
     <Card>
-      {[counts.slice(0, 2), counts.slice(2)].map((pair, index) => (
-        <Row key={index}>
-          {pair.map((typeCount) => (
+      {TILE_ROWS.map((types) => (
+        <Row key={types.join()}>
+          {types.map((type) => (
             <StatTile
-              key={typeCount.type}
-              label={
-                typeCount.type === 'bill' ? 'Bills updated' : TYPE_LABELS[typeCount.type].plural
-              }
-              count={typeCount.coverage === 'none' ? null : typeCount.count}
-              color={ACTIVITY_STYLES[typeCount.type].color}
-              caption={describeCoverage(typeCount)}
+              key={type}
+              label={TILE_LABELS[type]}
+              icon={ACTIVITY_STYLES[type].icon}
+              color={ACTIVITY_STYLES[type].color}
+              count={coverage[type].extent === 'none' ? null : counts[type]}
+              caption={getCaption(coverage[type], missingStatuses[type])}
+              onPress={() => onSelect({ kind: 'type', type })}
             />
           ))}
         </Row>
       ))}
-      {counts.some(({ coverage }) => coverage !== 'complete') && (
-        <Note text="Some days are not on this device. Refresh the Activity tab to complete this summary." />
-      )}
+      {notes.map((note) => (
+        <Note key={note} text={note} />
+      ))}
     </Card>
   );
 }

@@ -2,61 +2,64 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/primitives/AppText';
+import { Card } from '@/components/primitives/Card';
 import { Icon } from '@/components/primitives/Icon';
-import { Note } from '@/components/primitives/Note';
 import { Row } from '@/components/primitives/Stack';
 import { Touchable } from '@/components/primitives/Touchable';
-import type { Topic } from '@/summary/topics';
+import type { SummarySelection } from '@/model/activity/summarySelection';
+import type { Summary } from '@/summary/summary';
+import { TOPIC_TYPES } from '@/summary/topics/topics';
 import { layoutStyles } from '@/theme/layoutStyles';
-import { RADIUS } from '@/theme/metrics';
+import { RADIUS, SPACING } from '@/theme/metrics';
 import { createStyleHook } from '@/theme/theme';
+import { OmissionNote } from './OmissionNote';
 
 interface Props {
-  topics: Topic[];
-  onSelect: (term: string) => void;
+  summary: Summary;
+  onSelect: (selection: SummarySelection) => void;
 }
 
-export function TopicList({ topics, onSelect }: Props): ReactNode {
+export function TopicList({ summary: { topics, coverage }, onSelect }: Props): ReactNode {
   const styles = useStyles();
-  const maxCount = topics[0]?.count;
-  if (!maxCount)
-    return <Note text="No subject recurs in the saved speeches and questions from these days." />;
+  const maxCount = Math.max(...topics.map(({ count }) => count));
 
   return (
-    <View>
+    <Card>
       <AppText variant="secondary">
-        Recurring subjects, by the number of speeches and questions that use them
+        {topics.length > 0
+          ? 'How many of their speeches and questions use these words, whether for or against'
+          : 'No subject recurs in the speeches and questions counted here.'}
       </AppText>
-      {topics.map(({ term, count }) => (
-        <Touchable
-          key={term}
-          aria-label={`${term}, in ${count} speeches and questions. Search for it.`}
-          style={styles.topic}
-          onPress={() => onSelect(term)}
-        >
-          <Row>
-            <AppText variant="strong" style={layoutStyles.fill}>
-              {term}
-            </AppText>
-            <View style={styles.track}>
-              <View style={[styles.bar, { width: `${(100 * count) / maxCount}%` }]} />
-            </View>
-            <AppText variant="secondary" style={styles.count}>
-              {count}
-            </AppText>
-            <Icon name="chevron-forward" color="textSecondary" size={16} />
-          </Row>
-        </Touchable>
-      ))}
-    </View>
+      <OmissionNote coverages={TOPIC_TYPES.map((type) => coverage[type])} />
+      {topics.length > 0 && (
+        <View>
+          {topics.map(({ term, count }) => (
+            <Touchable
+              key={term}
+              aria-label={`${term}, in ${count} speeches and questions`}
+              style={styles.topic}
+              onPress={() => onSelect({ kind: 'topic', term })}
+            >
+              <Row>
+                <AppText variant="quote" style={layoutStyles.fill}>{`“${term}”`}</AppText>
+                <AppText variant="strong">{count}</AppText>
+                <Icon name="chevron-forward" color="textSecondary" size={18} />
+              </Row>
+              <View style={styles.track}>
+                <View style={[styles.bar, { width: `${(100 * count) / maxCount}%` }]} />
+              </View>
+            </Touchable>
+          ))}
+        </View>
+      )}
+    </Card>
   );
 }
 
 const useStyles = createStyleHook((colors) =>
   StyleSheet.create({
-    topic: { justifyContent: 'center' },
-    track: { width: '32%' },
-    bar: { height: 8, borderRadius: RADIUS.pill, backgroundColor: colors.brand },
-    count: { minWidth: 18, textAlign: 'right' },
+    topic: { gap: SPACING.xs, paddingVertical: 7 },
+    track: { borderRadius: RADIUS.pill, backgroundColor: colors.surfaceMuted },
+    bar: { height: 6, borderRadius: RADIUS.pill, backgroundColor: colors.brand },
   }),
 );

@@ -23,13 +23,16 @@ const PROCEDURAL_WORDS = `act adjournment amendment amendments answer assessment
   lords madam member members minister ministerial ministers motion mp mps mr mrs ms noble opposition
   oral order parliament parliamentary party pleasure prime pursuant question questions reading reply
   schedule secretary section shadow sir speaker speech statement subsection thank thanks topical
-  tribute welcome westminster written`;
+  tribute welcome westminster written accordingly affirmative bencher benchers chairman chancellor
+  clerk clerks dame hansard honourable instruction instrument instruments lady ladies miss paragraph
+  paragraphs probing proceedings resolution secretaries sections subsections tabled whip whips
+  withdraw due conservative conservatives dup snp tories tory majesty`;
 
 const CONVERSATIONAL_WORDS = `able absolutely actually add address ago agree allow apply ask asked
   asking assure aware bad become believe best better big billion bring brought call called came
   certain certainly clear clearly closely come comes coming completely concern concerned concerns confirm
   consider considered continue course current currently day days deal different difficult discussions earlier
-  eight end enormous ensure entirely especially estimate example excellent explain extremely fact
+  eight enormous ensure entirely especially estimate example excellent explain extremely fact
   feel finally find first five following forward found four full fully get gets getting give given
   gives giving go goes going gone good got great greater half happen happened happening happens happy
   hear heard help hope huge hundred hundreds impact important include included includes including
@@ -44,15 +47,75 @@ const CONVERSATIONAL_WORDS = `able absolutely actually add address ago agree all
   try trying two understand urge use used using various vast view want wanted wants way ways week
   weeks went whole wish wonder year years yesterday`;
 
+const QUANTITY_WORDS = `additional amount amounts aspect aspects basis couple degree extent form
+  forms importance kinds lack level levels majority overall proportion range rest sense series sorts
+  total type types variety wide wider`;
+
+// "May" is a function word already.
+const DATE_WORDS = `january february march april june july august september october november december
+  monday tuesday wednesday thursday friday saturday sunday morning afternoon evening tonight tomorrow`;
+
 /** Words that no topic holds. */
-export const STOP_WORDS = createWordSet(FUNCTION_WORDS, PROCEDURAL_WORDS, CONVERSATIONAL_WORDS);
+export const STOP_WORDS = createWordSet(
+  FUNCTION_WORDS,
+  PROCEDURAL_WORDS,
+  CONVERSATIONAL_WORDS,
+  QUANTITY_WORDS,
+  DATE_WORDS,
+);
+
+export const DETERMINERS = createWordSet('a an any his its my our the their these those');
+
+/** "to" is left out, because a verb follows it as often as a noun. */
+export const PREPOSITIONS = createWordSet(
+  'about across against at between by for from in into on over through under with',
+);
 
 /** Words that name a subject only beside another, as in "social care". */
 export const GENERIC_WORDS = createWordSet(
-  `access action affairs agreement british business care change communities community control cost
+  `end of money health england britain access action affairs agreement british business care change communities community control cost
   costs country development digital east economic foreign funding future general global home human
   independent international law life local middle military national north office online payment
   people plan policy power programme protection provision public reform regulations report review
   rights rural safety scheme sector security service services sexual social south special standards
   state strategy support system uk united update west work working world young`,
 );
+
+/** Phrases that members use whatever the subject, in words that can be subjects elsewhere. */
+export const BACKGROUND_PHRASES = [
+  // Procedure
+  'connected purposes',
+  'delegated legislation',
+  'delegated powers',
+  'explanatory notes',
+  'financial interests',
+  'legislative consent',
+  'official report',
+  'oral evidence',
+  'evidence session',
+  'primary legislation',
+  'report stage',
+  'royal assent',
+  'secondary legislation',
+  'standing orders',
+  // The country
+  'british people',
+  'british public',
+  'great britain',
+  'united kingdom',
+  // Departments that are named without "Department"
+  'cabinet office',
+  'foreign office',
+  'home office',
+  'ministry of',
+  // Parties
+  'lib dem',
+  'liberal democrat',
+  'plaid cymru',
+  'reform uk',
+  'scottish national',
+  'sinn féin',
+];
+
+/** Names of several words that, like a single word, are a subject only where a title holds them. */
+export const BROAD_NAMES = new Set(['northern ireland', 'general election']);

@@ -1,0 +1,33 @@
+import type { ReactNode } from 'react';
+
+import { Button } from '@/components/primitives/Button';
+import { MessageCard, OfflineCard } from '@/components/states/MessageCard';
+import { Skeleton } from '@/components/states/Skeleton';
+import { useAppNavigation } from '@/services/useAppNavigation';
+import type { SavedFeed } from '@/summary/useSavedFeed';
+
+/** Stands in for the Summary while no source covers any of its days. A failure has its own card. */
+export function MissingSummary({ feed }: { feed: SavedFeed }): ReactNode {
+  const navigation = useAppNavigation();
+  const statuses = Object.values(feed.missingStatuses);
+
+  if (statuses.includes('loading'))
+    return <Skeleton label="Loading the Summary" squareSize={36} cardCount={4} />;
+  if (statuses.includes('offline'))
+    return (
+      <OfflineCard
+        title="Connect to the internet to load this MP’s recent activity."
+        onRetry={feed.retry}
+      />
+    );
+  if (statuses.includes('failed')) return null;
+  return (
+    <MessageCard
+      icon="stats-chart-outline"
+      title="There is nothing to summarise yet."
+      detail="The Summary reads what the Activity tab has loaded."
+    >
+      <Button variant="tinted" label="Back to the profile" onPress={() => navigation.goBack()} />
+    </MessageCard>
+  );
+}
