@@ -108,7 +108,7 @@ function LockedDebate(): ReactNode {
         icon="lock-closed-outline"
         title={`This debate is more than ${FREE_WINDOW_DAYS} days old.`}
       />
-      <UnlockBanner title="See every year here" />
+      <UnlockBanner title="See older activity here" />
     </ScrollScreen>
   );
 }
