@@ -1,6 +1,7 @@
 import { type ReactNode, useLayoutEffect } from 'react';
 import { useWindowDimensions } from 'react-native';
 
+import { ContributionSkeleton } from '@/components/debate/ContributionSkeleton';
 import { IconButton } from '@/components/primitives/Button';
 import { ExternalLink } from '@/components/primitives/ExternalLink';
 import { OriginalRecordBar } from '@/components/primitives/OriginalRecordBar';
@@ -8,7 +9,6 @@ import { ScrollScreen } from '@/components/primitives/ScrollScreen';
 import { SHARE_ICON } from '@/components/primitives/shareIcon';
 import { MessageCard } from '@/components/states/MessageCard';
 import { ResourceStatus } from '@/components/states/ResourceStatus';
-import { Skeleton } from '@/components/states/Skeleton';
 import { UnlockBanner } from '@/components/states/UnlockBanner';
 import { FREE_WINDOW_DAYS } from '@/model/access';
 import { createDebateShareText, toCitedDebate } from '@/model/debate/citation';
@@ -22,13 +22,17 @@ import { useContentInsets } from '@/theme/useContentInsets';
 import { DebateReader } from './DebateReader';
 
 const MAX_FIXED_TITLE_LINE_COUNT = 2;
+const MAX_FIXED_TITLE_FONT_SCALE = 1.35;
 const TITLE_CHARACTER_WIDTH = 12;
 
 /** Whether `title` can stay above the text and still leave room to read. */
 function useIsTitleShort(title: string): boolean {
   const { width, fontScale } = useWindowDimensions();
   const lineWidth = width - 2 * useContentInsets().paddingHorizontal;
-  return title.length * TITLE_CHARACTER_WIDTH * fontScale <= MAX_FIXED_TITLE_LINE_COUNT * lineWidth;
+  const titleWidth = title.length * TITLE_CHARACTER_WIDTH * fontScale;
+  return (
+    fontScale <= MAX_FIXED_TITLE_FONT_SCALE && titleWidth <= MAX_FIXED_TITLE_LINE_COUNT * lineWidth
+  );
 }
 
 export function DebateScreen({ navigation, route }: ScreenProps<'Debate'>): ReactNode {
@@ -55,7 +59,7 @@ export function DebateScreen({ navigation, route }: ScreenProps<'Debate'>): Reac
     <ResourceStatus
       state={state}
       subject="The debate"
-      skeleton={<Skeleton label="Loading the debate" cardCount={5} squareSize={40} />}
+      skeleton={<ContributionSkeleton count={5} />}
     />
   );
   if (!debate || !citedDebate) {

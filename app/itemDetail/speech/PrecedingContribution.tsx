@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { ContributionSkeleton } from '@/components/debate/ContributionSkeleton';
 import { AppText } from '@/components/primitives/AppText';
 import { Button } from '@/components/primitives/Button';
 import type { IconName } from '@/components/primitives/Icon';
 import { Note } from '@/components/primitives/Note';
-import { Row, Stack } from '@/components/primitives/Stack';
+import { Stack } from '@/components/primitives/Stack';
 import { Touchable } from '@/components/primitives/Touchable';
 import { Byline } from '@/components/recordText/Byline';
 import type { Contribution } from '@/model/debate/passages';
@@ -66,14 +67,16 @@ export function PrecedingContribution(props: Props): ReactNode {
 function HeightSpacer(): ReactNode {
   const styles = useStyles();
   return (
-    <Stack aria-hidden gap="sm" style={styles.spacer}>
-      <Byline
-        member={{ displayName: '', thumbnailUrl: null }}
-        title={'\u00a0'}
-        subtitle={'\u00a0'}
-      />
-      <AppText variant="quote">{`${'\n'.repeat(LINE_COUNT - 1)}\u00a0`}</AppText>
-    </Stack>
+    <View aria-hidden style={styles.spacer}>
+      <Stack gap="sm">
+        <Byline
+          member={{ displayName: '', thumbnailUrl: null }}
+          title={'\u00a0'}
+          subtitle={'\u00a0'}
+        />
+        <AppText variant="quote">{`${'\n'.repeat(LINE_COUNT - 1)}\u00a0`}</AppText>
+      </Stack>
+    </View>
   );
 }
 
@@ -100,24 +103,7 @@ function SlotContent({ status, contribution, isUnlocked, onOpen, onRetry }: Prop
       </Touchable>
     );
   }
-  if (status === 'loading') {
-    return (
-      <Stack
-        accessible
-        role="progressbar"
-        aria-label="Loading the debate"
-        gap="md"
-        style={styles.contribution}
-      >
-        <Row gap="md">
-          <View style={styles.portrait} />
-          <View style={[styles.line, { width: '45%' }]} />
-        </Row>
-        <View style={styles.line} />
-        <View style={[styles.line, { width: '70%' }]} />
-      </Stack>
-    );
-  }
+  if (status === 'loading') return <ContributionSkeleton count={1} />;
 
   const { icon, text } = MESSAGES[status];
   return (
@@ -142,18 +128,6 @@ const useStyles = createStyleHook((colors) =>
     spacer: { opacity: 0 },
     content: { position: 'absolute', inset: 0 },
     contribution: { flex: 1, gap: SPACING.sm, paddingHorizontal: SPACING.card },
-    portrait: {
-      width: 40,
-      height: 40,
-      borderRadius: RADIUS.badge,
-      backgroundColor: colors.surfaceMuted,
-    },
-    line: {
-      height: 14,
-      marginTop: SPACING.xs,
-      borderRadius: RADIUS.badge,
-      backgroundColor: colors.surfaceMuted,
-    },
     message: {
       flex: 1,
       justifyContent: 'center',

@@ -27,7 +27,9 @@ export function getPrecedingText(
   const text = collapseWhitespace(blocks.reverse().map(getBlockText).join(' '));
   if (text.length <= maxLength) return text;
   const tail = text.slice(-maxLength);
-  return `…${tail.slice(tail.indexOf(' ') + 1)}`;
+  // A cut inside a sentence can change its sense, so a sentence that starts early enough is preferred.
+  const sentenceEndIndex = tail.slice(0, maxLength / 2).search(/[.?!] [A-Z]/);
+  return `…${tail.slice(tail.indexOf(' ', sentenceEndIndex) + 1)}`;
 }
 
 /** Returns the start of the contribution after a speech. */
