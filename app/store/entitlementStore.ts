@@ -9,8 +9,7 @@ import { showPurchaseEventToast } from './purchaseToasts';
 import { useStores } from './storesContext';
 import type { UserStorage } from './userStorage';
 
-export type EntitlementState = PurchaseState;
-export type EntitlementStore = PersistedStore<EntitlementState>;
+export type EntitlementStore = PersistedStore<PurchaseState>;
 
 const schema = v.object({
   entitlement: v.object({

@@ -1,13 +1,14 @@
 import { screen, within } from '@testing-library/react-native';
 
 import { buildSpeech } from '../fakes/parliament/builders';
-import { pressControl, queryControls } from '../support/actions';
+import { pressControl, queryControls, submitText } from '../support/actions';
 import { getCardLabels } from '../support/lists';
 import { device } from '../support/testDevice';
 import { advanceTime, DAY_MS, HOUR_MS } from '../support/time';
 
 const OPEN_SPEECH = /^Speech.*Rural Bus Services/;
 const RENEWAL_TIMEOUT_MS = 15_000;
+const SEARCH_LABEL = 'Search this MP’s record';
 const STORE_TOAST = 'The store could not be reached to check your purchases.';
 
 const isSpeechUnlocked = () => screen.queryByText('In their own words') !== null;
@@ -142,15 +143,15 @@ describe('the Upgrade screen', () => {
 
 it.each([
   {
-    input: ['Search speeches and answers', /^Search here/],
-    expected: /^Search Priya Ashworth’s speeches/,
+    input: [SEARCH_LABEL, /^Search speeches and questions too/],
+    expected: 'Search votes, speeches and written questions.',
   },
   { input: ['Summary', /^Get the Summary/], expected: 'Generated on this device from the record' },
   {
     input: ['Questions', /Dentistry: Northwold/, /^Read the whole answer/],
     expected: /counted once/,
   },
-  { input: ['Speeches', /^See (every year|older activity)/], expected: 'Load older' },
+  { input: ['Speeches', /^See older activity/], expected: 'Load older' },
 ])('returns from a purchase to $input.0, unlocked', async ({ input, expected }) => {
   await device.launchProfile();
   await pressControl(...input.slice(0, -1));
@@ -159,6 +160,17 @@ it.each([
   await pressControl(input.at(-1), 'Become a member');
 
   expect(screen.getByText(expected)).toBeOnTheScreen();
+});
+
+it('keeps an open search while a renewal is awaited', async () => {
+  device.store.setAccount('annual', Date.now() + HOUR_MS);
+  await device.launchProfile();
+  await pressControl(SEARCH_LABEL);
+  await submitText(SEARCH_LABEL, 'bus');
+
+  await advanceTime(HOUR_MS + 1_500);
+
+  expect(screen.getByText('In their own words')).toBeOnTheScreen();
 });
 
 it('restores from Settings', async () => {
