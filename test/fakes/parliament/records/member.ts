@@ -62,7 +62,6 @@ export interface MemberRecord {
   isVoting: boolean;
   roles: RoleRecord[];
   interests: InterestRecord[];
-  interestCategories?: unknown;
   offices: OfficeRecord[];
   websites: WebsiteRecord[];
 }
