@@ -50,6 +50,8 @@ export function BillView({ member, billId, title, listed }: Props): ReactNode {
   const names = [title, summary?.title, detail?.formerTitle].flatMap((name) => name ?? []);
   const billVotes = useBillVotes(member, { names, typeName, stages: stages ?? [] });
   const { votes, hasLockedDates } = billVotes;
+  // The votes are matched on the bill's names and type, so "none" is unknown until those arrive.
+  const isBillLoading = [detailState, typesState].some(({ status }) => status === 'loading');
   const getNonVotingNote = useNonVotingNotes(member);
   const [visibleIndexes, setVisibleIndexes] = useState<(number | null)[]>([]);
   const fetchTimes = [
@@ -83,7 +85,7 @@ export function BillView({ member, billId, title, listed }: Props): ReactNode {
           />
           <BillOverview member={member} summary={summary} detail={detail} typeName={typeName} />
           <BillStatus stagesState={stagesState} detailStates={[detailState, typesState]} />
-          {stages && (
+          {stages && (votes.length > 0 || !isBillLoading) && (
             <>
               <SectionHeading title={`How ${member.displayName} voted`} />
               <BillVotesStatus member={member} billVotes={billVotes} />

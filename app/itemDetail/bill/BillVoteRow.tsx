@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { ActivityCard } from '@/components/feed/ActivityCard';
+import { splitDivisionTitle } from '@/model/activity/billTitle';
 import type { VoteItem } from '@/model/activity/vote';
 import { formatLongDate } from '@/model/dates/formatDate';
 import type { Member } from '@/model/member/member';
@@ -14,9 +15,16 @@ interface Props {
   isOnScreen: boolean;
 }
 
+/** A shared card shows only what follows the bill's name, so a title without that stands alone. */
+function canShareCard({ title }: VoteItem): boolean {
+  return !!splitDivisionTitle(title)?.remainder;
+}
+
 /** One row of the card that a day's votes share. */
 export function BillVoteRow({ vote, votes, ...cardProps }: Props): ReactNode {
-  const dayVotes = votes.filter(({ date }) => date === vote.date);
+  if (!canShareCard(vote)) return <ActivityCard {...cardProps} item={vote} />;
+
+  const dayVotes = votes.filter((other) => other.date === vote.date && canShareCard(other));
   const group = {
     title: formatLongDate(vote.date),
     index: dayVotes.indexOf(vote),

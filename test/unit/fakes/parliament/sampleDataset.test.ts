@@ -68,7 +68,7 @@ describe('seats and profiles', () => {
   });
 
   it('gives the main member a chairship', async () => {
-    expect(await api.getRoles(IDS.main)).toContainEqual(
+    expect((await api.getBiography(IDS.main)).roles).toContainEqual(
       expect.objectContaining({ detail: 'Chair', end: null }),
     );
   });
