@@ -19,7 +19,7 @@ function definePostcodeSeats({ postcode, setAt }: MyMp): Resource<Seat[]> {
   };
 }
 
-/** The seats that My MP's postcode lies in. Empty while that is unknown, or needs no check. */
+/** The seats that My MP's postcode lies in. Empty while the answer is missing, stale or not needed. */
 export function usePostcodeSeats(myMp: MyMp, { isFetchEnabled = true }: ResourceOptions): Seat[] {
   const { postcode, member } = myMp;
   const { lookups } = useRecentLookups();
@@ -29,8 +29,8 @@ export function usePostcodeSeats(myMp: MyMp, { isFetchEnabled = true }: Resource
       query === postcode && memberId === member.id && getUkDate(createdAt) === today,
   );
   const isCheckNeeded = postcode !== null && !isConfirmedToday;
-  const { data } = useResource(definePostcodeSeats(myMp), {
+  const { data, isStale } = useResource(definePostcodeSeats(myMp), {
     isFetchEnabled: isFetchEnabled && isCheckNeeded,
   });
-  return (isCheckNeeded && data) || [];
+  return isCheckNeeded && data && !isStale ? data : [];
 }

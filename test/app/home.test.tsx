@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { VOTE_NOTES } from '@/model/activity/voteNote';
+import { addCalendarDays } from '@/model/dates/calendarDate';
 import { buildDivision, buildSpeech } from '../fakes/parliament/builders';
 import { endService, getMemberRecord } from '../fakes/parliament/membership';
 import { SAMPLE_MEMBER_IDS } from '../fakes/parliament/sampleMemberIds';
@@ -126,6 +127,30 @@ describe('with My MP saved from a postcode', () => {
     expect(getMyMpLabel()).not.toContain('new');
   });
 
+  it('finds a vote that lies behind a page of divisions with no recorded vote', async () => {
+    publishVote('Allotments Bill: Third Reading');
+    const memberVotes = { [SAMPLE_MEMBER_IDS.main]: 'notRecorded' };
+    for (let index = 0; index < 120; index++) {
+      const date = addCalendarDays('2027-01-12', index % 40);
+      device.parliament.dataset.divisions.push(buildDivision({ date, memberVotes }));
+    }
+
+    await relaunchAfter(45 * DAY_MS);
+
+    expect(getEntryLabels()[0]).toContain('Allotments Bill: Third Reading');
+  });
+
+  it('gives the count as a lower bound while older new items are not loaded', async () => {
+    for (let index = 0; index < 120; index++) {
+      const date = addCalendarDays('2027-01-12', index % 40);
+      device.parliament.dataset.divisions.push(buildDivision({ date }));
+    }
+
+    await relaunchAfter(45 * DAY_MS);
+
+    expect(getMyMpLabel()).toMatch(/ \d+\+ new\.$/);
+  });
+
   it('stops counting an item that has been opened', async () => {
     publishSpeech();
     await relaunchAfter(DAY_MS);
@@ -236,6 +261,17 @@ describe('with My MP saved from a postcode', () => {
     await relaunchAfter(3 * DAY_MS);
 
     expect(screen.getByText(/Northwold and Eastmere, is vacant\.$/)).toBeOnTheScreen();
+  });
+
+  it('does not repeat an old answer about the seat when its check fails', async () => {
+    moveMainPostcode(SAMPLE_MEMBER_IDS.teller);
+    await relaunchAfter(3 * DAY_MS);
+    device.parliament.addRule({ match: REQUESTS.seatSearch, response: SERVER_ERROR });
+
+    await relaunchAfter(60 * DAY_MS);
+
+    expect(device.getRequestUrls(POSTCODE)).toHaveLength(1);
+    expect(screen.queryByText(/is now the MP/)).toBeNull();
   });
 
   it('offers the MP of the new seat after a boundary change, and keeps the postcode', async () => {

@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 
 import { parseLookup } from '@/model/member/lookup';
-import { parsePostcode, suggestPostcode } from '@/model/member/postcode';
+import { containsPostcode, parsePostcode, suggestPostcode } from '@/model/member/postcode';
 
 const SEEDED = { seed: 20270110, numRuns: 500 };
 
@@ -65,6 +65,16 @@ it.each([
   { input: 'ZZ', expected: null },
 ])('suggests $expected for "$input"', ({ input, expected }) => {
   expect(suggestPostcode(input)).toBe(expected);
+});
+
+it.each([
+  { input: 'buses in nw9 4zz', expected: true },
+  { input: 'NW9 4ZZ or BA1 1AA', expected: true },
+  { input: 'N1O 3AA', expected: true },
+  { input: 'HS2', expected: false },
+  { input: 'M25 widening', expected: false },
+])('finds a postcode in "$input": $expected', ({ input, expected }) => {
+  expect(containsPostcode(input)).toBe(expected);
 });
 
 it('refuses a mistyped postcode as a name', () => {
