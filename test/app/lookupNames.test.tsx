@@ -134,6 +134,7 @@ describe('an inexact search', () => {
     { kind: 'Name', input: 'Thomas Ellery', expected: 'Tom Ellery' },
     { kind: 'Name', input: 'Bernadette Carmody', expected: 'Judith Carmody' },
     { kind: 'Name', input: 'Judith Carmedy', expected: 'Judith Carmody' },
+    { kind: 'Name', input: 'Margaret Smyth', expected: 'Marguerite Smith' },
     { kind: 'Name', input: 'Bias Smith', expected: 'Tobias Smith' },
     { kind: 'Name', input: 'Judy Carmody', expected: 'Judith Carmody' },
     { kind: 'Constituency', input: 'Eastmere', expected: 'Northwold and Eastmere' },

@@ -78,6 +78,7 @@ export function LookupForm({ form, controls, isCompact }: Props): ReactNode {
         />
         <TextField
           {...inputProps}
+          placeholder={isIconOnly ? label : inputProps.placeholder}
           isInsideCard
           label={label}
           icon={icon}

@@ -1,8 +1,16 @@
 import { distance } from 'fastest-levenshtein';
 
 /** From 1 for the same word to 0 for an unrelated one. */
-const SIMILARITY = { equal: 1, prefix: 0.8, oneEdit: 0.75, twoEdits: 0.6, substring: 0.6 };
+const SIMILARITY = {
+  equal: 1,
+  prefix: 0.8,
+  oneEdit: 0.75,
+  twoEdits: 0.6,
+  substring: 0.6,
+  sameStem: 0.3,
+};
 
+const STEM_LENGTH = 3;
 const MIN_LENGTH_FOR_ONE_EDIT = 4;
 const MIN_LENGTH_FOR_TWO_EDITS = 7;
 
@@ -31,7 +39,8 @@ function getWordSimilarity(queryWord: string, nameWord: string): number {
   if (spellingSimilarity > 0) return spellingSimilarity;
   // The record can hold a short form, as "Ed" is of "Edward".
   const isShortForm = nameWord.length > 1 && queryWord.startsWith(nameWord);
-  return isShortForm || nameWord.includes(queryWord) ? SIMILARITY.substring : 0;
+  if (isShortForm || nameWord.includes(queryWord)) return SIMILARITY.substring;
+  return nameWord.startsWith(queryWord.slice(0, STEM_LENGTH)) ? SIMILARITY.sameStem : 0;
 }
 
 /** The last word is usually a surname, which varies less between the forms of a name. */
