@@ -15,6 +15,7 @@ import { useIsMotionReduced } from '@/services/useIsMotionReduced';
 import { LEGAL_DOCUMENTS } from '@/settings/legalDocuments';
 import { LegalScreen } from '@/settings/screens/LegalScreen';
 import { SettingsScreen } from '@/settings/screens/SettingsScreen';
+import { SummaryItemsScreen } from '@/summary/screens/SummaryItemsScreen';
 import { SummaryScreen } from '@/summary/screens/SummaryScreen';
 import { useTheme } from '@/theme/theme';
 import { UpgradeScreen } from '@/upgrade/screens/UpgradeScreen';
@@ -77,6 +78,11 @@ export function RootNavigator({ opensLaunchLink, onReady }: Props): ReactNode {
         <Root.Screen name="Debate" component={DebateScreen} />
         <Root.Screen name="Bill" component={BillScreen} />
         <Root.Screen name="Summary" component={SummaryScreen} />
+        <Root.Screen
+          name="SummaryItems"
+          component={SummaryItemsScreen}
+          options={{ title: 'Summary' }}
+        />
         <Root.Screen name="Upgrade" component={UpgradeScreen} />
         <Root.Screen name="Settings" component={SettingsScreen} />
         <Root.Screen

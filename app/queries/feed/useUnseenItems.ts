@@ -20,7 +20,11 @@ export interface UnseenItems {
 }
 
 /** `feed` is a view of the free window. A type's first load records all of its items as seen. */
-export function useUnseenItems(member: Member, { items, gaps, sources }: FeedResult): UnseenItems {
+export function useUnseenItems(
+  member: Member,
+  { items, gaps, sources }: FeedResult,
+  { canRecordFirstVisit = true }: { canRecordFirstVisit?: boolean } = {},
+): UnseenItems {
   const { visits, getVisit, recordVisit } = useVisits();
   const today = useToday();
   const visit = visits.find(({ memberId }) => memberId === member.id)?.visit;
@@ -28,6 +32,7 @@ export function useUnseenItems(member: Member, { items, gaps, sources }: FeedRes
   const unseenEvents = findUnseenEvents(events, visit, today);
 
   useEffect(() => {
+    if (!canRecordFirstVisit) return;
     for (const { type, checkedAt } of sources) {
       const unloadedDate = gaps.find((gap) => gap.type === type)?.endDate;
       if (
@@ -39,7 +44,7 @@ export function useUnseenItems(member: Member, { items, gaps, sources }: FeedRes
       const typeEvents = events.filter(({ item }) => item.type === type);
       recordVisit(member.id, { [type]: createSeenItems(typeEvents, unloadedDate, today) });
     }
-  }, [events, gaps, getVisit, member.id, recordVisit, sources, today]);
+  }, [canRecordFirstVisit, events, gaps, getVisit, member.id, recordVisit, sources, today]);
 
   function markAsSeen(seenItems: ActivityItem[]): void {
     const ids = new Set(seenItems.map(({ id }) => id));
