@@ -4,7 +4,7 @@ import { openBrowserAsync } from 'expo-web-browser';
 import { BILL_TYPES } from '../fakes/parliament/billTypes';
 import { buildBill, buildDivision } from '../fakes/parliament/builders';
 import { SAMPLE_MEMBER_IDS } from '../fakes/parliament/sampleMemberIds';
-import { pressControl, queryControls } from '../support/actions';
+import { goBack, pressControl, queryControls } from '../support/actions';
 import { getCardLabels } from '../support/lists';
 import { REQUESTS, SERVER_ERROR } from '../support/requests';
 import { device } from '../support/testDevice';
@@ -54,6 +54,17 @@ describe('a sponsored bill', () => {
     const [commonsStage, , , lordsStage] = screen.getAllByTestId('bill-stage').slice(-4);
     expect(commonsStage).toHaveTextContent(/^3rd reading\s*Commons · 27 Oct 2026$/);
     expect(lordsStage).toHaveTextContent(/Lords\s*Scheduled for 25 Jan 2027 and 15 Feb 2027$/);
+  });
+
+  it('is returned to from one of its votes', async () => {
+    const title = 'Community Transport (Licensing) Bill: Third Reading';
+    device.parliament.dataset.divisions.push(buildDivision({ title, date: '2026-10-27' }));
+    await openSponsoredBill();
+    await pressControl(VOTE_LABEL);
+
+    await goBack();
+
+    expect(screen.getByRole('heading', { name: 'Stages' })).toBeOnTheScreen();
   });
 
   it('says that it found no votes', async () => {

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import { createNameMatcher } from '@/model/member/nameMatching';
-import { type SearchPatterns, splitAtMatches } from '@/model/text/textSearch';
+import { findMatchRanges, type SearchPatterns } from '@/model/text/textSearch';
 import { getCellText, type PositionedCell } from './tableLayout';
 
 export const PAGE_ROW_COUNT = 25;
@@ -35,8 +35,8 @@ export function useTablePage(tableRows: Row[], patterns: SearchPatterns): TableP
 
   const [filterText, setFilterText] = useState('');
   const [pageIndex, setPageIndex] = useState(() => {
-    const matchIndex = bodyRows.findIndex((row) =>
-      splitAtMatches(getRowText(row), patterns).some(({ isMatch }) => isMatch),
+    const matchIndex = bodyRows.findIndex(
+      (row) => findMatchRanges(getRowText(row), patterns).length > 0,
     );
     return Math.floor(Math.max(0, matchIndex) / PAGE_ROW_COUNT);
   });

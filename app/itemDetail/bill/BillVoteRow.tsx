@@ -27,6 +27,7 @@ export function BillVoteRow({ vote, votes, ...cardProps }: Props): ReactNode {
   const dayVotes = votes.filter((other) => other.date === vote.date && canShareCard(other));
   const group = {
     title: formatLongDate(vote.date),
+    isTitleOnly: true,
     index: dayVotes.indexOf(vote),
     itemCount: dayVotes.length,
   };
