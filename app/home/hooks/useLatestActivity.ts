@@ -49,7 +49,9 @@ export function useLatestActivity(
     range: freeWindow,
     fetchPolicy: canFetchPages ? 'newestPage' : 'none',
   });
-  const { unseenItems, markAsSeen } = useUnseenItems(member, recentFeed);
+  const { unseenItems, markAsSeen } = useUnseenItems(member, recentFeed, {
+    canRecordFirstVisit: isFetchEnabled,
+  });
   const entries = listLatestEntries(recentFeed.items, entryCount);
 
   // The newest pages usually cover the entries. Where they do not, the dates between are loaded too.
