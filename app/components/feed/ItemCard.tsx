@@ -10,7 +10,7 @@ import { Row, Stack } from '@/components/primitives/Stack';
 import { Touchable } from '@/components/primitives/Touchable';
 import type { ActivityItem } from '@/model/activity/activity';
 import { labelItemDate, TYPE_LABELS } from '@/model/activity/activityLabels';
-import { formatLongDate, formatWeekdayDate } from '@/model/dates/formatDate';
+import { formatLongDate, formatShortDate, formatWeekdayDate } from '@/model/dates/formatDate';
 import type { Member } from '@/model/member/member';
 import { joinSentences } from '@/model/text/formatText';
 import { useAppNavigation } from '@/services/useAppNavigation';
@@ -47,6 +47,8 @@ export function ItemCard(props: Props): ReactNode {
   const navigation = useAppNavigation();
   const styles = useStyles();
   const { colors } = useTheme();
+  // Search results have no month heading to give the year.
+  const formatCardDate = searchText === undefined ? formatWeekdayDate : formatShortDate;
   const isFirst = !group || group.index === 0;
   const isLast = !group || group.index === group.itemCount - 1;
   const newBadge = isNew && <Badge label="New" color="onBrand" background="brand" />;
@@ -82,7 +84,7 @@ export function ItemCard(props: Props): ReactNode {
                     {!group && newBadge}
                   </Row>
                   <AppText variant="secondary">
-                    {labelItemDate(item, formatWeekdayDate(item.date))}
+                    {labelItemDate(item, formatCardDate(item.date))}
                   </AppText>
                 </Row>
               )}

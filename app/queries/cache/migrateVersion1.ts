@@ -22,7 +22,7 @@ export function migrateVersion1Entry(entry: CacheEntry): CacheEntry[] {
 }
 
 function convertEntry(key: string, json: string): { key: string; data: unknown } | null {
-  const [scope, id = '', type = ''] = key.split('/');
+  const [scope = '', id = '', type = ''] = key.split('/');
   switch (scope) {
     case 'activity': {
       const { startDate, endDate, items }: ActivityPage = JSON.parse(json);
