@@ -13,14 +13,16 @@ import { describeHeadline, type HeadlineItem, type InterestHeadline } from './in
 // A longer title is a sentence from the register and not a name.
 const MAX_NAME_LENGTH = 70;
 
-function HeadlineItemView({
-  item,
-  isPayment,
-}: {
+interface ItemProps {
   item: HeadlineItem;
   isPayment: boolean;
-}): ReactNode {
+  isExpanded: boolean;
+}
+
+function HeadlineItemView({ item, isPayment, isExpanded }: ItemProps): ReactNode {
   const { title, amount, qualifiers } = item;
+  // The details of an expanded entry hold the same words.
+  const quotes = isExpanded ? [] : item.quotes;
   const isName = !isPayment && (amount !== null || title.length <= MAX_NAME_LENGTH);
   return (
     <Stack style={styles.lines}>
@@ -37,6 +39,11 @@ function HeadlineItemView({
       {qualifiers.length > 0 && (
         <AppText variant="secondaryStrong">{joinDetails(qualifiers)}</AppText>
       )}
+      {quotes.map((quote, index) => (
+        <AppText key={index} variant="quote" style={styles.quote}>
+          {quote}
+        </AppText>
+      ))}
     </Stack>
   );
 }
@@ -65,7 +72,12 @@ export function HeadlineButton({
         <Stack isFlexible style={styles.lines}>
           <Stack gap="sm">
             {headline.items.map((item, index) => (
-              <HeadlineItemView key={index} item={item} isPayment={isPayment} />
+              <HeadlineItemView
+                key={index}
+                item={item}
+                isPayment={isPayment}
+                isExpanded={isExpanded}
+              />
             ))}
           </Stack>
           {headline.captions.map((caption, index) => (
@@ -86,5 +98,6 @@ const styles = StyleSheet.create({
   lines: { gap: 2 },
   // The amount moves below the title when large text leaves the title less than this share.
   title: { flexGrow: 1, flexBasis: '62%' },
+  quote: { fontSize: 15, lineHeight: 20 },
   amount: { fontWeight: '700', fontVariant: ['tabular-nums'] },
 });

@@ -9,7 +9,7 @@ import {
 } from '@/model/member/interest';
 import { formatCount, joinDetails, joinSentences } from '@/model/text/formatText';
 import { NOT_RECORDED } from '@/model/text/messages';
-import { getQualifiers } from './interestQualifiers';
+import { getQualifiers, getQualifyingQuotes } from './interestQualifiers';
 
 /** A name with its amount. A visit has one for each of its donors. */
 export interface HeadlineItem {
@@ -17,6 +17,8 @@ export interface HeadlineItem {
   amount: string | null;
   /** What changes the meaning of `amount`. */
   qualifiers: string[];
+  /** The MP's own words, where they change it too. */
+  quotes: string[];
 }
 
 /** What an entry shows while it is collapsed. */
@@ -39,6 +41,7 @@ function isAgreement({ fields }: Interest): boolean {
 }
 
 function describePayments(payments: Interest[]): string {
+  if (payments.length === 0) return 'No payments listed';
   const agreementCount = payments.filter(isAgreement).length;
   const paymentCount = payments.length - agreementCount;
   return joinDetails([
@@ -47,7 +50,7 @@ function describePayments(payments: Interest[]): string {
   ]);
 }
 
-export function getPayerName({ fields, summary }: Interest): string {
+function getPayerName({ fields, summary }: Interest): string {
   return findText(fields, 'PayerName') ?? summary;
 }
 
@@ -56,6 +59,7 @@ function createItem(title: string, interest: Interest, fields = interest.fields)
     title,
     amount: findText(fields, 'Value'),
     qualifiers: getQualifiers({ ...interest, fields }),
+    quotes: getQualifyingQuotes(fields),
   };
 }
 
@@ -65,8 +69,9 @@ function createPayerHeadline(payer: Interest, isExpanded: boolean): InterestHead
   // Several payments have no single amount, and the app adds no total.
   const solePayment = payments.length === 1 && !isExpanded ? payments[0] : undefined;
   if (solePayment) {
-    const { amount, qualifiers } = createItem(item.title, solePayment);
+    const { amount, qualifiers, quotes } = createItem(item.title, solePayment);
     item.amount = amount;
+    item.quotes = quotes;
     item.qualifiers = [...new Set([...qualifiers, ...item.qualifiers])];
   }
   const work = findText(fields, 'JobTitle');
@@ -136,7 +141,12 @@ export function createPaymentHeadline(payment: Interest, payer: Interest): Inter
 /** The headline as sentences, for a screen reader and for shared text. */
 export function describeHeadline({ items, captions }: InterestHeadline): string {
   return joinSentences([
-    ...items.flatMap(({ title, amount, qualifiers }) => [title, amount, ...qualifiers]),
+    ...items.flatMap(({ title, amount, qualifiers, quotes }) => [
+      title,
+      amount,
+      ...qualifiers,
+      ...quotes,
+    ]),
     ...captions,
   ]);
 }

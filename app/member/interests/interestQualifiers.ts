@@ -6,7 +6,6 @@ import {
   type Interest,
   type InterestField,
 } from '@/model/member/interest';
-import { collapseWhitespace } from '@/model/text/whitespace';
 
 const PAYMENT_PERIODS: Record<string, string> = {
   Weekly: 'Per week',
@@ -20,9 +19,11 @@ const QUALIFYING_WORDS =
   /\b(returned|repaid|refunded|reimbursed|loans?|instalments?|(a|per) (month|year)|passed on|proportion|in lieu)\b/i;
 
 /** Returns the MP's own words about a payment where they change what its amount means. */
-function findQualifyingText(fields: InterestField[], name: string): string | null {
-  const text = findText(fields, name);
-  return text && QUALIFYING_WORDS.test(text) ? `“${collapseWhitespace(text)}”` : null;
+export function getQualifyingQuotes(fields: InterestField[]): string[] {
+  return ['PaymentDescription', 'DonateeDetails']
+    .flatMap((name) => findText(fields, name) ?? [])
+    .filter((text) => QUALIFYING_WORDS.test(text))
+    .map((text) => `“${text}”`);
 }
 
 /** Returns what must stay beside the amount of `interest` while it is collapsed. */
@@ -32,7 +33,7 @@ export function getQualifiers({ fields, rectification }: Interest): string[] {
   const ultimatePayerName = findText(fields, 'UltimatePayerName') ?? 'not named';
   return [
     regularity && (PAYMENT_PERIODS[regularity] ?? regularity),
-    findFlag(fields, 'PaymentReceived') === false && 'Expected, not yet received',
+    findFlag(fields, 'PaymentReceived') === false && 'Expected when registered',
     findText(fields, 'PaymentType') === 'In kind' && 'In kind',
     findFlag(fields, 'IsPaymentDonated') && 'Donated onward',
     findFlag(fields, 'IsSoleBeneficiary') === false && 'Not the sole beneficiary',
@@ -41,7 +42,5 @@ export function getQualifiers({ fields, rectification }: Interest): string[] {
     findFlag(fields, 'IsUltimatePayerDifferent') && `Ultimate payer: ${ultimatePayerName}`,
     endDate && `Until ${formatLongDate(endDate)}`,
     rectification && 'Rectified',
-    findQualifyingText(fields, 'PaymentDescription'),
-    findQualifyingText(fields, 'DonateeDetails'),
   ].filter((qualifier) => typeof qualifier === 'string');
 }

@@ -21,13 +21,14 @@ export function createInterestShareText(
     ? createPaymentHeadline(interest, payer)
     : createEntryHeadline(interest, true);
   const { description } = createInterestDetails(interest);
+  const headlineText = describeHeadline(headline);
   const paymentLines = interest.payments.map((payment) =>
     describeHeadline({ ...createPaymentHeadline(payment, interest), captions: [] }),
   );
   return [
     joinDetails([member.displayName, 'Register of Members’ Financial Interests', categoryName]),
-    describeHeadline(headline),
-    description && `“${description}”`,
+    headlineText,
+    description && !headlineText.includes(description) && `“${description}”`,
     paymentLines.join('\n'),
     getMemberPageUrl(member.id, 'registeredinterests'),
   ]

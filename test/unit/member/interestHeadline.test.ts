@@ -19,7 +19,7 @@ it.each([
   { input: { IsSoleBeneficiary: false }, expected: ['Not the sole beneficiary'] },
   { input: { RegularityOfPayment: 'Monthly' }, expected: ['Per month'] },
   { input: { RegularityOfPayment: 'Fortnightly' }, expected: ['Fortnightly'] },
-  { input: { PaymentReceived: false }, expected: ['Expected, not yet received'] },
+  { input: { PaymentReceived: false }, expected: ['Expected when registered'] },
   {
     input: { DonationSource: '(a) Support linked to an MP' },
     expected: ['Received by or through a party organisation'],
@@ -29,15 +29,19 @@ it.each([
     expected: ['Ultimate payer: B Ltd'],
   },
   { input: { EndDate: '2026-05-03' }, expected: ['Until 3 May 2026'] },
-  {
-    input: { PaymentDescription: 'This was returned in May.' },
-    expected: ['“This was returned in May.”'],
-  },
-  { input: { PaymentDescription: 'Two tickets' }, expected: [] },
 ])('qualifies an amount with $input as $expected', ({ input, expected }) => {
   expect(createEntryHeadline(buildInterest({ ...GIFT, ...input })).items).toEqual([
-    { title: 'Eastmere FC', amount: '£420.00', qualifiers: expected },
+    { title: 'Eastmere FC', amount: '£420.00', qualifiers: expected, quotes: [] },
   ]);
+});
+
+it.each([
+  { input: 'This was returned in May.', expected: ['“This was returned in May.”'] },
+  { input: 'Two tickets', expected: [] },
+])('quotes $expected beside an amount described as $input', ({ input, expected }) => {
+  const { items } = createEntryHeadline(buildInterest({ ...GIFT, PaymentDescription: input }));
+
+  expect(items[0].quotes).toEqual(expected);
 });
 
 it('marks a rectified entry', () => {
@@ -78,7 +82,7 @@ it('does not call an expected payment received', () => {
   });
 
   expect(describeHeadline(createPaymentHeadline(payment, buildInterest(PAYER)))).toBe(
-    'For services on 11 November 2026. £5.00. Expected, not yet received. Fenside Ltd.',
+    'For services on 11 November 2026. £5.00. Expected when registered. Fenside Ltd.',
   );
 });
 

@@ -115,7 +115,7 @@ export function createMainInterests(today: CalendarDate): InterestRecord[] {
     {
       ...buildDonation('2', 'Helena Marchbank', 2500, getPastDate(188), {
         DonationSource: '(b) Any other support not included in Category 2(a)',
-        PaymentDescription: 'Towards the cost of a summer internship',
+        PaymentDescription: 'Towards a summer internship, paid in two instalments',
         DonorStatus: 'Individual',
       }),
       updatedDate: getPastDate(153),
