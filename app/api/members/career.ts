@@ -9,13 +9,14 @@ const EARLIEST_DATE = '0000';
 const LATEST_DATE = '9999';
 
 function toNamedPeriods(entries: BiographyEntry[]): NamedPeriod[] {
-  return sortDescending(entries, ({ startDate }) => [startDate ?? EARLIEST_DATE]).map(
-    ({ name, startDate, endDate }) => ({
-      name: name ?? NOT_RECORDED,
-      start: startDate,
-      end: endDate,
-    }),
-  );
+  return sortDescending(entries, ({ startDate, endDate }) => [
+    startDate ?? EARLIEST_DATE,
+    endDate ?? LATEST_DATE,
+  ]).map(({ name, startDate, endDate }) => ({
+    name: name ?? NOT_RECORDED,
+    start: startDate,
+    end: endDate,
+  }));
 }
 
 /** Periods that only meet on one day do not overlap. */

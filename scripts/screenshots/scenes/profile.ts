@@ -11,6 +11,7 @@ import {
 } from '../steps';
 import {
   createFailureScenes,
+  lookUpMain,
   openUnsavedProfile,
   searchSmith,
   waitForPrefetch,
@@ -61,6 +62,10 @@ export const PROFILE_SCENES: Record<string, Scene> = {
     ],
   },
   interests: { memberId: SAMPLE_MEMBER_IDS.main, steps: [pressControls('Interests')] },
+  'interests-donation': {
+    memberId: SAMPLE_MEMBER_IDS.main,
+    steps: [pressControls('Interests', /^Donations \d/)],
+  },
   'interests-payments': {
     memberId: SAMPLE_MEMBER_IDS.main,
     steps: [pressControls('Interests', /^Fenside Pharmacy/), scrollDown(150)],
@@ -90,11 +95,11 @@ export const PROFILE_SCENES: Record<string, Scene> = {
     steps: [pressControls('Interests'), findInterest('casino')],
   },
   'interests-outdated': {
-    memberId: SAMPLE_MEMBER_IDS.main,
     steps: [
-      pressControls('Interests'),
-      waitForPrefetch,
+      lookUpMain,
+      pressControls('Interests', /^Earnings/),
       setControlSheet('Interests API', '100 days later'),
+      lookUpMain,
       pressControls('Interests'),
     ],
   },

@@ -60,3 +60,15 @@ it('leaves out a peer’s time and affiliations in the Lords', async () => {
     parties: [{ name: 'Civic' }],
   });
 });
+
+it('lists the present party above one that was joined and left on the same day', async () => {
+  const { parties } = await getCareer({
+    houseMemberships: [buildEntry('Commons', '2014-06-05')],
+    partyAffiliations: [
+      buildEntry('Independent', '2026-01-15', '2026-01-15'),
+      buildEntry('Civic', '2026-01-15'),
+    ],
+  });
+
+  expect(parties.map(({ name }) => name)).toEqual(['Civic', 'Independent']);
+});
