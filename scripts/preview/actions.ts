@@ -42,13 +42,21 @@ export async function goBack(page: Page): Promise<void> {
   await pressControl(page, /back$/i);
 }
 
-/** Presses options of the development control sheet. A relaunch from a profile reopens it by its link. */
+/** Navigation rewrites the address, which a relaunch reads as its link. This restores the page's first one. */
+async function restoreProfileLink(page: Page): Promise<void> {
+  await page.evaluate(() => {
+    const firstUrl = performance.getEntriesByType('navigation')[0]?.name;
+    if (location.pathname.startsWith('/Profile')) history.replaceState(history.state, '', firstUrl);
+  });
+}
+
+/** Presses options of the development control sheet. */
 export async function setControls(page: Page, ...names: string[]): Promise<void> {
-  const memberId = new URL(page.url()).searchParams.get('memberId');
-  if (memberId)
-    await page.evaluate((path) => history.replaceState(history.state, '', path), `/mp/${memberId}`);
   await page.getByTestId('control-bar').dispatchEvent('click');
   for (const name of [...names, 'Done']) {
-    await page.getByRole('dialog').getByRole('button', { name, exact: true }).click();
+    const button = page.getByRole('dialog').getByRole('button', { name, exact: true });
+    await button.waitFor();
+    await restoreProfileLink(page);
+    await button.click();
   }
 }

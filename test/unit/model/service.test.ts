@@ -1,5 +1,5 @@
-import { getRolePeriod } from '@/member/roleGroups';
 import { getNonVotingNote } from '@/model/activity/nonVoting';
+import { getRolePeriod } from '@/model/member/rolePeriod';
 
 const MEMBER = {
   party: 'Civic Party',
