@@ -356,3 +356,13 @@ describe('when the device wrongly reports that it is offline', () => {
     expect(getCardLabels()).not.toEqual([]);
   });
 });
+
+it('names the one source that has not been checked', async () => {
+  await device.launchProfile();
+  device.closeAppFor(DAY_MS);
+  device.parliament.addRule({ match: REQUESTS.speeches, response: SERVER_ERROR });
+
+  await device.launchProfile();
+
+  expect(screen.getByText('Speeches not checked since 10 January 2027.')).toBeOnTheScreen();
+});

@@ -47,16 +47,21 @@ export function FeedStatus({ feed: { gaps, sources }, range, fetchedAt }: Props)
     (gap) => gap.status === 'offline' && getCheckTime(gap) === null,
   );
   // A gap is cut to the list's range, so it can start after the last check.
-  const [uncheckedDate] = leadingGaps
+  const uncheckedSources = leadingGaps
     .flatMap((gap) => {
       const checkedAt = getCheckTime(gap);
-      return checkedAt === null ? [] : [getEarlierDate(gap.startDate, getUkDate(checkedAt))];
+      return checkedAt === null
+        ? []
+        : [{ type: gap.type, date: getEarlierDate(gap.startDate, getUkDate(checkedAt)) }];
     })
-    .filter((date) => date < today)
-    .sort();
+    .filter(({ date }) => date < today);
+  const [uncheckedDate] = uncheckedSources.map(({ date }) => date).sort();
+  const uncheckedNames = formatTypeNames(uncheckedSources);
+  const uncheckedSubject = uncheckedNames === formatTypeNames(sources) ? '' : `${uncheckedNames} `;
 
   const sentences = [
-    uncheckedDate && `Not checked since ${formatLongDate(uncheckedDate)}.`,
+    uncheckedDate &&
+      capitalize(`${uncheckedSubject}not checked since ${formatLongDate(uncheckedDate)}.`),
     unsavedGaps.length > 0 &&
       fetchedAt !== null &&
       `Not saved on this device: ${formatTypeNames(unsavedGaps)}.`,
