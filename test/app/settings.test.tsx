@@ -83,12 +83,13 @@ describe('Clear cache', () => {
     expect(keys).toContain('user/myMp');
   });
 
-  it('removes the saved item from the My MP card', async () => {
+  it('leaves the My MP card with no saved activity', async () => {
+    await device.setIsOnline(false);
     await pressControl(/^Clear cache/);
 
     await goBack();
 
-    expect(queryControls(/^Latest/)).toEqual([]);
+    expect(screen.getByText('Their activity is not saved on this device.')).toBeOnTheScreen();
   });
 });
 
