@@ -27,11 +27,10 @@ export function useFeed(member: Member, options: FeedOptions): FeedResult & Feed
     range: { startDate, endDate },
   } = options;
   const feed = useFeedRequests(member, options);
-  const result = selectFeed(
-    useStore(feed.store),
-    { types, range: { startDate, endDate } },
-    useIsOnline(),
-  );
+  // The React Compiler does not memoise a call whose arguments call hooks.
+  const state = useStore(feed.store);
+  const isOnline = useIsOnline();
+  const result = selectFeed(state, { types, range: { startDate, endDate } }, isOnline);
   return { ...result, retry: feed.retry, refresh: feed.refresh };
 }
 
