@@ -14,15 +14,10 @@ const openBill = pressControls('Bills', /^Bill.*Community Transport/);
 
 const openVotedBill = pressControls(/^Vote.*Bus Services Bill: Third Reading/, /^About this bill/);
 
-function createQuestionScene(heading: RegExp, ...setupSteps: Step[]): Scene {
+function createQuestionScene(heading: string, ...setupSteps: Step[]): Scene {
   return {
     memberId: SAMPLE_MEMBER_IDS.main,
-    steps: [
-      ...setupSteps,
-      pressControls('Questions'),
-      scrollToText(heading),
-      (page) => page.getByText(heading).click(),
-    ],
+    steps: [...setupSteps, pressControls('Questions', new RegExp(`^Question.*${heading}`))],
   };
 }
 
@@ -37,10 +32,16 @@ export const DETAIL_SCENES: Record<string, Scene> = {
     memberId: SAMPLE_MEMBER_IDS.main,
     steps: [pressControls('Questions', /Holding answer\.$/, 'holding answer')],
   },
-  'question-attachment': createQuestionScene(/^Flood Control: Finance/),
-  'question-prorogued': createQuestionScene(/^Railway Stations: Northwold/),
-  'question-long-table': createQuestionScene(/^Community Assets/, grantOneOff),
-  'question-long-table-locked': createQuestionScene(/^Community Assets/),
+  'question-attachment': createQuestionScene('Flood Control: Finance'),
+  'question-prorogued': createQuestionScene('Railway Stations: Northwold'),
+  'question-long-table': {
+    memberId: SAMPLE_MEMBER_IDS.main,
+    steps: [
+      ...createQuestionScene('Community Assets', grantOneOff).steps,
+      scrollToText(/^Rows 1 to/),
+    ],
+  },
+  'question-long-table-locked': createQuestionScene('Community Assets'),
   bill: { memberId: SAMPLE_MEMBER_IDS.main, steps: [openBill] },
   'bill-stages': { memberId: SAMPLE_MEMBER_IDS.main, steps: [openBill, scrollDown(900)] },
   'bill-no-votes': {

@@ -129,10 +129,10 @@ const EARLIER_ROWS: AnsweredRow[] = [
     'The most recent learner survey found a median cost of &pound;19 a week, rising to &pound;31 in rural areas.',
   ],
   [
-    'environment',
-    'Drainage Boards: Energy',
-    'what support he is providing to internal drainage boards with the cost of electricity for pumping.',
-    'Grants for more efficient pumps have been awarded to 64 boards. A review of how the boards are funded will report in the summer.',
+    'communities',
+    'Community Assets',
+    'how many village shops and pubs have been bought by community groups in each constituency.',
+    `<p>The following table shows the purchases that the Department has supported:</p>${createSeatTable()}`,
   ],
   [
     'health',
@@ -183,10 +183,10 @@ const EARLIER_ROWS: AnsweredRow[] = [
     'Places are allocated by an independent body, which has been asked to take account of regional shortages in its next round.',
   ],
   [
-    'communities',
-    'Community Assets',
-    'how many village shops and pubs have been bought by community groups in each constituency.',
-    `<p>The following table shows the purchases that the Department has supported:</p>${createSeatTable()}`,
+    'environment',
+    'Drainage Boards: Energy',
+    'what support he is providing to internal drainage boards with the cost of electricity for pumping.',
+    'Grants for more efficient pumps have been awarded to 64 boards. A review of how the boards are funded will report in the summer.',
   ],
   [
     'education',
