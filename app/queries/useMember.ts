@@ -1,7 +1,9 @@
 import { useEffect } from 'react';
 
+import { getUkDate } from '@/model/dates/calendarDate';
 import type { Member } from '@/model/member/member';
 import { RequestError } from '@/model/requestError';
+import { useIsOnline } from '@/services/useIsOnline';
 import { useBookmarks } from '@/store/bookmarkStore';
 import { useMyMp } from '@/store/myMpStore';
 import { defineProfileResource, type Resource } from './resource';
@@ -47,4 +49,20 @@ export function useMember(
   return state.error instanceof MemberNotFoundError
     ? { ...state, status: 'ready', data: null }
     : state;
+}
+
+/** Refetches the member if their record is from a day before `timestamp`. Null once it is not. */
+export function useMemberRecheck(member: Member, timestamp: number): ResourceState<Member> | null {
+  const isOutdated = getUkDate(member.lastFetched) < getUkDate(timestamp);
+  const state = useResource(
+    { ...defineMember(member.id), ttlHours: 0 },
+    { isFetchEnabled: isOutdated },
+  );
+  const pendingStatus = useIsOnline() ? 'loading' : 'offline';
+  if (!isOutdated) return null;
+  return {
+    ...state,
+    data: undefined,
+    status: state.status === 'failed' ? 'failed' : pendingStatus,
+  };
 }

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { openBrowserAsync } from 'expo-web-browser';
 import { AccessibilityInfo, Share } from 'react-native';
 
-import { getMemberRecord } from '../fakes/parliament/membership';
+import { endService, getMemberRecord } from '../fakes/parliament/membership';
 import { buildDonation } from '../fakes/parliament/records/interest';
 import { SAMPLE_MEMBER_IDS } from '../fakes/parliament/sampleMemberIds';
 import { pressControl, queryControls, typeText } from '../support/actions';
@@ -253,4 +253,16 @@ describe('a former MP', () => {
 
     expect(screen.getByText('The Lords keep their own register of interests.')).toBeOnTheScreen();
   });
+});
+
+it('does not say that an MP who left since their record was fetched declared nothing', async () => {
+  device.parliament.addRule({ match: REQUESTS.interests, count: 1, response: SERVER_ERROR });
+  await device.launchProfile();
+  device.closeAppFor(20 * HOUR_MS);
+  endService(getMemberRecord(device.parliament.dataset, SAMPLE_MEMBER_IDS.main), '2027-01-11');
+  await device.launchProfile();
+
+  await pressControl('Interests');
+
+  expect(screen.getByText('The register lists sitting MPs only.')).toBeOnTheScreen();
 });

@@ -10,6 +10,7 @@ import { TextField } from '@/components/primitives/TextField';
 import { ProfileList } from '@/components/profile/ProfileList';
 import { useProfile } from '@/components/profile/useProfile';
 import { MessageCard } from '@/components/states/MessageCard';
+import { ResourceStatus } from '@/components/states/ResourceStatus';
 import { Skeleton } from '@/components/states/Skeleton';
 import { TabStatus } from '@/member/TabStatus';
 import type { Member } from '@/model/member/member';
@@ -18,6 +19,7 @@ import { formatCount } from '@/model/text/formatText';
 import { NOTHING_RECORDED } from '@/model/text/messages';
 import { MAX_SEARCH_LENGTH } from '@/model/text/searchText';
 import { useInterests } from '@/queries/useInterests';
+import { useMemberRecheck } from '@/queries/useMember';
 import { useAnnouncement } from '@/services/useAnnouncement';
 import { SPACING } from '@/theme/metrics';
 import { ALL_CATEGORIES } from './categoryOptions';
@@ -66,6 +68,24 @@ function FormerMemberInterests({ member }: { member: Member }): ReactNode {
   );
 }
 
+/** The register is also empty for an MP who has left since their record was fetched. */
+function EmptyRegister({ member, fetchedAt }: { member: Member; fetchedAt: number }): ReactNode {
+  const recheck = useMemberRecheck(member, fetchedAt);
+  if (recheck)
+    return (
+      <ResourceStatus
+        state={recheck}
+        subject="Interests"
+        skeleton={<Skeleton label="Loading interests" />}
+      />
+    );
+  return (
+    <MessageCard icon="briefcase-outline" title={NOTHING_RECORDED}>
+      <RegisterLink member={member} />
+    </MessageCard>
+  );
+}
+
 function SittingMemberInterests({ member }: { member: Member }): ReactNode {
   const state = useInterests(member.id);
   const filter = useInterestFilter(state.data);
@@ -75,13 +95,7 @@ function SittingMemberInterests({ member }: { member: Member }): ReactNode {
   useAnnouncement(searchText.trim() ? formatCount(matchCount, 'entry', 'entries') : null);
 
   function renderEmptyState(): ReactNode {
-    if (!hasEntries) {
-      return (
-        <MessageCard icon="briefcase-outline" title={NOTHING_RECORDED}>
-          <RegisterLink member={member} />
-        </MessageCard>
-      );
-    }
+    if (!hasEntries) return <EmptyRegister member={member} fetchedAt={state.fetchedAt ?? 0} />;
     if (totalMatchCount > 0) {
       return (
         <MessageCard icon="search-outline" title="No entry in this category has those words.">
