@@ -7,8 +7,6 @@ import { groupBy } from './groupBy';
 export interface ItemGroup {
   key: string;
   title: string;
-  /** For example "Westminster Hall". */
-  venue: string | null;
   /** Newest first. */
   items: ActivityItem[];
 }
@@ -33,7 +31,7 @@ export function groupVotesByBill(items: ActivityItem[]): ItemGroup[] {
     // Titles are typed by hand, and some leave out "Bill" or "[Lords]".
     const names = rows.flatMap(({ parts }) => parts?.billName ?? []);
     const [title = 'Other votes'] = sortDescending(names, (name) => [name.length]);
-    return { key, title, venue: null, items: rows.map(({ item }) => item) };
+    return { key, title, items: rows.map(({ item }) => item) };
   });
   return sortDescending(groups, (group) => [
     Number(group.key !== OTHER_VOTES_KEY),
@@ -51,7 +49,6 @@ export function groupSpeechesByDebate(items: ActivityItem[]): ItemGroup[] {
   const groups = [...speechesByDebate].map(([key, rows]) => ({
     key,
     title: rows[0].title,
-    venue: rows[0].venue,
     items: rows,
   }));
   return sortDescending(groups, (group) => [group.items.length]);

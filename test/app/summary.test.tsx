@@ -67,7 +67,7 @@ it('names no bill on which no vote was recorded', async () => {
   await openSummary();
 
   expect(getCardLabels(/\. \d+ votes?\./)).toEqual([
-    'Ferries Bill. 2 votes. latest 5 January.',
+    'Ferries Bill. 2 votes. Latest on 5 January.',
     'Other votes. 1 vote. 5 January.',
   ]);
 });
@@ -76,8 +76,8 @@ it('names the debates spoken in', async () => {
   await openSummary();
 
   expect(getCardLabels(/\. \d+ speech(es)?\./)).toEqual([
-    'Social Care. 2 speeches. 4 January. Commons Chamber.',
-    'Hospitals. 1 speech. 5 January. Commons Chamber.',
+    'Social Care. 2 speeches. 4 January.',
+    'Hospitals. 1 speech. 5 January.',
   ]);
 });
 
@@ -173,4 +173,14 @@ it('counts what was published since the last visit', async () => {
   await openSummary();
 
   expect(screen.getByLabelText('Questions: 2.')).toBeOnTheScreen();
+});
+
+it('quotes the passage of a long speech that a topic counted', async () => {
+  const text = `${'I am grateful. '.repeat(40)}\r\nFinally, on social care.`;
+  setRecord({ speeches: [text, text].map((text) => buildSpeech({ title: 'Social Care', text })) });
+  await openSummary();
+
+  await pressControl(/^social care, in 2 /);
+
+  expect(getCardLabels(/Finally, on social care\.$/)).toHaveLength(2);
 });

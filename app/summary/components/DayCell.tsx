@@ -86,8 +86,9 @@ const useStyles = createStyleHook((colors) =>
       borderWidth: 1,
       borderColor: 'transparent',
       borderRadius: RADIUS.badge,
+      backgroundColor: colors.screenBackground,
     },
-    filled: { backgroundColor: colors.surfaceMuted },
+    filled: { borderColor: colors.brandBorder, backgroundColor: colors.surfaceMuted },
     incomplete: { borderStyle: 'dashed', borderColor: colors.switchTrack },
     bars: {
       height: MAX_BAR_HEIGHT,

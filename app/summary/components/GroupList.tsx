@@ -18,14 +18,13 @@ const KINDS = {
   debate: { icon: ACTIVITY_STYLES.speech.icon, plural: 'debates' },
 } as const;
 
-/** "3 speeches · 7 January · Westminster Hall" */
-function listDetails({ items, venue }: ItemGroup): (string | null)[] {
-  const dates = [...new Set(items.map(({ date }) => date))];
-  const [latestDate = ''] = dates.map(formatDayAndMonth);
+/** "3 votes" and "Latest on 7 January" */
+function listDetails({ items }: ItemGroup): string[] {
+  const [latestDate = '', ...earlierDates] = new Set(items.map(({ date }) => date));
+  const date = formatDayAndMonth(latestDate);
   return [
     formatTypeCounts(countByType(items)),
-    dates.length > 1 ? `latest ${latestDate}` : latestDate,
-    venue,
+    earlierDates.length > 0 ? `Latest on ${date}` : date,
   ];
 }
 

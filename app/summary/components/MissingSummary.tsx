@@ -2,17 +2,16 @@ import type { ReactNode } from 'react';
 
 import { Button } from '@/components/primitives/Button';
 import { MessageCard, OfflineCard } from '@/components/states/MessageCard';
-import { Skeleton } from '@/components/states/Skeleton';
 import { useAppNavigation } from '@/services/useAppNavigation';
 import type { SavedFeed } from '@/summary/useSavedFeed';
+import { SummarySkeleton } from './SummarySkeleton';
 
 /** Stands in for the Summary while no source covers any of its days. A failure has its own card. */
 export function MissingSummary({ feed }: { feed: SavedFeed }): ReactNode {
   const navigation = useAppNavigation();
   const statuses = Object.values(feed.missingStatuses);
 
-  if (statuses.includes('loading'))
-    return <Skeleton label="Loading the Summary" squareSize={36} cardCount={4} />;
+  if (statuses.includes('loading')) return <SummarySkeleton />;
   if (statuses.includes('offline'))
     return (
       <OfflineCard

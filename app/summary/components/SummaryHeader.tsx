@@ -6,7 +6,6 @@ import { Row, Stack } from '@/components/primitives/Stack';
 import { Portrait } from '@/components/profile/Portrait';
 import type { DateRange } from '@/model/dates/dateRange';
 import type { Member } from '@/model/member/member';
-import { joinDetails } from '@/model/text/formatText';
 import { formatRanges } from '@/summary/coverage';
 import { SUMMARY_DAY_COUNT } from '@/summary/summary';
 import type { SavedFeed } from '@/summary/useSavedFeed';
@@ -22,14 +21,11 @@ export function SummaryHeader({ member, range, feed }: Props): ReactNode {
   return (
     <>
       <Row gap="md">
-        <Portrait person={member} size={56} />
+        <Portrait person={member} size={64} />
         <Stack isFlexible>
-          <AppText role="heading" variant="title">
-            {member.displayName}
-          </AppText>
-          <AppText variant="secondary">
-            {joinDetails([`Last ${SUMMARY_DAY_COUNT} days`, formatRanges([range])])}
-          </AppText>
+          <AppText role="heading" variant="title">{`Last ${SUMMARY_DAY_COUNT} days`}</AppText>
+          <AppText variant="strong">{member.displayName}</AppText>
+          <AppText variant="secondary">{formatRanges([range])}</AppText>
         </Stack>
       </Row>
       <Stack gap="xs">

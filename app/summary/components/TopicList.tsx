@@ -27,8 +27,8 @@ export function TopicList({ summary: { topics, coverage }, onSelect }: Props): R
     <Card>
       <AppText variant="secondary">
         {topics.length > 0
-          ? 'How many of their speeches and questions use these words, whether for or against'
-          : 'No subject recurs in the speeches and questions counted here.'}
+          ? 'Speeches and questions that use these words, whether for or against'
+          : 'No recurring subject was found in these speeches and questions.'}
       </AppText>
       <OmissionNote coverages={TOPIC_TYPES.map((type) => coverage[type])} />
       {topics.length > 0 && (

@@ -1,7 +1,7 @@
-import type { ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 
 import { ActivityCard } from '@/components/feed/ActivityCard';
-import { createFeedRows } from '@/components/feed/feedRows';
+import { createFeedRows, type ItemRow } from '@/components/feed/feedRows';
 import { FeedFailureCard } from '@/components/feed/FeedStatus';
 import { AppText } from '@/components/primitives/AppText';
 import { ListScreen } from '@/components/primitives/ListScreen';
@@ -17,10 +17,12 @@ import { useAccess } from '@/store/useAccess';
 import { LockedSummary } from '@/summary/components/LockedSummary';
 import { OmissionNote } from '@/summary/components/OmissionNote';
 import { SavedFeedStatus } from '@/summary/components/SavedFeedStatus';
+import { TopicCard } from '@/summary/components/TopicCard';
 import { formatRanges } from '@/summary/coverage';
 import { getSelectionTypes, selectItems } from '@/summary/selection';
 import { countByType, selectCountedItems, SUMMARY_DAY_COUNT } from '@/summary/summary';
 import { formatTypeCounts, getSelectionTitle } from '@/summary/summaryLabels';
+import { isSpeechOrQuestion } from '@/summary/topics/ownWords';
 import { useSavedFeed } from '@/summary/useSavedFeed';
 
 type Props = ScreenProps<'SummaryItems'>['route']['params'];
@@ -32,30 +34,40 @@ function SummaryItems({ member, selection }: Props): ReactNode {
   const feed = useSavedFeed(member, types, range);
   const { items: countedItems, coverage } = selectCountedItems(feed, member, range);
   const items = selectItems(countedItems, selection);
-  const rows = createFeedRows({ items, gaps: [] }, { range, month: null, isGrouped: true }).filter(
-    (row) => row.kind === 'item',
-  );
+  const rows = createFeedRows(
+    { items, gaps: [] },
+    { range, month: null, isGrouped: selection.kind !== 'topic' },
+  ).filter((row) => row.kind === 'item');
+
+  const hasUnrecordedVotes = selectItems(feed.items.filter(isUnrecordedVote), selection).length > 0;
+
+  function renderRow({ item, group }: ItemRow): ReactElement {
+    return selection.kind === 'topic' && isSpeechOrQuestion(item) ? (
+      <TopicCard item={item} member={member} term={selection.term} />
+    ) : (
+      <ActivityCard item={item} member={member} group={group} nonVotingNote={null} />
+    );
+  }
 
   return (
     <ListScreen
       data={rows}
       keyExtractor={({ key }) => key}
       getItemType={({ item }) => item.type}
-      renderItem={({ item: { item, group } }) => (
-        <ActivityCard item={item} member={member} group={group} nonVotingNote={null} />
-      )}
+      renderItem={({ item: row }) => renderRow(row)}
       header={
         <>
           <OfflineBanner fetchedAt={feed.fetchedAt} />
           <Stack gap="xs">
-            <AppText variant="secondary">
-              {joinDetails([member.displayName, selection.kind !== 'day' && formatRanges([range])])}
-            </AppText>
+            <AppText variant="secondary">{member.displayName}</AppText>
             <AppText role="heading" variant="title">
               {getSelectionTitle(selection)}
             </AppText>
-            <AppText variant="strong">
-              {formatTypeCounts(countByType(items)) || 'No items are counted here now.'}
+            <AppText>
+              {joinDetails([
+                formatTypeCounts(countByType(items)) || 'No items',
+                selection.kind !== 'day' && formatRanges([range]),
+              ])}
             </AppText>
           </Stack>
           <Stack gap="xs">
@@ -66,7 +78,7 @@ function SummaryItems({ member, selection }: Props): ReactNode {
         </>
       }
       footer={
-        selectItems(feed.items.filter(isUnrecordedVote), selection).length > 0 && (
+        hasUnrecordedVotes && (
           <Note text="Divisions with no vote recorded for this MP are not counted here. The Activity tab lists them." />
         )
       }

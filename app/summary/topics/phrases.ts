@@ -1,4 +1,4 @@
-import { type Token, tokenize } from './tokens';
+import type { Token } from './tokens';
 
 /** Adjacent content words. "of" can join them, but is never the first or the last. */
 export interface Phrase {
@@ -7,44 +7,33 @@ export interface Phrase {
   precedingRole: Token['role'];
 }
 
-/** Returns a function that splits a text into phrases. It remembers the tokens of earlier texts. */
-export function createPhraseSplitter(): (text: string) => Phrase[] {
-  // An interpreter runs a regular expression slowly, so each distinct chunk is tokenised once.
-  const tokensByChunk = new Map<string, Token[]>();
+/** "involved" and "illegally", but not "need" or "supply". */
+const NON_NOUN_ENDING = /(?:[^e]ed|(?:al|ul|s|t|e)ly)$/;
 
-  return (text) => {
-    const phrases: Phrase[] = [];
-    let words: Token[] = [];
-    let previous: Token | null = null;
-    let connector: Token | null = null;
-
-    for (const chunk of text.replaceAll('\n', ' . ').split(' ')) {
-      let tokens = tokensByChunk.get(chunk);
-      if (!tokens) tokensByChunk.set(chunk, (tokens = tokenize(chunk)));
-      for (const token of tokens) {
-        if (token.role === 'content') {
-          // A verb before a name would read as the member's stance, as in "leave Europe".
-          if (connector) words.push(connector, token);
-          else if (previous?.role === 'content' && !(token.isName && previous.isLowerCase))
-            words.push(token);
-          else phrases.push({ words: (words = [token]), precedingRole: previous?.role ?? 'other' });
-        }
-        connector = token.role === 'connector' && previous?.role === 'content' ? token : null;
-        previous = token;
-      }
+export function splitPhrases(tokens: Token[]): Phrase[] {
+  const phrases: Phrase[] = [];
+  let words: Token[] = [];
+  tokens.forEach((token, index) => {
+    if (token.role !== 'content') return;
+    const previous = tokens[index - 1];
+    // A verb before a name would read as the member's stance, as in "leave Europe".
+    if (previous?.role === 'content' && !(token.isName && previous.isLowerCase)) {
+      words.push(token);
+    } else if (previous?.role === 'connector' && tokens[index - 2]?.role === 'content') {
+      words.push(previous, token);
+    } else {
+      words = [token];
+      phrases.push({ words, precedingRole: previous?.role ?? 'other' });
     }
-    return phrases;
-  };
+  });
+  return phrases;
 }
 
 /** "the rented sector" is one. "to ban dogs", "for banning dogs" and "the costs involved" are not. */
 export function isNounPhrase({ words, precedingRole }: Phrase): boolean {
   if (precedingRole === 'other' || precedingRole === 'content') return false;
-  const [first] = words;
-  const last = words.at(-1);
   const startsWithGerund =
-    words.length > 1 && precedingRole !== 'determiner' && first?.spelling.endsWith('ing');
-  return (
-    !startsWithGerund && !(last?.isLowerCase && /(?:[^e]ed|(?:al|ul|s|t|e)ly)$/.test(last.key))
-  );
+    words.length > 1 && precedingRole !== 'determiner' && words[0]?.spelling.endsWith('ing');
+  const last = words.at(-1);
+  return !startsWithGerund && !(last?.isLowerCase && NON_NOUN_ENDING.test(last.key));
 }

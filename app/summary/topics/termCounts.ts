@@ -1,4 +1,5 @@
-import { createPhraseSplitter, isNounPhrase, type Phrase } from './phrases';
+import { isNounPhrase, type Phrase, splitPhrases } from './phrases';
+import { createTokenizer } from './tokens';
 
 const MAX_TERM_WORD_COUNT = 4;
 
@@ -11,10 +12,24 @@ export interface TermCount {
   isNounPhrase: boolean;
 }
 
-/** Counts every term within the phrases of `texts`, keyed by its lower-case form. */
-export function countTerms(texts: string[]): Map<string, TermCount> {
+/**
+ * Counts every term within the phrases of `texts`, keyed by its lower-case form. Most terms are
+ * single words, so `singleWords` can limit those to the keys that the caller needs.
+ */
+export function countTerms(
+  texts: string[],
+  singleWords?: { has: (key: string) => boolean },
+): Map<string, TermCount> {
   const counts = new Map<string, TermCount>();
-  const splitPhrases = createPhraseSplitter();
+  const tokenize = createTokenizer();
+
+  function addTerm(key: string, spelling: string, textIndex: number): TermCount {
+    let count = counts.get(key);
+    if (!count)
+      counts.set(key, (count = { spelling, textIndexes: [textIndex], isNounPhrase: false }));
+    else if (count.textIndexes.at(-1) !== textIndex) count.textIndexes.push(textIndex);
+    return count;
+  }
 
   function addPhrase(phrase: Phrase, textIndex: number): void {
     const { words } = phrase;
@@ -27,13 +42,9 @@ export function countTerms(texts: string[]): Map<string, TermCount> {
         if (end > start) {
           key = `${key} ${word.key}`;
           spelling = `${spelling} ${word.spelling}`;
-        }
+        } else if (singleWords?.has(key) === false) continue;
         if (word.role !== 'content') continue;
-        let count = counts.get(key);
-        if (!count)
-          counts.set(key, (count = { spelling, textIndexes: [textIndex], isNounPhrase: false }));
-        if (count.textIndexes[count.textIndexes.length - 1] !== textIndex)
-          count.textIndexes.push(textIndex);
+        const count = addTerm(key, spelling, textIndex);
         if (first.isLowerCase) count.spelling = spelling;
         if (start === 0 && end === words.length - 1) count.isNounPhrase ||= isNounPhrase(phrase);
       }
@@ -41,7 +52,7 @@ export function countTerms(texts: string[]): Map<string, TermCount> {
   }
 
   texts.forEach((text, textIndex) => {
-    for (const phrase of splitPhrases(text)) addPhrase(phrase, textIndex);
+    splitPhrases(tokenize(text)).forEach((phrase) => addPhrase(phrase, textIndex));
   });
   return counts;
 }

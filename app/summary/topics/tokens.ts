@@ -17,20 +17,38 @@ function getRole(key: string): Token['role'] {
   if (key === 'of') return 'connector';
   if (DETERMINERS.has(key)) return 'determiner';
   if (PREPOSITIONS.has(key)) return 'preposition';
-  return key.length < 2 || STOP_WORDS.has(key) || /['’]/.test(key) ? 'other' : 'content';
+  const isPossessive = key.includes('’') || key.includes("'");
+  return key.length < 2 || isPossessive || STOP_WORDS.has(key) ? 'other' : 'content';
 }
 
 function createToken(spelling: string): Token {
   const key = spelling.toLowerCase();
+  const isLowerCase = spelling === key;
   return {
     spelling,
     key,
     role: getRole(key),
-    isLowerCase: spelling === key,
-    isName: /^[A-Z][a-z]/.test(spelling),
+    isLowerCase,
+    isName: !isLowerCase && /^[A-Z][a-z]/.test(spelling),
   };
 }
 
-export function tokenize(text: string): Token[] {
-  return (text.match(TOKEN_PATTERN) ?? []).map(createToken);
+/** An interpreter runs TOKEN_PATTERN slowly, so the tokenizer applies it once to each distinct chunk. */
+export function createTokenizer(): (text: string) => Token[] {
+  const tokensByChunk = new Map<string, Token[]>();
+  return (text) => {
+    const tokens: Token[] = [];
+    text
+      .replaceAll('\n', ' . ')
+      .split(' ')
+      .forEach((chunk) => {
+        let chunkTokens = tokensByChunk.get(chunk);
+        if (!chunkTokens) {
+          chunkTokens = (chunk.match(TOKEN_PATTERN) ?? []).map(createToken);
+          tokensByChunk.set(chunk, chunkTokens);
+        }
+        tokens.push(...chunkTokens);
+      });
+    return tokens;
+  };
 }

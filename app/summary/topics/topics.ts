@@ -1,8 +1,6 @@
 import type { ActivityItem } from '@/model/activity/activity';
-import type { QuestionItem } from '@/model/activity/question';
-import type { SpeechItem } from '@/model/activity/speech';
 import { findColleagueReferences } from './colleagues';
-import { getOwnWords } from './ownWords';
+import { getOwnWords, isSpeechOrQuestion } from './ownWords';
 import { countTerms, type TermCount } from './termCounts';
 import { BACKGROUND_PHRASES, BROAD_NAMES, GENERIC_WORDS } from './vocabulary';
 
@@ -10,10 +8,10 @@ export const TOPIC_TYPES = ['speech', 'question'] as const;
 
 const MAX_TOPIC_COUNT = 6;
 const MIN_ITEM_COUNT = 2;
-/** A turn of phrase often occurs twice, so a term that no title holds needs more. */
-const MIN_UNTITLED_ITEM_COUNT = 3;
+/** An idiom such as "perfect storm" often occurs twice, so two words that no title holds need more. */
+const MIN_WORD_PAIR_ITEM_COUNT = 3;
 /** By word count. A longer term says more, so it wins unless it is much rarer. */
-const LENGTH_WEIGHTS = [0.5, 1.5, 2, 2];
+const LENGTH_WEIGHTS = [0.5, 1.5, 2, 2.25];
 const TITLE_WEIGHT = 2;
 
 export interface Topic {
@@ -22,10 +20,13 @@ export interface Topic {
   count: number;
 }
 
-function selectTextItems(items: ActivityItem[]): (SpeechItem | QuestionItem)[] {
-  return items.filter((item) => item.type === 'speech' || item.type === 'question');
+interface Candidate {
+  topic: Topic;
+  words: string[];
+  score: number;
 }
 
+/** A title is never counted: it marks which words are subjects. */
 function isSubject(
   key: string,
   { isNounPhrase, textIndexes }: TermCount,
@@ -34,11 +35,17 @@ function isSubject(
   if (GENERIC_WORDS.has(key) || BACKGROUND_PHRASES.some((phrase) => key.includes(phrase)))
     return false;
   if (!key.includes(' ') || BROAD_NAMES.has(key)) return isInTitle && isNounPhrase;
-  return isInTitle || (isNounPhrase && textIndexes.length >= MIN_UNTITLED_ITEM_COUNT);
+  if (isInTitle) return true;
+  const isWordPair = key.split(' ').filter((word) => word !== 'of').length === 2;
+  return isNounPhrase && (!isWordPair || textIndexes.length >= MIN_WORD_PAIR_ITEM_COUNT);
 }
 
+/**
+ * Returns the subjects that recur in the most items, preferring "social care" to "care". Members
+ * name their own seat and their colleagues' whatever the subject, so neither is a topic.
+ */
 export function findTopics(items: ActivityItem[], seatName: string | null): Topic[] {
-  const textItems = selectTextItems(items);
+  const textItems = items.filter(isSpeechOrQuestion);
   const texts = textItems.map(getOwnWords);
   const titleTerms = countTerms([...new Set(textItems.map(({ title }) => title))]);
   const seatTerms = countTerms([
@@ -46,8 +53,8 @@ export function findTopics(items: ActivityItem[], seatName: string | null): Topi
     ...new Set(texts.flatMap(findColleagueReferences)),
   ]);
 
-  const candidates: { topic: Topic; words: string[]; score: number }[] = [];
-  countTerms(texts).forEach((termCount, key) => {
+  const candidates: Candidate[] = [];
+  countTerms(texts, titleTerms).forEach((termCount, key) => {
     const count = termCount.textIndexes.length;
     if (count < MIN_ITEM_COUNT || seatTerms.has(key)) return;
     const isInTitle = titleTerms.has(key);
@@ -57,6 +64,11 @@ export function findTopics(items: ActivityItem[], seatName: string | null): Topi
     candidates.push({ topic: { term: termCount.spelling, count }, words, score });
   });
 
+  return selectDistinctTopics(candidates);
+}
+
+/** Takes the best candidates that share no specific word, and orders them by count. */
+function selectDistinctTopics(candidates: Candidate[]): Topic[] {
   const topics: Topic[] = [];
   const usedWords = new Set<string>();
   for (const { topic, words } of candidates.sort((first, second) => second.score - first.score)) {
@@ -72,7 +84,7 @@ export function findTopics(items: ActivityItem[], seatName: string | null): Topi
 
 /** Returns the items that `findTopics` counts for `term`. */
 export function findTopicItems(items: ActivityItem[], term: string): ActivityItem[] {
-  const textItems = selectTextItems(items);
+  const textItems = items.filter(isSpeechOrQuestion);
   const termCount = countTerms(textItems.map(getOwnWords)).get(term.toLowerCase());
   return termCount?.textIndexes.flatMap((index) => textItems[index] ?? []) ?? [];
 }

@@ -2,31 +2,33 @@ function createWordSet(...wordLists: string[]): Set<string> {
   return new Set(wordLists.join(' ').split(/\s+/));
 }
 
-const FUNCTION_WORDS = `about above across after again against all almost along already also although
-  always am among an and another any anybody anyone anything are around as at away back be because
-  been before behind being below between beyond both but by can cannot could did do does doing done
-  down during each either else enough even ever every everybody everyone everything far few for from
-  further had has have having he her here hers herself him himself his how however if in indeed
-  instead into is it its itself just least less many may me might more most much must my myself
-  neither never no nobody none nor not nothing now of off often on once only onto or other others
-  otherwise our ours ourselves out over own per perhaps quite rather same several shall she should
-  since so some somebody someone something sometimes still such than that the their theirs them
-  themselves then there therefore these they this those though through throughout thus to together
-  too towards under unless until up upon us very via was we well were what whatever when where
-  whether which while who whom whose why will with within without would yes yet you your`;
+const FUNCTION_WORDS = `about above according across after again against all almost along already
+  also although always am among an and another any anybody anyone anything are around as at away
+  back be because been before behind being below between beyond both but by can cannot concerning
+  could despite did do does doing done down during each either else enough even ever every
+  everybody everyone everything far few for from further had has have having he her here hers
+  herself him himself his how however if in indeed instead into involving is it its itself just
+  least less many may me might more most much must my myself neither never no nobody none nor not
+  nothing now of off often on once only onto or other others otherwise our ours ourselves out over
+  own per perhaps quite rather regarding relating same several shall she should since so some
+  somebody someone something sometimes still such than that the their theirs them themselves then
+  there therefore these they this those though through throughout thus to together too towards
+  under unless until up upon us very via was we well were what whatever when where whether which
+  while who whom whose why will with within without would yes yet you your`;
 
-const PROCEDURAL_WORDS = `act adjournment amendment amendments answer assessment backbench baroness
-  beg bench benches bill bills chair chairship chairmanship chamber clause clauses colleague
-  colleagues committee commons congratulate constituency constituent constituents debate debates
-  department deputy despatch dispatch dr e-petition friend friends gallant gentleman government governments
-  grateful hall hon honourable house inaudible interruption intervention lady leader learned lord
-  lords madam member members minister ministerial ministers motion mp mps mr mrs ms noble opposition
-  oral order parliament parliamentary party pleasure prime pursuant question questions reading reply
-  schedule secretary section shadow sir speaker speech statement subsection thank thanks topical
-  tribute welcome westminster written accordingly affirmative bencher benchers chairman chancellor
-  clerk clerks dame hansard honourable instruction instrument instruments lady ladies miss paragraph
-  paragraphs probing proceedings resolution secretaries sections subsections tabled whip whips
-  withdraw due conservative conservatives dup snp tories tory majesty`;
+const PROCEDURAL_WORDS = `accordingly act adjournment affirmative amendment amendments answer
+  assessment backbench baroness beg bench bencher benchers benches bill bills chair
+  chairman chairmanship chairship chamber chancellor clause clauses clerk clerks colleague
+  colleagues committee commons congratulate conservative conservatives constituency constituent
+  constituents dame debate debates department deputy despatch dispatch dr due dup e-petition friend
+  friends gallant gentleman government governments grateful hall hansard hon honourable house
+  inaudible instruction instrument instruments interruption intervention ladies lady leader learned
+  lord lords madam majesty member members minister ministerial ministers miss motion mp mps mr mrs
+  ms noble opposition oral order paragraph paragraphs parliament parliamentary party pleasure prime
+  probing proceedings pursuant question questions reading reply resolution schedule secretaries
+  secretary section sections shadow sir snp speaker speech spokesman spokesperson spokeswoman
+  statement subsection subsections tabled thank thanks topical tories tory tribute welcome
+  westminster whip whips withdraw written`;
 
 const CONVERSATIONAL_WORDS = `able absolutely actually add address ago agree allow apply ask asked
   asking assure aware bad become believe best better big billion bring brought call called came
@@ -73,27 +75,30 @@ export const PREPOSITIONS = createWordSet(
 
 /** Words that name a subject only beside another, as in "social care". */
 export const GENERIC_WORDS = createWordSet(
-  `end of money health england britain access action affairs agreement british business care change communities community control cost
-  costs country development digital east economic foreign funding future general global home human
-  independent international law life local middle military national north office online payment
-  people plan policy power programme protection provision public reform regulations report review
-  rights rural safety scheme sector security service services sexual social south special standards
-  state strategy support system uk united update west work working world young`,
+  `access action affairs agreement britain british business businesses care change communities
+  community control controls cost costs country development digital east economic end england
+  foreign funding future general global health home human independent international law life
+  local middle military money national north of office online payment people plan policy power
+  programme protection provision public reform regulations report review rights rural safety
+  scheme sector security service services sexual social south special standards state strategy
+  support system uk united update waiting west work working world young`,
 );
 
 /** Phrases that members use whatever the subject, in words that can be subjects elsewhere. */
 export const BACKGROUND_PHRASES = [
   // Procedure
+  'avoidance of doubt',
   'connected purposes',
   'delegated legislation',
   'delegated powers',
+  'evidence session',
   'explanatory notes',
   'financial interests',
   'legislative consent',
   'official report',
   'oral evidence',
-  'evidence session',
   'primary legislation',
+  'public purse',
   'report stage',
   'royal assent',
   'secondary legislation',
