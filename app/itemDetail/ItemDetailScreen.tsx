@@ -1,4 +1,4 @@
-import { type ReactNode, useLayoutEffect } from 'react';
+import { type ReactNode, useLayoutEffect, useState } from 'react';
 
 import { IconButton } from '@/components/primitives/Button';
 import { ScrollScreen } from '@/components/primitives/ScrollScreen';
@@ -7,7 +7,7 @@ import { MessageCard } from '@/components/states/MessageCard';
 import { UnlockBanner } from '@/components/states/UnlockBanner';
 import { FREE_WINDOW_DAYS } from '@/model/access';
 import type { ActivityItem } from '@/model/activity/activity';
-import { getHighlightPatterns } from '@/model/activity/itemSearch';
+import { getHighlightPatterns, type Snippet } from '@/model/activity/itemSearch';
 import { createShareText } from '@/model/activity/shareText';
 import { useCurrentItem } from '@/queries/feed/useCurrentItem';
 import { useNonVotingNotes } from '@/queries/useNonVotingNotes';
@@ -55,7 +55,11 @@ export function ItemDetailScreen({ navigation, route }: ScreenProps<'ItemDetail'
   const { isUnlocked, cutoffDate } = useAccess();
   const isVisible = item.date > cutoffDate;
   const headline = useVoteHeadline(item, { isFetchEnabled: isVisible });
-  const sharedText = createShareText(item, member, useNonVotingNotes(member)(item), { headline });
+  const [passage, setPassage] = useState<Snippet | null>(null);
+  const sharedText = createShareText(item, member, useNonVotingNotes(member)(item), {
+    headline,
+    passage,
+  });
 
   useLayoutEffect(() => {
     navigation.setOptions({
@@ -74,6 +78,7 @@ export function ItemDetailScreen({ navigation, route }: ScreenProps<'ItemDetail'
           isUnlocked={isUnlocked}
           fetchedAt={fetchedAt ?? member.lastFetched}
           patterns={getHighlightPatterns(item, searchText)}
+          onPassageChange={setPassage}
         />
       ) : (
         <LockedItem />

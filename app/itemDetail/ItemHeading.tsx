@@ -3,14 +3,18 @@ import type { ReactNode } from 'react';
 import { ExplainedText } from '@/components/glossary/ExplainedText';
 import { AppText } from '@/components/primitives/AppText';
 import { Stack } from '@/components/primitives/Stack';
+import { HighlightedText } from '@/components/recordText/HighlightedText';
 import type { ActivityItem } from '@/model/activity/activity';
+import type { SearchPatterns } from '@/model/text/textSearch';
 
 interface Props {
   item: Pick<ActivityItem, 'type' | 'title'>;
   details: string;
+  /** The search terms to highlight in a topic. */
+  patterns?: SearchPatterns;
 }
 
-export function ItemHeading({ item, details }: Props): ReactNode {
+export function ItemHeading({ item, details, patterns = [] }: Props): ReactNode {
   return (
     <Stack gap="xs">
       {details !== '' && <ExplainedText variant="secondary" text={details} />}
@@ -19,7 +23,7 @@ export function ItemHeading({ item, details }: Props): ReactNode {
         <ExplainedText role="heading" variant="title" text={item.title} />
       ) : (
         <AppText selectable role="heading" variant="title">
-          {item.title}
+          <HighlightedText text={item.title} patterns={patterns} />
         </AppText>
       )}
     </Stack>

@@ -1,4 +1,5 @@
 import type { ActivityItem } from '@/model/activity/activity';
+import type { Snippet } from '@/model/activity/itemSearch';
 import type { Member } from '@/model/member/member';
 import type { SearchPatterns } from '@/model/text/textSearch';
 
@@ -10,4 +11,6 @@ export interface ItemDetailProps<Item extends ActivityItem> {
   fetchedAt: number;
   /** The search terms to highlight. */
   patterns: SearchPatterns;
+  /** Receives the words around the current match, which sharing quotes. */
+  onPassageChange: (passage: Snippet | null) => void;
 }

@@ -10,5 +10,6 @@ import './interests';
 import './debates';
 import './voteSubjects';
 import './voteNotes';
+import './search';
 // Last, because it checks the requests that the other suites made.
 import './requests';

@@ -1,28 +1,56 @@
-import type { ReactNode } from 'react';
+import { Fragment, type ReactNode } from 'react';
 import { StyleSheet, Text } from 'react-native';
 
-import { type SearchPatterns, splitAtMatches } from '@/model/text/textSearch';
+import { findMatchRanges, type SearchPatterns, type TextRange } from '@/model/text/textSearch';
 import { createStyleHook } from '@/theme/theme';
 
-interface Props {
+interface RangeProps {
   text: string;
-  patterns: SearchPatterns;
+  /** In order. They can reach beyond either end of `text`. */
+  ranges: TextRange[];
+  /** The index in `ranges` of the match that the reader has moved to. */
+  currentIndex?: number;
 }
 
 /** Inline content for a text component. */
-export function HighlightedText({ text, patterns }: Props): ReactNode {
+export function HighlightedRanges({ text, ranges, currentIndex }: RangeProps): ReactNode {
   const styles = useStyles();
-  return splitAtMatches(text, patterns).map((segment, index) =>
-    segment.isMatch ? (
-      <Text key={index} testID="highlight" style={styles.match}>
-        {segment.text}
-      </Text>
-    ) : (
-      segment.text
-    ),
+  const slice = (startIndex = 0, endIndex = text.length): string =>
+    text.slice(Math.max(0, startIndex), Math.max(0, endIndex));
+  return (
+    <>
+      {slice(0, ranges[0]?.startIndex)}
+      {ranges.map(({ startIndex, endIndex }, index) => (
+        <Fragment key={index}>
+          {slice(startIndex, endIndex) !== '' && (
+            <Text
+              testID={index === currentIndex ? 'current-highlight' : 'highlight'}
+              style={index === currentIndex ? styles.currentMatch : styles.match}
+            >
+              {slice(startIndex, endIndex)}
+            </Text>
+          )}
+          {slice(endIndex, ranges[index + 1]?.startIndex)}
+        </Fragment>
+      ))}
+    </>
   );
 }
 
+/** Inline content for a text component. */
+export function HighlightedText({
+  text,
+  patterns,
+}: {
+  text: string;
+  patterns: SearchPatterns;
+}): ReactNode {
+  return <HighlightedRanges text={text} ranges={findMatchRanges(text, patterns)} />;
+}
+
 const useStyles = createStyleHook((colors) =>
-  StyleSheet.create({ match: { color: colors.textPrimary, backgroundColor: colors.highlight } }),
+  StyleSheet.create({
+    match: { color: colors.textPrimary, backgroundColor: colors.highlight },
+    currentMatch: { color: colors.onBrand, backgroundColor: colors.brand },
+  }),
 );

@@ -1,13 +1,15 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useContext } from 'react';
 import { StyleSheet, Text } from 'react-native';
 
+import { getSpanText } from '@/model/text/blockMatches';
 import type { TextSpan } from '@/model/text/richText';
 import { toScriptText } from '@/model/text/scriptText';
-import type { SearchPatterns } from '@/model/text/textSearch';
+import { findMatchRanges, type SearchPatterns, type TextRange } from '@/model/text/textSearch';
 import { openWebPage } from '@/services/deviceActions';
 import { createStyleHook } from '@/theme/theme';
 import { SERIF_FONTS } from '@/theme/typography';
-import { HighlightedText } from './HighlightedText';
+import { CurrentMatchContext } from './currentMatchContext';
+import { HighlightedRanges } from './HighlightedText';
 
 interface Props {
   spans: TextSpan[];
@@ -19,6 +21,19 @@ interface Props {
 /** Inline content for a text component. */
 export function TextSpans({ spans, patterns, isSerif }: Props): ReactNode {
   const styles = useStyles();
+  const currentMatch = useContext(CurrentMatchContext);
+  // A phrase can run from one span into the next, so the spans are searched as one text.
+  const wholeText = getSpanText(spans);
+  const ranges = findMatchRanges(wholeText, patterns);
+  const currentIndex = ranges.findIndex(
+    ({ startIndex }) => currentMatch?.startIndex === startIndex && currentMatch.text === wholeText,
+  );
+  const getSpanRanges = (spanIndex: number): TextRange[] =>
+    ranges.map(({ startIndex, endIndex }) => {
+      const offset = getSpanText(spans.slice(0, spanIndex)).length;
+      return { startIndex: startIndex - offset, endIndex: endIndex - offset };
+    });
+
   return spans.map(({ text, isItalic, isBold, script, url }, index) => {
     const scriptText = script ? toScriptText(text, script) : text;
     return (
@@ -33,7 +48,11 @@ export function TextSpans({ spans, patterns, isSerif }: Props): ReactNode {
           !!url && styles.link,
         ]}
       >
-        <HighlightedText text={scriptText ?? text} patterns={patterns} />
+        <HighlightedRanges
+          text={scriptText ?? text}
+          ranges={getSpanRanges(index)}
+          currentIndex={currentIndex}
+        />
       </Text>
     );
   });

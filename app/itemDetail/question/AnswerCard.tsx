@@ -3,12 +3,9 @@ import type { ReactNode } from 'react';
 import { Card, ListCard } from '@/components/primitives/Card';
 import { ListRow } from '@/components/primitives/ListRow';
 import { Byline } from '@/components/recordText/Byline';
-import { RichTextBlock } from '@/components/recordText/RichTextBlock';
 import type { Answer, QuestionItem } from '@/model/activity/question';
 import { formatLongDate } from '@/model/dates/formatDate';
 import { formatByteCount, joinDetails } from '@/model/text/formatText';
-import type { TextBlock } from '@/model/text/richText';
-import type { SearchPatterns } from '@/model/text/textSearch';
 import { openWebPage } from '@/services/deviceActions';
 
 interface Props {
@@ -18,11 +15,11 @@ interface Props {
   department: string | null;
   /** A reply that is not an answer, such as the one given at prorogation, says "replied". */
   verb: 'answered' | 'replied';
-  blocks: TextBlock[];
-  patterns: SearchPatterns;
+  /** The text of the answer. */
+  children: ReactNode;
 }
 
-export function AnswerCard({ item, answer, department, verb, blocks, patterns }: Props): ReactNode {
+export function AnswerCard({ item, answer, department, verb, children }: Props): ReactNode {
   const date = answer ? answer.date : item.answerDate;
   const dates = joinDetails([
     date ? formatLongDate(date) : 'Date not recorded',
@@ -36,9 +33,7 @@ export function AnswerCard({ item, answer, department, verb, blocks, patterns }:
           title={`${answer?.ministerName ?? 'The department'} ${verb}`}
           subtitle={[department, dates].filter(Boolean).join('\n')}
         />
-        {blocks.map((block, index) => (
-          <RichTextBlock key={index} block={block} patterns={patterns} />
-        ))}
+        {children}
       </Card>
       {!!answer?.attachments.length && (
         <ListCard>

@@ -1,19 +1,23 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useRef } from 'react';
+import type { View } from 'react-native';
 
 import { StatusLabel } from '@/components/activity/StatusLabel';
 import { ExplainedText } from '@/components/glossary/ExplainedText';
 import { Card, Divider } from '@/components/primitives/Card';
 import { Note } from '@/components/primitives/Note';
-import { ScrollScreen } from '@/components/primitives/ScrollScreen';
 import { Stack } from '@/components/primitives/Stack';
 import { Byline } from '@/components/recordText/Byline';
-import { RichTextBlock } from '@/components/recordText/RichTextBlock';
 import { OfflineBanner } from '@/components/states/OfflineBanner';
 import { ResourceStatus } from '@/components/states/ResourceStatus';
 import { Skeleton } from '@/components/states/Skeleton';
 import { UnlockBanner } from '@/components/states/UnlockBanner';
 import type { ItemDetailProps } from '@/itemDetail/itemDetailProps';
 import { ItemHeading } from '@/itemDetail/ItemHeading';
+import { MatchBar } from '@/itemDetail/search/MatchBar';
+import { MatchedBlocks } from '@/itemDetail/search/MatchedBlocks';
+import { MatchScrollScreen } from '@/itemDetail/search/MatchScrollScreen';
+import { findPassageMatches } from '@/itemDetail/search/passageMatches';
+import { useMatchNavigation } from '@/itemDetail/search/useMatchNavigation';
 import type { QuestionItem, QuestionState } from '@/model/activity/question';
 import { formatLongDate } from '@/model/dates/formatDate';
 import { joinDetails } from '@/model/text/formatText';
@@ -31,7 +35,7 @@ const STATE_NOTES: Partial<Record<QuestionState, string>> = {
 };
 
 export function QuestionDetailView(props: ItemDetailProps<QuestionItem>): ReactNode {
-  const { item, member, isUnlocked, fetchedAt, patterns } = props;
+  const { item, member, isUnlocked, fetchedAt, patterns, onPassageChange } = props;
   const { colors } = useTheme();
   const detailState = useQuestionDetail(item);
   const detail = detailState.data;
@@ -43,59 +47,72 @@ export function QuestionDetailView(props: ItemDetailProps<QuestionItem>): ReactN
   const answerText = getReadableText(answer?.fullText, item.answerExcerpt, isUnlocked);
   const hasAnswerText = !!answer?.fullText || item.answerExcerpt !== null;
   const hasAnswer = detail ? !!answer : hasAnswerText || item.answerDate !== null;
+  const answerBlocks = hasAnswer && hasAnswerText ? answerText.blocks : [];
+
+  const blockRef = useRef<View>(null);
+  const navigation = useMatchNavigation(
+    [
+      ...findPassageMatches(questionText.blocks, patterns, 'member'),
+      ...findPassageMatches(answerBlocks, patterns, 'minister'),
+    ],
+    onPassageChange,
+  );
+  const matchProps = { patterns, navigation, blockRef };
 
   return (
-    <ScrollScreen>
-      <OfflineBanner fetchedAt={detailState.fetchedAt ?? fetchedAt} />
-      <ItemHeading
-        item={item}
-        details={joinDetails(['Written question', item.uin && `No. ${item.uin}`])}
-      />
-      <Card edgeColor={colors.question} gap="md">
-        <Byline
-          member={member}
-          title={`${member.displayName} asked`}
-          subtitle={formatLongDate(item.date)}
-        />
-        {questionText.blocks.map((block, index) => (
-          <RichTextBlock key={index} block={block} patterns={patterns} />
-        ))}
-        {detail?.hasDeclaredInterest && (
-          <Note text="The MP declared an interest in this question." />
-        )}
-        <Divider />
-        <Stack gap="xs">
-          <StatusLabel status={state} />
-          {stateNote && <ExplainedText variant="secondary" text={stateNote} />}
-        </Stack>
-      </Card>
-      {hasAnswer && (
-        <AnswerCard
-          item={item}
-          answer={answer}
-          department={department}
-          verb={state === 'answered' || state === 'corrected' ? 'answered' : 'replied'}
-          blocks={hasAnswerText ? answerText.blocks : []}
+    <>
+      <MatchScrollScreen match={navigation.currentMatch} blockRef={blockRef}>
+        <OfflineBanner fetchedAt={detailState.fetchedAt ?? fetchedAt} />
+        <ItemHeading
           patterns={patterns}
+          item={item}
+          details={joinDetails(['Written question', item.uin && `No. ${item.uin}`])}
         />
-      )}
-      {detailState.status === 'offline' ? (
-        <Note
-          icon="cloud-offline-outline"
-          text="The full text and any attachments will load when you are back online."
-        />
-      ) : (
-        <ResourceStatus
-          state={detailState}
-          subject="The full text"
-          skeleton={<Skeleton label="Loading the full text" cardCount={1} />}
-        />
-      )}
-      {!isUnlocked && (
-        <UnlockBanner
-          title={answerText.isExcerpt ? 'Read the whole answer here' : 'Get the complete record'}
-        />
-      )}
-    </ScrollScreen>
+        <Card edgeColor={colors.question} gap="md">
+          <Byline
+            member={member}
+            title={`${member.displayName} asked`}
+            subtitle={formatLongDate(item.date)}
+          />
+          <MatchedBlocks {...matchProps} blocks={questionText.blocks} author="member" />
+          {detail?.hasDeclaredInterest && (
+            <Note text="The MP declared an interest in this question." />
+          )}
+          <Divider />
+          <Stack gap="xs">
+            <StatusLabel status={state} />
+            {stateNote && <ExplainedText variant="secondary" text={stateNote} />}
+          </Stack>
+        </Card>
+        {hasAnswer && (
+          <AnswerCard
+            item={item}
+            answer={answer}
+            department={department}
+            verb={state === 'answered' || state === 'corrected' ? 'answered' : 'replied'}
+          >
+            <MatchedBlocks {...matchProps} blocks={answerBlocks} author="minister" />
+          </AnswerCard>
+        )}
+        {detailState.status === 'offline' ? (
+          <Note
+            icon="cloud-offline-outline"
+            text="The full text and any attachments will load when you are back online."
+          />
+        ) : (
+          <ResourceStatus
+            state={detailState}
+            subject="The full text"
+            skeleton={<Skeleton label="Loading the full text" cardCount={1} />}
+          />
+        )}
+        {!isUnlocked && (
+          <UnlockBanner
+            title={answerText.isExcerpt ? 'Read the whole answer here' : 'Get the complete record'}
+          />
+        )}
+      </MatchScrollScreen>
+      <MatchBar navigation={navigation} />
+    </>
   );
 }

@@ -9,10 +9,13 @@ import { ListRow } from '@/components/primitives/ListRow';
 import { ListScreen } from '@/components/primitives/ListScreen';
 import { Note } from '@/components/primitives/Note';
 import { Byline } from '@/components/recordText/Byline';
+import { CurrentMatchContext } from '@/components/recordText/currentMatchContext';
 import { OfflineBanner } from '@/components/states/OfflineBanner';
 import { UnlockBanner } from '@/components/states/UnlockBanner';
 import type { ItemDetailProps } from '@/itemDetail/itemDetailProps';
 import { ItemHeading } from '@/itemDetail/ItemHeading';
+import { MatchBar } from '@/itemDetail/search/MatchBar';
+import { useSpeechMatches } from '@/itemDetail/search/useSpeechMatches';
 import type { SpeechItem } from '@/model/activity/speech';
 import { formatLongDate } from '@/model/dates/formatDate';
 import {
@@ -40,6 +43,9 @@ export function SpeechDetailView(props: ItemDetailProps<SpeechItem>): ReactNode 
     (item.fullText === null && status !== 'ready' && item.excerpt.endsWith('…')) ||
     (!!speech && !isUnlocked && readParagraphs(getSpokenParagraphs(speech), false).isExcerpt);
   const caption = isExcerpt ? 'Excerpt, in their own words' : 'In their own words';
+  const rows = createPassageRows(isUnlocked || !speech ? passages : [speech], isUnlocked);
+  const matches = useSpeechMatches(rows, props);
+  const { markedMatch } = matches.navigation;
   const display: PassageDisplay = {
     debate: {
       ...item,
@@ -71,59 +77,71 @@ export function SpeechDetailView(props: ItemDetailProps<SpeechItem>): ReactNode 
   }
 
   return (
-    <ListScreen
-      data={createPassageRows(isUnlocked || !speech ? passages : [speech], isUnlocked)}
-      keyExtractor={(row) => row.key}
-      getItemType={(row) => row.kind}
-      renderItem={({ item: row }) => renderRow(row)}
-      header={
-        <>
-          <OfflineBanner fetchedAt={fetchedAt} />
-          <ItemHeading item={item} details={joinDetails([formatLongDate(item.date), item.venue])} />
-          {item.debateId !== null && (
-            <PrecedingContribution
-              status={status}
-              contribution={context.before}
-              isUnlocked={isUnlocked}
-              onOpen={openDebate}
-              onRetry={context.refetch}
+    <>
+      <ListScreen
+        {...matches.listProps}
+        data={rows}
+        keyExtractor={(row) => row.key}
+        getItemType={(row) => row.kind}
+        renderItem={({ item: row, index }) => (
+          <CurrentMatchContext value={index === markedMatch?.listIndex ? markedMatch : null}>
+            {renderRow(row)}
+          </CurrentMatchContext>
+        )}
+        header={
+          <>
+            <OfflineBanner fetchedAt={fetchedAt} />
+            <ItemHeading
+              item={item}
+              patterns={patterns}
+              details={joinDetails([formatLongDate(item.date), item.venue])}
             />
-          )}
-        </>
-      }
-      footer={
-        <>
-          {!isUnlocked && (
-            <UnlockBanner
-              title={isExcerpt ? 'Read the whole speech here' : 'Get the complete record'}
-            />
-          )}
-          {context.after && (
-            <FollowingContribution
-              contribution={context.after}
-              isUnlocked={isUnlocked}
-              onOpen={openDebate}
-            />
-          )}
-          {debate && (
-            <>
-              <ListCard>
-                <ListRow
-                  icon="chatbubbles-outline"
-                  title="Read the whole debate"
-                  subtitle={formatCount(context.contributionCount, 'contribution')}
-                  destination="screen"
-                  onPress={() => openDebate(item.contributionId)}
-                />
-              </ListCard>
-              <Note
-                icon="copy-outline"
-                text="Tap a paragraph to copy or share it with its citation."
+            {item.debateId !== null && (
+              <PrecedingContribution
+                status={status}
+                contribution={context.before}
+                isUnlocked={isUnlocked}
+                onOpen={openDebate}
+                onRetry={context.refetch}
               />
-            </>
-          )}
-        </>
-      }
-    />
+            )}
+          </>
+        }
+        footer={
+          <>
+            {!isUnlocked && (
+              <UnlockBanner
+                title={isExcerpt ? 'Read the whole speech here' : 'Get the complete record'}
+              />
+            )}
+            {context.after && (
+              <FollowingContribution
+                contribution={context.after}
+                isUnlocked={isUnlocked}
+                onOpen={openDebate}
+              />
+            )}
+            {debate && (
+              <>
+                <ListCard>
+                  <ListRow
+                    icon="chatbubbles-outline"
+                    title="Read the whole debate"
+                    subtitle={formatCount(context.contributionCount, 'contribution')}
+                    destination="screen"
+                    onPress={() => openDebate(item.contributionId)}
+                  />
+                </ListCard>
+                <Note
+                  icon="copy-outline"
+                  text="Tap a paragraph to copy or share it with its citation."
+                />
+              </>
+            )}
+          </>
+        }
+      />
+      <MatchBar navigation={matches.navigation} />
+    </>
   );
 }

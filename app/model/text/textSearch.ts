@@ -16,11 +16,6 @@ export interface TextRange {
   endIndex: number;
 }
 
-export interface TextSegment {
-  text: string;
-  isMatch: boolean;
-}
-
 const FOLDED_CHARACTER = /[\u00c0-\u024f‘’]/g;
 const LETTER = /\p{L}/u;
 
@@ -113,19 +108,4 @@ function mergeRanges(text: string, ranges: TextRange[]): TextRange[] {
     }
   }
   return mergedRanges;
-}
-
-export function splitAtMatches(text: string, patterns: SearchPatterns): TextSegment[] {
-  const segments: TextSegment[] = [];
-  let index = 0;
-  for (const { startIndex, endIndex } of findMatchRanges(text, patterns)) {
-    segments.push(
-      { text: text.slice(index, startIndex), isMatch: false },
-      { text: text.slice(startIndex, endIndex), isMatch: true },
-    );
-    index = endIndex;
-  }
-  return [...segments, { text: text.slice(index), isMatch: false }].filter(
-    (segment) => segment.text !== '',
-  );
 }

@@ -13,7 +13,7 @@ import type { Member } from '@/model/member/member';
 import type { BillSuggestion } from '@/model/search/billSuggestions';
 import { joinSentences } from '@/model/text/formatText';
 import { createPhrasePatterns } from '@/model/text/searchPatterns';
-import { type SearchPatterns, splitAtMatches } from '@/model/text/textSearch';
+import { findMatchRanges, type SearchPatterns } from '@/model/text/textSearch';
 import { useAppNavigation } from '@/services/useAppNavigation';
 import { useAccess } from '@/store/useAccess';
 import { layoutStyles } from '@/theme/layoutStyles';
@@ -29,7 +29,8 @@ interface Props {
 
 /** Leaves out the words around the phrase, which lie beyond the excerpt that a free user may read. */
 function cutToMatch(snippet: string, patterns: SearchPatterns): string {
-  return `…${splitAtMatches(snippet, patterns).find(({ isMatch }) => isMatch)?.text ?? ''}…`;
+  const [range] = findMatchRanges(snippet, patterns);
+  return `…${range ? snippet.slice(range.startIndex, range.endIndex) : ''}…`;
 }
 
 /** A bill in whose debates the phrase was used. It opens the member's votes on that bill. */

@@ -1,16 +1,13 @@
 import { type ReactNode, useState } from 'react';
 
-import { formatTypeNames } from '@/components/feed/formatTypeNames';
 import { ListScreen } from '@/components/primitives/ListScreen';
 import { Note } from '@/components/primitives/Note';
 import { ScrollScreen } from '@/components/primitives/ScrollScreen';
 import { SectionHeading } from '@/components/primitives/SectionHeading';
 import { Stack } from '@/components/primitives/Stack';
 import { OfflineCard } from '@/components/states/MessageCard';
-import { OfflineBanner } from '@/components/states/OfflineBanner';
-import { RetryCard } from '@/components/states/RetryCard';
 import type { Member } from '@/model/member/member';
-import { capitalize, joinSentences } from '@/model/text/formatText';
+import { joinSentences } from '@/model/text/formatText';
 import { useNonVotingNotes } from '@/queries/useNonVotingNotes';
 import { describeSection } from '@/recordSearch/describeSection';
 import { useRecordSearch } from '@/recordSearch/hooks/useRecordSearch';
@@ -23,6 +20,7 @@ import { BillSuggestionCard } from './BillSuggestionCard';
 import { LockedSearch } from './LockedSearch';
 import { SearchFooter } from './SearchFooter';
 import { SearchResultCard } from './SearchResultCard';
+import { SearchStatus } from './SearchStatus';
 import { SectionFooter } from './SectionFooter';
 
 const SECTION_TITLES: Record<SearchedType, string> = {
@@ -41,7 +39,8 @@ interface Props {
 export function SearchResults({ member, searchText, filter, onFilterChange }: Props): ReactNode {
   const { isUnlocked } = useAccess();
   const getNonVotingNote = useNonVotingNotes(member);
-  const { sections, suggestionState, loadMore } = useRecordSearch(member, searchText, filter);
+  const search = useRecordSearch(member, searchText, filter);
+  const { sections, suggestionState, fetchedAt, loadMore, retry } = search;
   const [visibleIndexes, setVisibleIndexes] = useState<(number | null)[]>([]);
   const { suggestions = [], isSample = false } = suggestionState?.data ?? {};
   const isPreview = filter === 'all';
@@ -50,10 +49,6 @@ export function SearchResults({ member, searchText, filter, onFilterChange }: Pr
     describeSection(section, { isUnlocked, suggestionCount: suggestions.length });
   const isSearching = [...sections, suggestionState].some((state) => state?.status === 'loading');
   useAnnouncement(isSearching ? null : joinSentences(sections.map(getDescription)));
-
-  const failedSections = sections.filter(({ status }) => status === 'failed');
-  const fetchTimes = sections.flatMap(({ fetchedAt }) => fetchedAt ?? []);
-  const retry = (): void => sections.forEach((section) => section.retry());
 
   function renderRow(row: SearchRow, index: number): ReactNode {
     switch (row.kind) {
@@ -89,7 +84,7 @@ export function SearchResults({ member, searchText, filter, onFilterChange }: Pr
         return (
           <SectionFooter
             section={row.section}
-            suggestionState={suggestionState}
+            suggestionStatus={row.section.type === 'vote' ? suggestionState?.status : undefined}
             isPreview={isPreview}
             onShowMore={isPreview ? () => onFilterChange(row.section.type) : loadMore}
           />
@@ -98,7 +93,7 @@ export function SearchResults({ member, searchText, filter, onFilterChange }: Pr
   }
 
   if (sections.length === 0) return <LockedSearch member={member} />;
-  if (fetchTimes.length === 0 && sections.every(({ status }) => status === 'offline')) {
+  if (fetchedAt === null && sections.every(({ status }) => status === 'offline')) {
     return (
       <ScrollScreen>
         <OfflineCard title="Connect to the internet to search this record." onRetry={retry} />
@@ -117,18 +112,7 @@ export function SearchResults({ member, searchText, filter, onFilterChange }: Pr
       onViewableItemsChanged={({ viewableItems }) =>
         setVisibleIndexes(viewableItems.map(({ index }) => index))
       }
-      header={
-        <>
-          <OfflineBanner fetchedAt={fetchTimes.length > 0 ? Math.min(...fetchTimes) : null} />
-          {failedSections[0] && (
-            <RetryCard
-              subject={capitalize(formatTypeNames(failedSections))}
-              error={failedSections[0].error}
-              onRetry={retry}
-            />
-          )}
-        </>
-      }
+      header={<SearchStatus search={search} searchText={searchText} />}
       footer={<SearchFooter member={member} filter={filter} sections={sections} />}
     />
   );

@@ -4,17 +4,16 @@ import { View } from 'react-native';
 import { formatTypeNames } from '@/components/feed/formatTypeNames';
 import { Button } from '@/components/primitives/Button';
 import { Note } from '@/components/primitives/Note';
-import { RetryCard } from '@/components/states/RetryCard';
 import { Skeleton } from '@/components/states/Skeleton';
-import type { BillSuggestions } from '@/queries/search/useBillSuggestions';
-import type { ResourceState } from '@/queries/useResource';
+import type { LoadStatus } from '@/queries/useResource';
 import { PREVIEW_ROW_COUNT } from '@/recordSearch/searchRows';
 import type { SearchSection } from '@/recordSearch/searchSection';
 import { layoutStyles } from '@/theme/layoutStyles';
 
 interface Props {
   section: SearchSection;
-  suggestionState: ResourceState<BillSuggestions> | null;
+  /** Undefined when no bills are being looked for. */
+  suggestionStatus: LoadStatus | undefined;
   /** Whether the section shows only its first results. */
   isPreview: boolean;
   onShowMore: () => void;
@@ -22,8 +21,8 @@ interface Props {
 
 /** What follows a section's results: its progress, a way to more, or the state of the suggestions. */
 export function SectionFooter(props: Props): ReactNode {
-  const { section, suggestionState, isPreview, onShowMore } = props;
-  const { type, status, results, hasMore } = section;
+  const { section, suggestionStatus, isPreview, onShowMore } = props;
+  const { status, results, hasMore } = section;
   const typeName = formatTypeNames([section]);
   const isCut = isPreview && results.length > PREVIEW_ROW_COUNT;
 
@@ -34,14 +33,10 @@ export function SectionFooter(props: Props): ReactNode {
     if (isCut || (hasMore && status === 'ready')) {
       return <Button variant="tinted" label={`Show more ${typeName}`} onPress={onShowMore} />;
     }
-    if (type === 'vote' && suggestionState?.status === 'loading') {
+    if (suggestionStatus === 'loading') {
       return <Skeleton label="Looking for bills" cardCount={1} />;
     }
-    if (type === 'vote' && suggestionState?.status === 'failed') {
-      const { error, refetch } = suggestionState;
-      return <RetryCard subject="Suggested bills" error={error} onRetry={refetch} />;
-    }
-    if (type === 'vote' && suggestionState?.status === 'offline') {
+    if (suggestionStatus === 'offline') {
       return (
         <Note icon="cloud-offline-outline" text="Connect to the internet to see suggested bills." />
       );

@@ -17,11 +17,15 @@ import { useSearchSection } from './useSearchSection';
 
 const PAGE_ROW_COUNT = 10;
 
-interface RecordSearch {
+export interface RecordSearch {
   /** The sections that `filter` selects and the user's access allows. */
   sections: SearchSection[];
   /** Null unless the votes are shown and no title matches. */
   suggestionState: ResourceState<BillSuggestions> | null;
+  /** When the oldest of the searched data was fetched. Null when there was none. */
+  fetchedAt: number | null;
+  /** Repeats every request that failed. */
+  retry: () => void;
   /** Extends the list of the one type that `filter` selects. */
   loadMore: () => void;
 }
@@ -67,5 +71,17 @@ export function useRecordSearch(
     setTargetCounts({ ...targetCounts, [type]: targetCount });
   }
 
-  return { sections, suggestionState: needsSuggestions ? suggestionState : null, loadMore };
+  function retry(): void {
+    for (const section of sections) section.retry();
+    if (needsSuggestions && suggestionState.error) void suggestionState.refetch();
+  }
+
+  const fetchTimes = sections.flatMap(({ fetchedAt }) => fetchedAt ?? []);
+  return {
+    sections,
+    suggestionState: needsSuggestions ? suggestionState : null,
+    fetchedAt: fetchTimes.length > 0 ? Math.min(...fetchTimes) : null,
+    retry,
+    loadMore,
+  };
 }

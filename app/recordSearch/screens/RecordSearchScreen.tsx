@@ -17,9 +17,7 @@ const FILTER_OPTIONS: { value: SearchFilter; label: string }[] = [
   ...SEARCHED_TYPES.map((type) => ({ value: type, label: TYPE_LABELS[type].plural })),
 ];
 
-export function RecordSearchScreen({
-  route,
-}: ScreenProps<'RecordSearch' | 'ContributionSearch'>): ReactNode {
+export function RecordSearchScreen({ route }: ScreenProps<'RecordSearch'>): ReactNode {
   const { member, searchText: initialText } = route.params;
   const { paddingHorizontal } = useContentInsets();
   const [searchText, setSearchText] = useState(initialText ?? null);

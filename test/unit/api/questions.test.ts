@@ -117,6 +117,15 @@ it('searches for one quoted phrase', async () => {
   expect(getParameter(urls[0], 'searchTerm')).toBe('"rural buses"');
 });
 
+it('searches every year in one request when the matches fit in it', async () => {
+  const { getPage, urls } = setUp([]);
+
+  const page = await getPage({ searchText: 'rural buses' });
+
+  expect(urls.map(getWindow)).toEqual([['2014-01-01', '2027-01-15']]);
+  expect(page.startDate).toBeNull();
+});
+
 it.each([{ askingMemberId: 8 }, { house: 'Lords' }])('drops a row with %j', async (fields) => {
   expect(await getItem(fields)).toBeUndefined();
 });

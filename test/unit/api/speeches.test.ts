@@ -121,8 +121,20 @@ describe('search', () => {
     expect(urls).toEqual([]);
   });
 
+  it('drops a row that matches only inside its markup', async () => {
+    const { getPage } = setUp(
+      [
+        buildRow('A', { ContributionTextFull: 'Digital <span id="12"></span>radio.' }),
+        buildRow('B', { ContributionTextFull: 'A digital ID.' }),
+      ],
+      { SearchTerms: ['digital', 'id'] },
+    );
+
+    expect((await getPage('digital ID')).items.map(({ id }) => id)).toEqual(['speech-B']);
+  });
+
   it('finds nothing when the source discards every term', async () => {
-    const page = await setUp([buildRow('A')], { SearchTerms: [] }).getPage('the');
+    const page = await setUp([buildRow('A')], { SearchTerms: [] }).getPage('matter');
 
     expect(page).toMatchObject({ items: [], startDate: null });
   });

@@ -149,16 +149,28 @@ describe('a page of a range', () => {
   });
 });
 
-it('matches either form of apostrophe in a search', async () => {
-  const titles = ['Boaters’ Rights Bill', "Boaters' Rights Bill", 'Boaters (Licences) Bill'];
-  const { getPage, urls } = setUp(
-    titles.map((Title, index) => buildDivision(9 - index, '2027-01-12', { Title })),
-  );
+describe('search', () => {
+  const titles = [
+    'Boaters’ Rights (Canals) Bill',
+    "Boaters' Rights Bill",
+    'Boaters (Licences) Bill',
+  ];
+  const setUpSearch = () =>
+    setUp(titles.map((Title, index) => buildDivision(9 - index, '2027-01-12', { Title })));
 
-  const page = await getPage({ searchText: 'boaters’ rights' });
+  it('sends both lists the same one word', async () => {
+    const { getPage, urls } = setUpSearch();
 
-  expect(urls.map((url) => getParameter(url, 'searchTerm'))).toEqual(['boaters', 'boaters']);
-  expect(page.items.map((item) => item.title)).toEqual(titles.slice(0, 2));
+    await getPage({ searchText: 'boaters’ rights bill' });
+
+    expect(urls.map((url) => getParameter(url, 'searchTerm'))).toEqual(['boater', 'boater']);
+  });
+
+  it('keeps only the rows whose title holds every word', async () => {
+    const page = await setUpSearch().getPage({ searchText: 'bill rights boaters' });
+
+    expect(page.items.map((item) => item.title)).toEqual(titles.slice(0, 2));
+  });
 });
 
 it.each([

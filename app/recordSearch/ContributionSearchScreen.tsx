@@ -1,1 +1,0 @@
-export { RecordSearchScreen as ContributionSearchScreen } from './screens/RecordSearchScreen';
