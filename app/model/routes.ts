@@ -11,7 +11,6 @@ export type RootStackParams = {
   Profile: { memberId?: string; vacantSeatName?: string };
   ItemDetail: { member: Member; item: ActivityItem; searchText?: string };
   RecordSearch: { member: Member; searchText?: string };
-  ContributionSearch: { member: Member; searchText?: string };
   /** `itemId` is Hansard's id of the contribution or division at which the debate opens. */
   Debate: { member: Member; debateId: string; itemId?: string };
   Bill: { member: Member; billId: number; title: string };
