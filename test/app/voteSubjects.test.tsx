@@ -100,12 +100,12 @@ describe('a new clause', () => {
     expect(device.getRequestUrls(DEBATE)).toEqual([]);
   });
 
-  it('opens the debate at the division', async () => {
+  it('opens the debate that holds the division', async () => {
     await openVote();
 
     await pressControl(/^Read the debate/);
 
-    expect(device.getRequestUrls(DEBATE)).toHaveLength(1);
+    expect(screen.getByText('Question put.')).toBeOnTheScreen();
   });
 
   it('says how often the member spoke in the debate', async () => {

@@ -118,7 +118,7 @@ function getAyeAction(
   proposalText: string,
   { partNumber }: PartHeading,
 ): SubjectHeading['ayeAction'] | null {
-  const lordsVerb = /^That this House (disagrees|agrees) with Lords amendment \d+[A-Z]*\.$/i.exec(
+  const lordsVerb = /^That this House (disagrees|agrees) with Lords [Aa]mendment \d+[A-Z]*\.$/.exec(
     questionText,
   )?.[1];
   if (lordsVerb) return lordsVerb === 'agrees' ? 'acceptLords' : 'rejectLords';

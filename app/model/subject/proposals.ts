@@ -14,7 +14,7 @@ export interface Proposal {
   heading: PartHeading | null;
 }
 
-const MOVER = /\s*—\s*\(([A-Z][^()]+?)\.?\)\.?$/;
+const MOVER = /\s*—\s*\(([A-Z][^()\d]+?)\.?\)\.?$/;
 const MOVE = /^I beg to move,?\s*/;
 const MOVED_AMENDMENT = /^I beg to move,? (an |manuscript )?amendment\b/;
 const PART = /^(After |Before |New )?(Clause|Schedule) (\d+[A-Z]*)$/;
@@ -22,7 +22,7 @@ const PART = /^(After |Before |New )?(Clause|Schedule) (\d+[A-Z]*)$/;
 const MAX_HEADING_MARKUP_LENGTH = 300;
 
 /** Returns the heading in the two lines before `index`: "Clause 9", then the clause's title. */
-export function findHeadingBefore(lines: Line[], index: number): PartHeading | null {
+function findHeadingBefore(lines: Line[], index: number): PartHeading | null {
   const [partLine, titleLine] = [lines[index - 2], lines[index - 1]];
   if (!partLine || !titleLine || titleLine.isItalic) return null;
   if (partLine.markup.length + titleLine.markup.length > MAX_HEADING_MARKUP_LENGTH) return null;

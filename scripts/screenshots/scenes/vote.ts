@@ -26,6 +26,8 @@ export const VOTE_SCENES: Record<string, Scene> = {
     pressControls('Read the new clause'),
     scrollToText(/^\(1\) Each local/),
   ),
+  'vote-to-debate': createVoteScene('New Clause 4', pressControls(/^Read the debate/)),
+  'vote-to-bill': createVoteScene('New Clause 4', pressControls(/^About this bill/)),
   'vote-long-title': createVoteScene('Third Reading'),
   'vote-amendment': createVoteScene('Amendment 17'),
   'vote-no-statement': createVoteScene('Amendment 31'),

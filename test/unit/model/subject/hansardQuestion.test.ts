@@ -205,6 +205,13 @@ it('quotes every paragraph of a motion that ends with its mover', () => {
   expect(subject.questionText.split('\n')).toHaveLength(3);
 });
 
+it('does not take a cited Standing Order for the mover', () => {
+  const question =
+    '<em>Question put,</em> That the House sit in private.—(Standing Order No. 163.)';
+
+  expect(findSubject(question, DIVISION)?.moverName ?? null).toBeNull();
+});
+
 it('shortens a very long motion, and says so', () => {
   const subject = createMotionSubject(`That ${'the duty be raised and '.repeat(500)}paid.`);
 
