@@ -9,7 +9,7 @@ import {
   type Step,
   submitField,
 } from '../steps';
-import { createFailureScenes, openVote, waitForPrefetch } from './sharedSteps';
+import { createFailureScenes, lookUpMain, openVote, waitForPrefetch } from './sharedSteps';
 
 /** Opens the main member's newest vote whose title ends as `title` does. */
 function createVoteScene(title: string, ...steps: Step[]): Scene {
@@ -38,13 +38,16 @@ export const VOTE_SCENES: Record<string, Scene> = {
   'vote-deferred': createVoteScene('Draft Road Vehicles'),
   'vote-tie': createVoteScene('School Holidays', pressControls('Outcome not recorded')),
   'vote-teller': createVoteScene('Night Trains', pressControls('Teller')),
-  'vote-saved': createVoteScene(
-    'New Clause 4',
-    waitForPrefetch,
-    goBack,
-    setControlSheet('Offline', '1 day later'),
-    openVote,
-  ),
+  'vote-saved': {
+    steps: [
+      lookUpMain,
+      openVote,
+      waitForPrefetch,
+      setControlSheet('Offline', '1 day later'),
+      pressControls(/^NW9 4ZZ/),
+      openVote,
+    ],
+  },
   'vote-no-subject': createVoteScene('Draft Combined Authorities'),
   'vote-party-totals': createVoteScene('Friday Business', scrollToText(/^These rows count/)),
   'vote-every-mp': {
