@@ -1,13 +1,11 @@
 import { type ActivityType, mapActivityTypes } from '@/model/activity/activity';
 import type { DateRange } from '@/model/dates/dateRange';
 import type { Member } from '@/model/member/member';
-import type { FeedResult, GapStatus, SourceResult } from '@/queries/feed/selectFeed';
+import type { FeedResult, SourceResult } from '@/queries/feed/selectFeed';
 import { type FeedControls, useFeed } from '@/queries/feed/useFeed';
 import { usePendingTypes } from '@/queries/feed/usePendingTypes';
 import { useIsOnline } from '@/services/useIsOnline';
-
-/** Why a source has a gap. `idle` means that no screen is requesting it. */
-export type MissingStatus = GapStatus | 'idle';
+import { getMissingStatus, type MissingStatus } from './missingStatus';
 
 export interface SavedFeed extends FeedResult, FeedControls {
   /** Null for a source without a gap. */
@@ -24,15 +22,13 @@ export function useSavedFeed(
   const pendingTypes = usePendingTypes(member);
   const isOnline = useIsOnline();
 
-  function getMissingStatus(type: ActivityType): MissingStatus | null {
-    const source = feed.sources.find((candidate) => candidate.type === type);
-    if (!source || !feed.gaps.some((gap) => gap.type === type)) return null;
-    if (source.status === 'failed' || source.status === 'offline') return source.status;
-    if (pendingTypes.includes(type)) return 'loading';
-    return isOnline ? 'idle' : 'offline';
-  }
-
-  return { ...feed, missingStatuses: mapActivityTypes(getMissingStatus) };
+  const missingStatuses = mapActivityTypes((type) =>
+    getMissingStatus(
+      feed.gaps.filter((gap) => gap.type === type),
+      { isPending: pendingTypes.includes(type), isOnline },
+    ),
+  );
+  return { ...feed, missingStatuses };
 }
 
 export function listMissingSources(feed: SavedFeed, status: MissingStatus): SourceResult[] {

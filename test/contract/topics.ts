@@ -10,7 +10,7 @@ const PROCEDURE =
 const COUNTRY =
   /\b(united kingdom|great britain|british (people|public))\b|^(uk|britain|england)$/i;
 const PARTY_OR_DEPARTMENT =
-  /\b(conservatives?|liberal democrats?|(home|foreign|cabinet) office)\b/i;
+  /\b(conservatives?|liberal democrats?|(home|foreign|cabinet) office)\b|^labour$/i;
 
 const members = readSittingMembers();
 const topics = readMemberMonths().flatMap((items) => {

@@ -8,9 +8,10 @@ import { StatTile } from '@/components/primitives/StatTile';
 import { ACTIVITY_TYPES } from '@/model/activity/activity';
 import type { SummarySelection } from '@/model/activity/summarySelection';
 import { type Coverage, formatRanges } from '@/summary/coverage';
+import type { MissingStatus } from '@/summary/missingStatus';
 import type { Summary } from '@/summary/summary';
 import { TILE_LABELS } from '@/summary/summaryLabels';
-import type { MissingStatus, SavedFeed } from '@/summary/useSavedFeed';
+import type { SavedFeed } from '@/summary/useSavedFeed';
 
 const TILE_ROWS = [ACTIVITY_TYPES.slice(0, 2), ACTIVITY_TYPES.slice(2)];
 

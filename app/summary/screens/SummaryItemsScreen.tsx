@@ -59,16 +59,13 @@ function SummaryItems({ member, selection }: Props): ReactNode {
         <>
           <OfflineBanner fetchedAt={feed.fetchedAt} />
           <Stack gap="xs">
-            <AppText variant="secondary">{member.displayName}</AppText>
+            <AppText variant="secondary">
+              {joinDetails([member.displayName, selection.kind !== 'day' && formatRanges([range])])}
+            </AppText>
             <AppText role="heading" variant="title">
               {getSelectionTitle(selection)}
             </AppText>
-            <AppText>
-              {joinDetails([
-                formatTypeCounts(countByType(items)) || 'No items',
-                selection.kind !== 'day' && formatRanges([range]),
-              ])}
-            </AppText>
+            <AppText>{formatTypeCounts(countByType(items)) || 'No items'}</AppText>
           </Stack>
           <Stack gap="xs">
             <SavedFeedStatus feed={feed} />

@@ -13,6 +13,8 @@ const MIN_WORD_PAIR_ITEM_COUNT = 3;
 /** By word count. A longer term says more, so it wins unless it is much rarer. */
 const LENGTH_WEIGHTS = [0.5, 1.5, 2, 2.25];
 const TITLE_WEIGHT = 2;
+/** Words that share this many first letters are one subject: "Israel" and "Israeli". */
+const STEM_LENGTH = 6;
 
 export interface Topic {
   term: string;
@@ -70,13 +72,13 @@ export function findTopics(items: ActivityItem[], seatName: string | null): Topi
 /** Takes the best candidates that share no specific word, and orders them by count. */
 function selectDistinctTopics(candidates: Candidate[]): Topic[] {
   const topics: Topic[] = [];
-  const usedWords = new Set<string>();
+  const usedStems = new Set<string>();
   for (const { topic, words } of candidates.sort((first, second) => second.score - first.score)) {
     if (topics.length === MAX_TOPIC_COUNT) break;
     const specificWords = words.filter((word) => !GENERIC_WORDS.has(word));
     const identifyingWords = specificWords.length > 0 ? specificWords : words;
-    if (identifyingWords.some((word) => usedWords.has(word))) continue;
-    words.forEach((word) => usedWords.add(word));
+    if (identifyingWords.some((word) => usedStems.has(word.slice(0, STEM_LENGTH)))) continue;
+    words.forEach((word) => usedStems.add(word.slice(0, STEM_LENGTH)));
     topics.push(topic);
   }
   return topics.sort((first, second) => second.count - first.count);

@@ -77,7 +77,7 @@ export const PREPOSITIONS = createWordSet(
 export const GENERIC_WORDS = createWordSet(
   `access action affairs agreement britain british business businesses care change communities
   community control controls cost costs country development digital east economic end england
-  foreign funding future general global health home human independent international law life
+  foreign funding future general global health home human independent international labour law life
   local middle military money national north of office online payment people plan policy power
   programme protection provision public reform regulations report review rights rural safety
   scheme sector security service services sexual social south special standards state strategy

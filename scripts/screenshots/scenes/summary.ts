@@ -41,7 +41,7 @@ export const SUMMARY_SCENES: Record<string, Scene> = {
   'summary-former': createScene(former),
   'summary-departed': createScene(lastOfVacantSeat),
   'summary-long-name': createScene(longName),
-  'summary-failed-source': createReturnScene(['Hansard API', '100 days later']),
+  'summary-failed-source': createReturnScene(['Hansard API', '1 day later']),
   'summary-offline': createReturnScene(['Offline', '1 day later']),
   'summary-offline-days': createReturnScene(
     ['Offline', '1 day later'],

@@ -108,3 +108,7 @@ it('lists a topic’s speeches without those that hold its words apart', () => {
 
   expect(findTopicItems([...others, counted], 'social care')).toEqual([counted]);
 });
+
+it('takes one topic from two forms of a word', () => {
+  expect(findTerms('In Israel, for the Israeli.', 'Israel: Israeli Elections')).toEqual(['Israel']);
+});
