@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { ACTIVITY_STYLES } from '@/components/activity/activityStyles';
 import { AppText } from '@/components/primitives/AppText';
@@ -21,6 +21,8 @@ import { OmissionNote } from './OmissionNote';
 const WEEKDAY_INITIALS = ['M', 'T', 'W', 'T', 'F', 'S', 'S'];
 const WEEK_LENGTH = WEEKDAY_INITIALS.length;
 const MIN_GRID_WIDTH = WEEK_LENGTH * MIN_TOUCH_SIZE;
+/** Above this, a month's name is wider than a day. */
+const MAX_MONTH_NAME_FONT_SCALE = 1.5;
 
 /** Rows from Monday to Sunday. A day before the first or after the last of `days` is undefined. */
 function splitIntoWeeks(days: DayCount[]): (DayCount | undefined)[][] {
@@ -48,6 +50,7 @@ interface Props {
 /** A calendar, because 30 bars side by side are too narrow to tap. */
 export function DayChart({ summary: { days, counts, coverage }, onSelect }: Props): ReactNode {
   const { colors } = useTheme();
+  const canNameMonths = useWindowDimensions().fontScale <= MAX_MONTH_NAME_FONT_SCALE;
   const maxCount = Math.max(...days.flatMap((day) => Object.values(day.counts)));
   const caption = describeBusiestDay(days);
 
@@ -80,7 +83,7 @@ export function DayChart({ summary: { days, counts, coverage }, onSelect }: Prop
                   key={column}
                   day={day}
                   maxCount={maxCount}
-                  hasMonthName={day === days[0] || day.date.endsWith('-01')}
+                  hasMonthName={canNameMonths && (day === days[0] || day.date.endsWith('-01'))}
                   onPress={() => onSelect({ kind: 'day', date: day.date })}
                 />
               ) : (
