@@ -1,5 +1,5 @@
 import { FREE_WINDOW_DAYS } from '@/model/access';
-import { formatCount, joinSentences } from '@/model/text/formatText';
+import { capitalize, formatCount, joinSentences } from '@/model/text/formatText';
 import { isUnmatched, type SearchedType, type SearchSection } from './searchSection';
 
 const NOUNS: Record<SearchedType, [singular: string, plural: string]> = {
@@ -41,7 +41,9 @@ export function describeSection(
 ): string | null {
   const { type, status, results, isSavedSearch, hasLockedMatches } = section;
   if (results.length === 0 && status !== 'ready' && !isSavedSearch) {
-    return status === 'offline' ? `Connect to the internet to search ${NOUNS[type][1]}.` : null;
+    const [, plural] = NOUNS[type];
+    if (status === 'failed') return `${capitalize(plural)} could not be searched.`;
+    return status === 'offline' ? `Connect to the internet to search ${plural}.` : null;
   }
   if (type === 'vote' && isUnmatched(section)) {
     return joinSentences([

@@ -3,7 +3,9 @@ import assert from 'node:assert/strict';
 import type { ActivityPageRequest } from '@/api/activityApi';
 import type { ParliamentApi } from '@/api/parliamentApi';
 import type { ActivityItem } from '@/model/activity/activity';
+import { getToday } from '@/model/dates/calendarDate';
 import type { Member } from '@/model/member/member';
+import { findBillSuggestions } from '@/model/search/billSuggestions';
 import { type Check, getItems } from './check';
 
 export const SEARCH_CHECKS: Record<string, Check> = {
@@ -13,6 +15,19 @@ export const SEARCH_CHECKS: Record<string, Check> = {
     );
     assert.ok(vote, 'No vote is recorded');
     await assertSearchFinds(api, member, vote, getLongestWord(vote.title));
+  },
+
+  'A title search matches words in any order': async (api, member) => {
+    const [vote] = await getItems(api, member, 'vote');
+    assert.ok(vote, 'The newest page has no vote');
+    await assertSearchFinds(api, member, vote, vote.title.split(' ').reverse().join(' '));
+  },
+
+  "A search of everyone's speeches leads to a bill": async (api) => {
+    const range = { startDate: '2016-03-01', endDate: getToday() };
+    const { mentions } = await api.findBillMentions('clause 3', range);
+    const suggestions = await findBillSuggestions(() => api, mentions);
+    assert.ok(suggestions.length > 0, `No bill was suggested from ${mentions.length} mentions`);
   },
 
   "A speech search combines with the member's id": async (api, member) => {

@@ -84,6 +84,24 @@ it('attributes a shared passage of an answer to the minister', async () => {
   expect(await getSharedText()).toMatch(/From the minister’s reply.*“First, the island ferry/);
 });
 
+it('says whose words a match in an answer is', async () => {
+  await searchRecord('is dear');
+
+  await pressControl(/^Question, /);
+
+  expect(screen.getByText('In the minister’s reply')).toBeOnTheScreen();
+});
+
+it('opens a speech at a match that is hundreds of paragraphs down', async () => {
+  const text = [...Array(600).fill('Filler.'), 'Lastly, the viaduct.'].join('\r\n');
+  device.parliament.dataset.speeches = [buildSpeech({ text })];
+  await searchRecord('viaduct');
+
+  await pressControl(/^Speech, /);
+
+  expect(getHighlights()).toEqual(['viaduct']);
+});
+
 it('scrolls a question to the block that holds the match', async () => {
   await searchRecord('island ferry');
   await pressControl(/^Question, /);

@@ -10,6 +10,7 @@ import './interests';
 import './debates';
 import './voteSubjects';
 import './voteNotes';
+import './topics';
 import './search';
 // Last, because it checks the requests that the other suites made.
 import './requests';

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { FlashListProps, FlashListRef } from '@shopify/flash-list';
 import { type Ref, useEffect, useRef, useState } from 'react';
 
@@ -10,14 +11,24 @@ import { findMatchRanges } from '@/model/text/textSearch';
 import { findPassageMatches, MATCH_SCREEN_POSITION, type PassageMatch } from './passageMatches';
 import { type MatchNavigation, useMatchNavigation } from './useMatchNavigation';
 
-export interface SpeechMatch extends PassageMatch {
+const MAX_SCROLL_COUNT = 4;
+/** A jump over more unmeasured rows than this does not settle, so the list mounts again at the match. */
+const MAX_JUMP_ROW_COUNT = 100;
+
+interface SpeechMatch extends PassageMatch {
   listIndex: number;
 }
 
 interface SpeechMatches {
   navigation: MatchNavigation<SpeechMatch>;
+  listKey: number;
   /** Keeps the current match on screen. */
-  listProps: Pick<FlashListProps<PassageRow>, 'onLoad'> & { ref: Ref<FlashListRef<PassageRow>> };
+  listProps: Pick<
+    FlashListProps<PassageRow>,
+    'onLoad' | 'initialScrollIndex' | 'maintainVisibleContentPosition'
+  > & {
+    ref: Ref<FlashListRef<PassageRow>>;
+  };
 }
 
 /** Only the member's own words count, and only those that the user may read. */
@@ -42,28 +53,56 @@ function findSpeechMatches(
   });
 }
 
+/** The list estimates the rows that it has not shown, so a long jump is repeated until it arrives. */
+async function scrollToMatch(
+  list: FlashListRef<PassageRow>,
+  { listIndex, position }: Pick<SpeechMatch, 'listIndex' | 'position'>,
+  signal: AbortSignal,
+): Promise<void> {
+  for (let count = 0; count < MAX_SCROLL_COUNT && !signal.aborted; count += 1) {
+    const previousTop = list.getLayout(listIndex)?.y;
+    // viewPosition aligns the same fraction of the row and of the list, whatever the row's height.
+    await list.scrollToIndex({
+      index: listIndex,
+      viewPosition: position,
+      viewOffset: (position - MATCH_SCREEN_POSITION) * list.getWindowSize().height,
+    });
+    if (count > 0 && list.getLayout(listIndex)?.y === previousTop) return;
+  }
+}
+
 export function useSpeechMatches(
   rows: PassageRow[],
   { member, isUnlocked, patterns, onPassageChange }: ItemDetailProps<SpeechItem>,
 ): SpeechMatches {
   const listRef = useRef<FlashListRef<PassageRow>>(null);
-  const [isLoaded, setIsLoaded] = useState(false);
+  const isFocused = useIsFocused();
+  const [loadedKey, setLoadedKey] = useState<number | null>(null);
   const navigation = useMatchNavigation(
     findSpeechMatches(rows, { member, isUnlocked, patterns }),
     onPassageChange,
   );
   const { listIndex, position = 0 } = navigation.currentMatch ?? {};
+  const listKey = Math.floor((listIndex ?? 0) / MAX_JUMP_ROW_COUNT);
+  const isLoaded = loadedKey === listKey;
 
   useEffect(() => {
     const list = listRef.current;
     if (!list || !isLoaded || listIndex === undefined) return;
-    // viewPosition aligns the same fraction of the row and of the list, whatever the row's height.
-    void list.scrollToIndex({
-      index: listIndex,
-      viewPosition: position,
-      viewOffset: (position - MATCH_SCREEN_POSITION) * list.getWindowSize().height,
-    });
+    const controller = new AbortController();
+    void scrollToMatch(list, { listIndex, position }, controller.signal);
+    return () => controller.abort();
   }, [isLoaded, listIndex, position]);
 
-  return { navigation, listProps: { ref: listRef, onLoad: () => setIsLoaded(true) } };
+  return {
+    navigation,
+    listKey,
+    listProps: {
+      ref: listRef,
+      onLoad: () => setLoadedKey(listKey),
+      initialScrollIndex: listKey > 0 ? listIndex : undefined,
+      // Rows above the match are measured after the jump, which would move it. A covered screen has no sizes to keep.
+      maintainVisibleContentPosition: { disabled: listIndex === undefined || !isFocused },
+    },
+  };
 }

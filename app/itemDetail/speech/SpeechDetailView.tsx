@@ -79,6 +79,7 @@ export function SpeechDetailView(props: ItemDetailProps<SpeechItem>): ReactNode 
   return (
     <>
       <ListScreen
+        key={matches.listKey}
         {...matches.listProps}
         data={rows}
         keyExtractor={(row) => row.key}
