@@ -192,7 +192,7 @@ describe('with My MP saved from a postcode', () => {
     await relaunchAfter(3 * DAY_MS);
 
     expect(screen.getByText('Speeches could not be updated.')).toBeOnTheScreen();
-    expect(screen.getByText('Not checked since 10 January 2027.')).toBeOnTheScreen();
+    expect(screen.getByText('Speeches not checked since 10 January 2027.')).toBeOnTheScreen();
   });
 
   it('reports a failure of the member record', async () => {

@@ -24,14 +24,22 @@ export async function visitAllScreens(inspectScreen: () => void): Promise<void> 
   await setMyMp();
   await visitScreen('Bookmark this MP');
   await visitScreen('Votes');
-  await visitAndReturn(/^Vote, /);
-  await visitAndReturn('Speeches', /^Speech, /);
+  await visitScreen(/^Vote, /);
+  await visitAndReturn(/^About this bill/);
+  await goBack();
+  await visitScreen('Speeches', /^Speech, /);
+  await visitAndReturn(/^Read the whole debate/);
+  await goBack();
   await visitAndReturn('Bills', /^Bill, /);
   await visitAndReturn(SEARCH);
 
   await visitScreen('Summary');
   await visitScreen(/^Get the Summary/);
-  await visitAndReturn('Buy once');
+  await visitScreen('Buy once');
+  await visitAndReturn(/^Speeches: /);
+  await goBack();
+  await visitScreen(/^Go to a month/);
+  await pressControl('Close');
   await visitAndReturn('Questions', /Pharmacy: Closures/);
   await pressControl(SEARCH);
   await submitText(SEARCH, 'bus');
