@@ -85,7 +85,12 @@ describe('Commons Votes API', () => {
       lobbySizes.push([body.Ayes.length, body.Noes.length]);
     }
 
-    expect(lobbySizes).toEqual(divisions.map(({ ayeCount, noCount }) => [ayeCount, noCount]));
+    expect(lobbySizes).toEqual(
+      divisions.map(({ ayeCount, noCount, unlistedAyeCount = 0 }) => [
+        ayeCount - unlistedAyeCount,
+        noCount,
+      ]),
+    );
   });
 });
 
