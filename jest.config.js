@@ -7,6 +7,7 @@ const TRANSPILED_PACKAGES = [
   '@?expo',
   '@shopify/flash-list',
   'standard-navigation',
+  '@badrap/valita',
   'htmlparser2',
   'entities',
   'dom(handler|utils|elementtype|-serializer)',
@@ -19,7 +20,10 @@ function createProject(platform, testMatch) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch,
-    transform: { [path.join(__dirname, 'app/')]: ['babel-jest', { caller }] },
+    transform: {
+      [path.join(__dirname, 'app/')]: ['babel-jest', { caller }],
+      '\\.mjs$': 'babel-jest',
+    },
     setupFilesAfterEnv: ['<rootDir>/test/support/setup.ts'],
     transformIgnorePatterns: [`/node_modules/(?!${TRANSPILED_PACKAGES.join('|')})`],
   };

@@ -2,7 +2,7 @@
 import assert from 'node:assert/strict';
 import { readFileSync, rmSync, statSync } from 'node:fs';
 import path from 'node:path';
-import * as v from 'valibot';
+import * as v from '@badrap/valita';
 
 import { exportBundle } from './exportBundle';
 
@@ -19,8 +19,8 @@ const metadataSchema = v.object({
   fileMetadata: v.object({ ios: platformFilesSchema, android: platformFilesSchema }),
 });
 
-function readJson<Body>(filePath: string, schema: v.GenericSchema<unknown, Body>): Body {
-  return v.parse(schema, JSON.parse(readFileSync(filePath, 'utf8')));
+function readJson<Body>(filePath: string, schema: v.Type<Body>): Body {
+  return schema.parse(JSON.parse(readFileSync(filePath, 'utf8')), { mode: 'passthrough' });
 }
 
 /** Exports the production entry, and calls `check` with each platform's bundle and asset paths. */

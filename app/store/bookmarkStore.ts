@@ -1,14 +1,11 @@
-import * as v from 'valibot';
+import * as v from '@badrap/valita';
 import { useStore } from 'zustand';
 
 import { isNewerRecord, type Member } from '@/model/member/member';
-import {
-  createPersistedStore,
-  type PersistedStore,
-  type UserStorage,
-} from './createPersistedStore';
+import { createPersistedStore, type PersistedStore } from './createPersistedStore';
 import { storedMemberSchema } from './memberSchema';
 import { useStores } from './storesContext';
+import type { UserStorage } from './userStorage';
 
 export interface BookmarkState {
   members: Member[];

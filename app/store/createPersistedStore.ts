@@ -29,5 +29,3 @@ export function createPersistedStore<State>(
     }),
   );
 }
-
-export type { UserStorage };

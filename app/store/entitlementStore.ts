@@ -1,4 +1,4 @@
-import * as v from 'valibot';
+import * as v from '@badrap/valita';
 import { useStore } from 'zustand';
 
 import type { PurchaseState, PurchaseTransition } from '@/billing/purchaseState';
@@ -13,22 +13,26 @@ export type EntitlementStore = PersistedStore<PurchaseState>;
 
 const schema = v.object({
   entitlement: v.object({
-    level: v.picklist(['free', 'oneOff', 'annual']),
-    expiresAt: v.nullable(v.number()),
-    source: v.picklist(['store', 'restored']),
+    level: v.union(v.literal('free'), v.literal('oneOff'), v.literal('annual')),
+    expiresAt: v.number().nullable(),
+    source: v.union(v.literal('store'), v.literal('restored')),
   }),
   hasSubscription: v.boolean(),
-  pendingPurchase: v.nullable(
-    v.object({
-      productId: v.picklist(PRODUCT_IDS),
-      status: v.picklist(['processing', 'unconfirmed', 'awaitingApproval']),
-      expiresAt: v.nullable(v.number()),
-    }),
-  ),
+  pendingPurchase: v
+    .object({
+      productId: v.union(...PRODUCT_IDS.map(v.literal)),
+      status: v.union(
+        v.literal('processing'),
+        v.literal('unconfirmed'),
+        v.literal('awaitingApproval'),
+      ),
+      expiresAt: v.number().nullable(),
+    })
+    .nullable(),
 });
 
 function addPurchaseFields(version1State: unknown): PurchaseState {
-  const { entitlement } = v.parse(v.pick(schema, ['entitlement']), version1State);
+  const { entitlement } = schema.pick('entitlement').parse(version1State, { mode: 'strip' });
   return { entitlement, hasSubscription: entitlement.level === 'annual', pendingPurchase: null };
 }
 

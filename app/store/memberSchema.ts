@@ -1,20 +1,20 @@
-import * as v from 'valibot';
+import * as v from '@badrap/valita';
 
 import type { Member } from '@/model/member/member';
 
-const nullableText = v.nullable(v.string());
+const nullableText = v.string().nullable();
 
 /** A member as the stores of user data hold it. A change needs a migration in each of them. */
-export const storedMemberSchema: v.GenericSchema<Member> = v.object({
+export const storedMemberSchema: v.Type<Member> = v.object({
   id: v.number(),
   displayName: v.string(),
   party: nullableText,
   partyColor: nullableText,
-  constituencyId: v.nullable(v.number()),
+  constituencyId: v.number().nullable(),
   constituencyName: nullableText,
   thumbnailUrl: nullableText,
-  status: v.picklist(['current', 'former']),
-  latestService: v.nullable(v.object({ startDate: v.string(), endDate: nullableText })),
+  status: v.union(v.literal('current'), v.literal('former')),
+  latestService: v.object({ startDate: v.string(), endDate: nullableText }).nullable(),
   peerSince: nullableText,
   lastFetched: v.number(),
 });

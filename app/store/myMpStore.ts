@@ -1,4 +1,4 @@
-import * as v from 'valibot';
+import * as v from '@badrap/valita';
 import { useStore } from 'zustand';
 
 import { isNewerRecord, type Member } from '@/model/member/member';
@@ -25,9 +25,9 @@ export interface MyMpState {
 }
 
 const schema = v.object({
-  myMp: v.nullable(
-    v.object({ member: storedMemberSchema, postcode: v.nullable(v.string()), setAt: v.number() }),
-  ),
+  myMp: v
+    .object({ member: storedMemberSchema, postcode: v.string().nullable(), setAt: v.number() })
+    .nullable(),
 });
 
 export function createMyMpStore(storage: UserStorage): PersistedStore<MyMpState> {

@@ -1,12 +1,9 @@
-import * as v from 'valibot';
+import * as v from '@badrap/valita';
 import { useStore } from 'zustand';
 
-import {
-  createPersistedStore,
-  type PersistedStore,
-  type UserStorage,
-} from './createPersistedStore';
+import { createPersistedStore, type PersistedStore } from './createPersistedStore';
 import { useStores } from './storesContext';
+import type { UserStorage } from './userStorage';
 
 export type AppearancePreference = 'system' | 'light' | 'dark';
 
@@ -15,7 +12,9 @@ export interface PreferenceState {
   setAppearance: (appearance: AppearancePreference) => void;
 }
 
-const schema = v.object({ appearance: v.picklist(['system', 'light', 'dark']) });
+const schema = v.object({
+  appearance: v.union(v.literal('system'), v.literal('light'), v.literal('dark')),
+});
 
 export function createPreferenceStore(storage: UserStorage): PersistedStore<PreferenceState> {
   return createPersistedStore<PreferenceState>({ name: 'preferences', schema, storage }, (set) => ({

@@ -1,4 +1,4 @@
-import * as v from 'valibot';
+import * as v from '@badrap/valita';
 import { useStore } from 'zustand';
 
 import {
@@ -7,12 +7,9 @@ import {
   type LookupMatch,
   type SavedLookup,
 } from '@/model/member/lookup';
-import {
-  createPersistedStore,
-  type PersistedStore,
-  type UserStorage,
-} from './createPersistedStore';
+import { createPersistedStore, type PersistedStore } from './createPersistedStore';
 import { useStores } from './storesContext';
+import type { UserStorage } from './userStorage';
 
 const MAX_LOOKUP_COUNT = 10;
 
@@ -29,18 +26,20 @@ const schema = v.object({
   lookups: v.array(
     v.object({
       id: v.string(),
-      kind: v.picklist(['postcode', 'name', 'constituency']),
+      kind: v.union(v.literal('postcode'), v.literal('name'), v.literal('constituency')),
       query: v.string(),
-      memberId: v.nullable(v.number()),
-      memberName: v.nullable(v.string()),
-      vacantSeatName: v.nullable(v.string()),
+      memberId: v.number().nullable(),
+      memberName: v.string().nullable(),
+      vacantSeatName: v.string().nullable(),
       createdAt: v.number(),
     }),
   ),
 });
 
 function addVacantSeatNames(state: unknown): unknown {
-  const { lookups } = v.parse(v.object({ lookups: v.array(v.looseObject({})) }), state);
+  const { lookups } = v
+    .object({ lookups: v.array(v.record(v.unknown())) })
+    .parse(state, { mode: 'strip' });
   return { lookups: lookups.map((lookup) => ({ ...lookup, vacantSeatName: null })) };
 }
 

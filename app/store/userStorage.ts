@@ -1,18 +1,21 @@
-import * as v from 'valibot';
+import * as v from '@badrap/valita';
 import type { StorageValue } from 'zustand/middleware';
 
 import type { KeyValueStorage } from '@/services/keyValueStorage';
 
 const READ_ATTEMPT_COUNT = 3;
 
-const rowSchema = v.object({ state: v.unknown(), version: v.pipe(v.number(), v.minValue(1)) });
+const rowSchema = v.object({
+  state: v.unknown(),
+  version: v.number().assert((value) => value >= 1),
+});
 
 /** Converts stored state from one format version to the next. */
 type Migration = (state: unknown) => unknown;
 
 export interface RowFormat {
   /** The shape of the stored state, after its migrations. */
-  schema: v.GenericSchema;
+  schema: v.Type;
   /** `migrations[0]` converts version 1 to version 2. Append to this list; never edit an entry. */
   migrations?: Migration[];
 }
@@ -51,14 +54,14 @@ export class UserStorage {
     if (text === null) return null;
     const version = getRowVersion(format);
     try {
-      const row = v.parse(rowSchema, JSON.parse(text));
+      const row = rowSchema.parse(JSON.parse(text), { mode: 'strip' });
       if (row.version > version) {
         this.lockedKeys.add(key);
         return null;
       }
       const migrations = format.migrations?.slice(row.version - 1) ?? [];
       const state = migrations.reduce((stored, migrate) => migrate(stored), row.state);
-      return { state: v.parse(format.schema, state), version };
+      return { state: format.schema.parse(state, { mode: 'strip' }), version };
     } catch {
       this.invalidRows.set(key, text);
       return null;

@@ -1,4 +1,4 @@
-import * as v from 'valibot';
+import * as v from '@badrap/valita';
 import { useStore } from 'zustand';
 
 import type { Visit } from '@/model/activity/visit';
@@ -20,7 +20,7 @@ export interface VisitState {
 
 const seenItemsSchema = v.object({ cutoffDate: v.string(), keys: v.array(v.string()) });
 const schema = v.object({
-  visits: v.array(v.object({ memberId: v.number(), visit: v.record(v.string(), seenItemsSchema) })),
+  visits: v.array(v.object({ memberId: v.number(), visit: v.record(seenItemsSchema) })),
 });
 
 /**
@@ -28,7 +28,7 @@ const schema = v.object({
  * answer. The speeches and questions up to the day of that visit count as viewed.
  */
 function migrateToVersion2(state: unknown): unknown {
-  const visits = v.parse(schema, state).visits.map(({ memberId, visit }) => {
+  const visits = schema.parse(state, { mode: 'strip' }).visits.map(({ memberId, visit }) => {
     const { speech, question } = visit;
     const visitDate = question && addCalendarDays(question.cutoffDate, 14);
     const lastSpeechDate = speech?.keys

@@ -1,19 +1,19 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
-import * as v from 'valibot';
+import * as v from '@badrap/valita';
 
 import type { AnswerRequest } from '../preview/startPreview';
 
-const envelopeSchema = v.looseObject({
-  value: v.looseObject({ id: v.number(), askingMemberId: v.optional(v.number()) }),
+const envelopeSchema = v.object({
+  value: v.object({ id: v.number(), askingMemberId: v.number().optional() }),
 });
-const billSchema = v.looseObject({
-  sponsors: v.array(v.looseObject({ member: v.nullable(v.looseObject({ memberId: v.number() })) })),
+const billSchema = v.object({
+  sponsors: v.array(v.object({ member: v.object({ memberId: v.number() }).nullable() })),
 });
 const registerSchema = v.object({
-  items: v.array(v.looseObject({ member: v.looseObject({ id: v.number() }) })),
+  items: v.array(v.object({ member: v.object({ id: v.number() }) })),
 });
-const speechSchema = v.looseObject({ MemberId: v.number(), SittingDate: v.string() });
+const speechSchema = v.object({ MemberId: v.number(), SittingDate: v.string() });
 
 // The member's own votes have no recording, so only the Speaker's, an empty list, can be served.
 export const SPEAKER_ID = 467;
@@ -23,13 +23,15 @@ export function createRecordingServer(directory: string): AnswerRequest {
   function readBodies<Body>(
     subdirectory: string,
     filePattern: string,
-    schema: v.GenericSchema<unknown, Body>,
+    schema: v.Type<Body>,
   ): Body[] {
     const sourceDirectory = path.join(directory, 'recordings', subdirectory);
     return readdirSync(sourceDirectory)
       .filter((fileName) => new RegExp(`^${filePattern}`).test(fileName))
       .map((fileName) =>
-        v.parse(schema, JSON.parse(readFileSync(path.join(sourceDirectory, fileName), 'utf8'))),
+        schema.parse(JSON.parse(readFileSync(path.join(sourceDirectory, fileName), 'utf8')), {
+          mode: 'passthrough',
+        }),
       );
   }
   const readBody = (subdirectory: string, filePattern: string): unknown =>

@@ -1,23 +1,20 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import * as v from 'valibot';
+import * as v from '@badrap/valita';
 
 import { describeBillStage } from '@/model/activity/billStage';
 import { readRecordings } from './recordings';
 import { createReplayApi, getAllItems, splitWords } from './replay';
 
-const idListSchema = v.looseObject({ items: v.array(v.looseObject({ id: v.number() })) });
+const idListSchema = v.object({ items: v.array(v.object({ id: v.number() })) });
 
 test('keeps every listed bill with its stage and status', async () => {
-  const rowSchema = v.looseObject({
+  const rowSchema = v.object({
     billId: v.number(),
     isAct: v.boolean(),
-    currentStage: v.looseObject({ description: v.string() }),
+    currentStage: v.object({ description: v.string() }),
   });
-  for (const body of readRecordings(
-    /^bills\/search-/,
-    v.looseObject({ items: v.array(rowSchema) }),
-  )) {
+  for (const body of readRecordings(/^bills\/search-/, v.object({ items: v.array(rowSchema) }))) {
     const items = await getAllItems(
       createReplayApi(() => body),
       'bill',
@@ -35,7 +32,7 @@ test('keeps every listed bill with its stage and status', async () => {
 test('keeps every long title', async () => {
   for (const body of readRecordings(
     /^bills\/bill-\d+-(?!stages)/,
-    v.looseObject({ longTitle: v.string() }),
+    v.object({ longTitle: v.string() }),
   )) {
     const { longTitle } = await createReplayApi(() => body).getBillDetail(1);
 
@@ -67,12 +64,12 @@ test('keeps every bill type', async () => {
 });
 
 test('keeps every sponsor', async () => {
-  const sponsorSchema = v.looseObject({
-    member: v.looseObject({ memberId: v.number(), name: v.string() }),
+  const sponsorSchema = v.object({
+    member: v.object({ memberId: v.number(), name: v.string() }),
   });
   for (const body of readRecordings(
     /^bills\/bill-\d+-(?!stages)/,
-    v.looseObject({ sponsors: v.array(sponsorSchema) }),
+    v.object({ sponsors: v.array(sponsorSchema) }),
   )) {
     const { sponsors = [] } = await createReplayApi(() => body).getBillDetail(1);
 

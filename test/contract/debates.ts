@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import * as v from 'valibot';
+import * as v from '@badrap/valita';
 
 import { getSpokenParagraphs, readParagraphs } from '@/model/debate/passageRows';
 import { type Contribution, createPassages, type Passage } from '@/model/debate/passages';
@@ -8,19 +8,19 @@ import { getBlockText, getPlainText } from '@/model/text/markup';
 import { readRecordings } from './recordings';
 import { assertExcerptOf, createReplayApi, extractWords, splitWords } from './replay';
 
-const rowSchema = v.looseObject({
+const rowSchema = v.object({
   ItemType: v.string(),
-  ExternalId: v.nullable(v.string()),
-  MemberId: v.nullable(v.number()),
-  AttributedTo: v.nullable(v.string()),
+  ExternalId: v.string().nullable(),
+  MemberId: v.number().nullable(),
+  AttributedTo: v.string().nullable(),
   Value: v.string(),
 });
 
-type Row = v.InferOutput<typeof rowSchema>;
+type Row = v.Infer<typeof rowSchema>;
 
 const bodies = readRecordings(
   /^hansard\/debate-/,
-  v.looseObject({ Overview: v.looseObject({ ExtId: v.string() }), Items: v.array(rowSchema) }),
+  v.object({ Overview: v.object({ ExtId: v.string() }), Items: v.array(rowSchema) }),
 );
 
 function readDebates(): Promise<{ rows: Row[]; passages: Passage[] }[]> {

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import * as v from 'valibot';
+import * as v from '@badrap/valita';
 
 import { createInterestDetails } from '@/member/interests/interestDetails';
 import { createEntryHeadline, describeHeadline } from '@/member/interests/interestHeadline';
@@ -9,27 +9,30 @@ import { readRecordings } from './recordings';
 import { createReplayApi, splitWords } from './replay';
 
 const scalarEntries = { name: v.string(), type: v.string(), value: v.unknown() };
-const rowSchema = v.looseObject({
+const rowSchema = v.object({
   id: v.number(),
   summary: v.string(),
-  member: v.looseObject({ id: v.number() }),
+  member: v.object({ id: v.number() }),
   fields: v.array(
-    v.looseObject({
+    v.object({
       ...scalarEntries,
-      values: v.nullish(v.array(v.array(v.looseObject(scalarEntries)))),
+      values: v
+        .array(v.array(v.object(scalarEntries)))
+        .nullable()
+        .optional(),
     }),
   ),
 });
 const summarySchema = v.object({
   id: v.number(),
-  parentInterestId: v.nullable(v.number()),
+  parentInterestId: v.number().nullable(),
   memberId: v.number(),
   categoryNumber: v.string(),
   categoryName: v.string(),
   summary: v.string(),
 });
 
-type RecordedRow = v.InferOutput<typeof rowSchema>;
+type RecordedRow = v.Infer<typeof rowSchema>;
 
 const recordedRows = [
   ...readRecordings(/^interests\/v1-(member|all)/, v.object({ items: v.array(rowSchema) })).flatMap(

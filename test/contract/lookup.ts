@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import * as v from 'valibot';
+import * as v from '@badrap/valita';
 
 import type { LookupApi } from '@/api/lookupApi';
 import { findMatches } from '@/home/lookup/findMatches';
@@ -14,29 +14,29 @@ import { sliceRows } from '../unit/api/stubApi';
 import { readRecordings } from './recordings';
 import { createReplayApi } from './replay';
 
-const memberSchema = v.looseObject({
-  value: v.looseObject({
+const memberSchema = v.object({
+  value: v.object({
     id: v.number(),
     nameDisplayAs: v.string(),
     nameFullTitle: v.string(),
     nameListAs: v.string(),
-    latestHouseMembership: v.looseObject({
+    latestHouseMembership: v.object({
       house: v.number(),
       membershipFrom: v.string(),
       membershipFromId: v.number(),
-      membershipEndDate: v.nullable(v.string()),
+      membershipEndDate: v.string().nullable(),
     }),
   }),
 });
-const postsSchema = v.array(v.looseObject({ name: v.string(), endDate: v.nullable(v.string()) }));
+const postsSchema = v.array(v.object({ name: v.string(), endDate: v.string().nullable() }));
 const biographySchema = v.object({
-  value: v.looseObject({
+  value: v.object({
     governmentPosts: postsSchema,
     oppositionPosts: postsSchema,
   }),
 });
 
-type MemberRow = v.InferOutput<typeof memberSchema>['value'];
+type MemberRow = v.Infer<typeof memberSchema>['value'];
 
 const sittingRows = readRecordings(
   /^members\/search-current-commons-/,
@@ -50,10 +50,9 @@ const seatRows = sittingRows.map((member) => {
 
 /** No list of posts is recorded, so this builds one in the documented shape from the biographies. */
 function listPosts(field: 'governmentPosts' | 'oppositionPosts'): unknown[] {
-  const biographies = readRecordings(
-    /^members\/bulk-biography-/,
-    v.record(v.string(), biographySchema),
-  ).reduce((all, part) => ({ ...all, ...part }));
+  const biographies = readRecordings(/^members\/bulk-biography-/, v.record(biographySchema)).reduce(
+    (all, part) => ({ ...all, ...part }),
+  );
   return sittingRows.flatMap((member) =>
     (biographies[member.value.id]?.value[field] ?? []).map(({ name, endDate }) => ({
       value: { name, postHolders: [{ member, endDate }] },

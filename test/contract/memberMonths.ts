@@ -1,4 +1,4 @@
-import * as v from 'valibot';
+import * as v from '@badrap/valita';
 
 import { removeDuplicates } from '@/api/collections';
 import { contributionSchema, toSpeechItem } from '@/api/hansard/speechItem';
@@ -12,8 +12,8 @@ const debateSchema = v.object({
   Overview: v.object({ ExtId: v.string(), Title: v.string(), Date: v.string(), House: v.string() }),
   Items: v.array(
     v.object({
-      ExternalId: v.nullable(v.string()),
-      MemberId: v.nullable(v.number()),
+      ExternalId: v.string().nullable(),
+      MemberId: v.number().nullable(),
       Value: v.string(),
     }),
   ),
@@ -40,16 +40,14 @@ function readSpeeches(): ActivityItem[] {
     v.object({ Results: v.array(v.unknown()) }),
   ).flatMap((body) => body.Results);
   return v
-    .parse(v.array(contributionSchema), [...searchRows, ...readDebateRows()])
+    .array(contributionSchema)
+    .parse([...searchRows, ...readDebateRows()], { mode: 'passthrough' })
     .filter((row) => row.House === 'Commons')
     .map(toSpeechItem);
 }
 
 function readQuestions(): ActivityItem[] {
-  const bulkFiles = readRecordings(
-    /^questions-statements\/bulk-/,
-    v.record(v.string(), questionSchema),
-  );
+  const bulkFiles = readRecordings(/^questions-statements\/bulk-/, v.record(questionSchema));
   return [
     ...readRecordings(/\/question-list-items-/, v.array(questionSchema)).flat(),
     ...bulkFiles.flatMap((rowsById) => Object.values(rowsById)),

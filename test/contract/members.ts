@@ -1,28 +1,28 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import * as v from 'valibot';
+import * as v from '@badrap/valita';
 
 import { sliceRows } from '../unit/api/stubApi';
 import { readRecordings } from './recordings';
 import { createReplayApi } from './replay';
 
-const membershipSchema = v.looseObject({
+const membershipSchema = v.object({
   house: v.number(),
-  membershipFrom: v.nullable(v.string()),
-  membershipEndDate: v.nullable(v.string()),
+  membershipFrom: v.string().nullable(),
+  membershipEndDate: v.string().nullable(),
 });
-const memberSchema = v.looseObject({
-  value: v.looseObject({
+const memberSchema = v.object({
+  value: v.object({
     id: v.number(),
     nameDisplayAs: v.string(),
     latestHouseMembership: membershipSchema,
   }),
 });
 const memberSearchSchema = v.object({ items: v.array(memberSchema) });
-const representationSchema = v.looseObject({ member: memberSchema });
+const representationSchema = v.object({ member: memberSchema });
 
 const members = readRecordings(/^members\/member-/, memberSchema);
-const isInCommons = (row: v.InferOutput<typeof memberSchema>): boolean =>
+const isInCommons = (row: v.Infer<typeof memberSchema>): boolean =>
   row.value.latestHouseMembership.house === 1;
 
 test('maps every recorded sitting and former MP', async () => {
@@ -69,12 +69,12 @@ test('keeps every MP and no peer of each recorded member search', async () => {
 });
 
 test('maps every recorded seat search', async () => {
-  const seatSchema = v.looseObject({
-    value: v.looseObject({ name: v.string(), currentRepresentation: representationSchema }),
+  const seatSchema = v.object({
+    value: v.object({ name: v.string(), currentRepresentation: representationSchema }),
   });
   const searches = readRecordings(
     /^members\/constituency-search-/,
-    v.looseObject({ items: v.array(seatSchema) }),
+    v.object({ items: v.array(seatSchema) }),
   );
   for (const body of searches) {
     const seats = await createReplayApi(() => body).getAllSeats();
@@ -99,7 +99,7 @@ test('takes the last member of a seat from its first representation', async () =
 
 test('keeps every Commons period of each recorded history', async () => {
   const historySchema = v.object({
-    value: v.looseObject({ id: v.number(), houseMembershipHistory: v.array(membershipSchema) }),
+    value: v.object({ id: v.number(), houseMembershipHistory: v.array(membershipSchema) }),
   });
   const histories = readRecordings(/^members\/history-/, v.array(historySchema)).flat();
   for (const { value } of histories) {

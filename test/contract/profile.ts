@@ -1,15 +1,15 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import * as v from 'valibot';
+import * as v from '@badrap/valita';
 
 import { getOfficeNumbers, isTextNumber } from '@/model/member/phoneNumbers';
 import { readRecordings, readSingleAndBulk } from './recordings';
 import { createReplayApi, splitWords } from './replay';
 
-const nullableText = v.nullable(v.string());
+const nullableText = v.string().nullable();
 
 test('keeps every role of every biography, with a unique id', async () => {
-  const entries = v.array(v.looseObject({ name: v.string() }));
+  const entries = v.array(v.object({ name: v.string() }));
   const roleLists = {
     committeeMemberships: entries,
     governmentPosts: entries,
@@ -18,7 +18,7 @@ test('keeps every role of every biography, with a unique id', async () => {
   };
   const biographies = readSingleAndBulk(
     { single: /^members\/biography-/, bulk: /^members\/bulk-biography/ },
-    v.object({ value: v.looseObject(roleLists) }),
+    v.object({ value: v.object(roleLists) }),
   );
   for (const body of biographies) {
     const { committeeMemberships, governmentPosts, oppositionPosts, otherPosts } = body.value;
@@ -39,7 +39,7 @@ test('gives every period in the Commons a seat, within the dates of that period'
   const biographies = readSingleAndBulk(
     { single: /^members\/biography-/, bulk: /^members\/bulk-biography/ },
     v.object({
-      value: v.looseObject({
+      value: v.object({
         houseMemberships: v.array(v.unknown()),
         partyAffiliations: v.array(v.unknown()),
       }),
@@ -71,7 +71,7 @@ const contacts = readSingleAndBulk(
   { single: /^members\/contact-/, bulk: /^members\/bulk-contact/ },
   v.object({
     value: v.array(
-      v.looseObject({
+      v.object({
         isWebAddress: v.boolean(),
         line1: nullableText,
         phone: nullableText,

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import * as v from 'valibot';
+import * as v from '@badrap/valita';
 
 import { removeDuplicates } from '@/api/collections';
 import { createAnswerExcerpt } from '@/api/listExcerpts';
@@ -12,13 +12,13 @@ import { readRecordings, readSingleAndBulk } from './recordings';
 import { assertExcerptOf, createReplayApi, extractWords, getAllItems, splitWords } from './replay';
 
 const rowSchema = v.object({
-  value: v.looseObject({
+  value: v.object({
     id: v.number(),
     askingMemberId: v.number(),
     house: v.string(),
     dateTabled: v.string(),
     questionText: v.string(),
-    answerText: v.nullable(v.string()),
+    answerText: v.string().nullable(),
     attachments: v.array(v.unknown()),
   }),
 });

@@ -1,13 +1,15 @@
 import assert from 'node:assert/strict';
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import * as v from 'valibot';
+import * as v from '@badrap/valita';
 
 const [, , inputDirectory = ''] = process.argv;
 assert.ok(inputDirectory, 'Pass the directory that holds recordings/ and openapi/');
 
-export function readJson<Body>(path: string, schema: v.GenericSchema<unknown, Body>): Body {
-  return v.parse(schema, JSON.parse(readFileSync(join(inputDirectory, path), 'utf8')));
+export function readJson<Body>(path: string, schema: v.Type<Body>): Body {
+  return schema.parse(JSON.parse(readFileSync(join(inputDirectory, path), 'utf8')), {
+    mode: 'passthrough',
+  });
 }
 
 const manifest = readJson(
@@ -16,10 +18,7 @@ const manifest = readJson(
 );
 
 /** `schema` must use `looseObject`, so that the body reaches the module with all of its fields. */
-export function readRecordings<Body>(
-  filePattern: RegExp,
-  schema: v.GenericSchema<unknown, Body>,
-): Body[] {
+export function readRecordings<Body>(filePattern: RegExp, schema: v.Type<Body>): Body[] {
   const files = manifest.recordings
     .map(({ file }) => file)
     .filter((file) => filePattern.test(file));
@@ -30,9 +29,9 @@ export function readRecordings<Body>(
 /** Reads the files that hold one body together with the bulk files that hold bodies by id. */
 export function readSingleAndBulk<Body>(
   patterns: { single: RegExp; bulk: RegExp },
-  schema: v.GenericSchema<unknown, Body>,
+  schema: v.Type<Body>,
 ): Body[] {
-  const bulkFiles = readRecordings(patterns.bulk, v.record(v.string(), schema));
+  const bulkFiles = readRecordings(patterns.bulk, v.record(schema));
   return [
     ...readRecordings(patterns.single, schema),
     ...bulkFiles.flatMap((bodies) => Object.values(bodies)),

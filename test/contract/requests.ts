@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import * as v from 'valibot';
+import * as v from '@badrap/valita';
 
 import { HOSTS } from '@/api/http/client';
 import { MEMBER } from '../unit/api/stubApi';
@@ -8,10 +8,10 @@ import { readJson } from './recordings';
 import { createReplayApi, replayedUrls } from './replay';
 
 const operationSchema = v.object({
-  parameters: v.optional(v.array(v.object({ name: v.string(), in: v.string() })), []),
+  parameters: v.array(v.object({ name: v.string(), in: v.string() })).optional(() => []),
 });
 const documentSchema = v.object({
-  paths: v.record(v.string(), v.object({ get: v.optional(operationSchema) })),
+  paths: v.record(v.object({ get: operationSchema.optional() })),
 });
 
 const documentsByHost = new Map(

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import * as v from 'valibot';
+import * as v from '@badrap/valita';
 
 import { contributionSchema, toSpeechItem } from '@/api/hansard/speechItem';
 import {
@@ -22,16 +22,16 @@ const ALL_DATES = { startDate: '2016-03-01', endDate: '2026-12-31' };
 
 const pageSchema = v.object({
   SearchTerms: v.array(v.string()),
-  Results: v.array(v.looseObject({ ContributionTextFull: v.string() })),
+  Results: v.array(v.object({ ContributionTextFull: v.string() })),
 });
-type Page = v.InferOutput<typeof pageSchema>;
+type Page = v.Infer<typeof pageSchema>;
 
 function readPages(name: string): Page[] {
   return readRecordings(new RegExp(`^hansard/spoken-term-${name}`), pageSchema);
 }
 
 function toSpeeches({ Results }: Page): SpeechItem[] {
-  return Results.map((row) => toSpeechItem(v.parse(contributionSchema, row)));
+  return Results.map((row) => toSpeechItem(contributionSchema.parse(row, { mode: 'passthrough' })));
 }
 
 /** Serves every recorded page of the search for `phrase` as one list. */
@@ -70,7 +70,7 @@ test('reads the same words as the parser from every recorded speech', () => {
 test('finds every recorded division from its words in reverse order, without punctuation', () => {
   const titles = readRecordings(
     /^commons-votes\/divisions-search-/,
-    v.array(v.looseObject({ Title: v.string() })),
+    v.array(v.object({ Title: v.string() })),
   ).flatMap((rows) => rows.map(({ Title }) => Title));
 
   assert.ok(titles.length > 600);

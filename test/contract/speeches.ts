@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import * as v from 'valibot';
+import * as v from '@badrap/valita';
 
 import { sortDescending } from '@/api/collections';
 import type { SpeechItem } from '@/model/activity/speech';
@@ -10,7 +10,7 @@ import { getParameter, sliceRows } from '../unit/api/stubApi';
 import { readRecordings } from './recordings';
 import { assertExcerptOf, createReplayApi, extractWords, getAllItems, splitWords } from './replay';
 
-const rowSchema = v.looseObject({
+const rowSchema = v.object({
   ContributionExtId: v.string(),
   ContributionTextFull: v.string(),
   MemberId: v.number(),
@@ -72,7 +72,7 @@ test('loses and joins no word of any speech', () => {
 test('builds the recorded permalinks, apart from the slug', async () => {
   const removeSlug = (url = ''): string => url.replace(/\/[^/]*#/, '/#');
   const urlsById = new Map((await getSpeeches()).map((speech) => [speech.id, speech.sourceUrl]));
-  const permalinks = readRecordings(/^hansard\/bulk-permalinks/, v.record(v.string(), v.string()));
+  const permalinks = readRecordings(/^hansard\/bulk-permalinks/, v.record(v.string()));
 
   for (const [id, path] of permalinks.flatMap((paths) => Object.entries(paths))) {
     assert.equal(

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import * as v from 'valibot';
+import * as v from '@badrap/valita';
 
 import { removeDuplicates } from '@/api/collections';
 import { divisionSchema, toVoteItem } from '@/api/votes/voteItem';

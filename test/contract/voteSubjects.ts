@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import * as v from 'valibot';
+import * as v from '@badrap/valita';
 
 import { findVoteSubject } from '@/model/subject/findVoteSubject';
 import { findHansardDivision } from '@/model/subject/hansardDivision';
@@ -12,7 +12,7 @@ import { EXPECTED_SUBJECTS } from './expectedSubjects';
 import { readRecordings } from './recordings';
 import { createReplayApi } from './replay';
 
-const divisionSchema = v.looseObject({
+const divisionSchema = v.object({
   DivisionId: v.number(),
   Date: v.string(),
   Number: v.number(),
@@ -24,16 +24,16 @@ const divisions = [
   ...readRecordings(/^commons-votes\/divisions-search-/, v.array(divisionSchema)).flat(),
   ...readRecordings(
     /^commons-votes\/member-voting-/,
-    v.array(v.looseObject({ PublishedDivision: divisionSchema })),
+    v.array(v.object({ PublishedDivision: divisionSchema })),
   ).flatMap((rows) => rows.map((row) => row.PublishedDivision)),
 ];
 const hansardRows = readRecordings(
   /^hansard\/divisions-/,
-  v.looseObject({ Results: v.array(v.looseObject({ Date: v.string() })) }),
+  v.object({ Results: v.array(v.object({ Date: v.string() })) }),
 ).flatMap(({ Results }) => Results);
 const debateBodies = readRecordings(
   /^hansard\/debate-/,
-  v.looseObject({ Overview: v.looseObject({ ExtId: v.string() }) }),
+  v.object({ Overview: v.object({ ExtId: v.string() }) }),
 );
 
 function readBillsRecording(name: string): unknown {

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import * as v from 'valibot';
+import * as v from '@badrap/valita';
 
 import { describeTallyMismatch, tallyByParty } from '@/itemDetail/vote/voters';
 import type { VoteItem } from '@/model/activity/vote';
@@ -10,7 +10,7 @@ import { createReplayApi, getAllItems } from './replay';
 
 const divisions = readRecordings(
   /^commons-votes\/divisions-search-/,
-  v.array(v.looseObject({ DivisionId: v.number(), Date: v.string(), Title: v.string() })),
+  v.array(v.object({ DivisionId: v.number(), Date: v.string(), Title: v.string() })),
 ).flat();
 
 // This member never votes, so every row comes from the list of all divisions.
@@ -47,15 +47,15 @@ test('withholds the outcome only for the tie, the inquorate vote and the closure
 });
 
 test('lists each MP of a division once, with their lobby', async () => {
-  const list = v.nullable(v.array(v.looseObject({ MemberId: v.number() })));
-  const detailSchema = v.looseObject({
+  const list = v.array(v.object({ MemberId: v.number() })).nullable();
+  const detailSchema = v.object({
     Ayes: list,
     Noes: list,
     AyeTellers: list,
     NoTellers: list,
     NoVoteRecorded: list,
   });
-  const getIds = (rows: v.InferOutput<typeof list>): number[] =>
+  const getIds = (rows: v.Infer<typeof list>): number[] =>
     (rows ?? []).map((row) => row.MemberId).sort();
   for (const body of readRecordings(/^commons-votes\/division-/, detailSchema)) {
     const voters = await createReplayApi(() => body).getVoters(1);
@@ -76,7 +76,7 @@ test('lists each MP of a division once, with their lobby', async () => {
 test("joins a member's recorded votes to the list of all divisions", async () => {
   const [records = []] = readRecordings(
     /^commons-votes\/member-voting-4456/,
-    v.array(v.looseObject({ PublishedDivision: v.looseObject({ DivisionId: v.number() }) })),
+    v.array(v.object({ PublishedDivision: v.object({ DivisionId: v.number() }) })),
   );
   const missedDivision = { ...records[7]?.PublishedDivision, DivisionId: 2417, Number: 65 };
   const allDivisions = records.map((row) => row.PublishedDivision).toSpliced(8, 0, missedDivision);
@@ -102,7 +102,7 @@ test("joins a member's recorded votes to the list of all divisions", async () =>
 });
 
 test('reports a mismatch of the party rows in five of the seven recorded divisions', async () => {
-  const schema = v.looseObject({ AyeCount: v.number(), NoCount: v.number() });
+  const schema = v.object({ AyeCount: v.number(), NoCount: v.number() });
   const notes = await Promise.all(
     readRecordings(/^commons-votes\/division-/, schema).map(async (body) => {
       const tallies = tallyByParty(await createReplayApi(() => body).getVoters(1));

@@ -1,4 +1,4 @@
-import * as v from 'valibot';
+import * as v from '@badrap/valita';
 
 import { removeDuplicates } from '@/api/collections';
 import { type Client, HOSTS } from '@/api/http/client';
@@ -29,7 +29,7 @@ const lineSchema = v.object({
 
 // Any malformed line fails the response, because a text that lacks a line has another meaning.
 const amendmentSchema = v.object({
-  amendmentLines: v.pipe(v.array(lineSchema), v.nonEmpty()),
+  amendmentLines: v.array(lineSchema).assert((rows) => rows.length > 0),
   explanatoryText: optionalRawText,
   sponsors: createOptionalRowsSchema(v.object({ name: optionalText, isLead: optionalFlag })),
 });
@@ -70,7 +70,7 @@ export async function getAmendment(
   };
 }
 
-function toAmendmentLine(line: v.InferOutput<typeof lineSchema>): AmendmentLine {
+function toAmendmentLine(line: v.Infer<typeof lineSchema>): AmendmentLine {
   const markup = line.text?.trim() ?? '';
   const text = [line.hangingIndentation, getPlainText(markup)].filter(Boolean).join(' ');
   return {

@@ -1,4 +1,4 @@
-import * as v from 'valibot';
+import * as v from '@badrap/valita';
 
 import { removeDuplicates } from '@/api/collections';
 import type { Client } from '@/api/http/client';
@@ -22,9 +22,10 @@ const billSchema = v.object({
   formerShortTitle: optionalText,
   lastUpdate: requiredDate,
   isAct: optionalFlag,
-  currentStage: v.nullish(
-    v.object({ stageSittings: createOptionalRowsSchema(v.object({ date: optionalDate })) }),
-  ),
+  currentStage: v
+    .object({ stageSittings: createOptionalRowsSchema(v.object({ date: optionalDate })) })
+    .nullable()
+    .optional(),
 });
 
 /** The two APIs differ in "[Lords]", "[HL]" and "(No. 2)", and the search wants every word. */
@@ -48,7 +49,7 @@ export async function findBillsByName(client: Client, billName: string): Promise
 }
 
 // A record can be edited years after Royal Assent, and a sitting can be later than the last edit.
-function getLastActiveDate(bill: v.InferOutput<typeof billSchema>): CalendarDate {
+function getLastActiveDate(bill: v.Infer<typeof billSchema>): CalendarDate {
   const sittingDates = (bill.currentStage?.stageSittings ?? []).flatMap(({ date }) => date ?? []);
   const [assentDate] = bill.isAct ? sittingDates : [];
   return assentDate ?? sittingDates.reduce(getLaterDate, bill.lastUpdate);

@@ -1,4 +1,4 @@
-import * as v from 'valibot';
+import * as v from '@badrap/valita';
 
 import type { ActivityPageRequest } from '@/api/activityApi';
 import { removeDuplicates, sortDescending } from '@/api/collections';
@@ -22,14 +22,12 @@ import { NOT_RECORDED } from '@/model/text/messages';
 import { fetchList } from './fetchList';
 
 // Royal Assent has the house "Unassigned".
-const houseSchema = v.pipe(
-  optionalText,
-  v.transform((house) => (house === 'Commons' || house === 'Lords' ? house : null)),
+const houseSchema = optionalText.map((house) =>
+  house === 'Commons' || house === 'Lords' ? house : null,
 );
 
-const sittingDatesSchema = v.pipe(
-  createOptionalRowsSchema(v.object({ date: optionalDate })),
-  v.transform((sittings) => [...new Set(sittings.flatMap(({ date }) => date ?? []))].sort()),
+const sittingDatesSchema = createOptionalRowsSchema(v.object({ date: optionalDate })).map(
+  (sittings) => [...new Set(sittings.flatMap(({ date }) => date ?? []))].sort(),
 );
 
 const billSchema = v.object({
@@ -40,18 +38,19 @@ const billSchema = v.object({
   isAct: optionalFlag,
   isDefeated: optionalFlag,
   billWithdrawn: optionalDate,
-  currentStage: v.nullish(
-    v.object({ description: optionalText, house: houseSchema, stageSittings: sittingDatesSchema }),
-  ),
+  currentStage: v
+    .object({ description: optionalText, house: houseSchema, stageSittings: sittingDatesSchema })
+    .nullable()
+    .optional(),
 });
 
 const sponsorSchema = v.object({
-  member: v.nullish(v.object({ memberId: optionalNumber, name: optionalText })),
-  organisation: v.nullish(v.object({ name: optionalTitle })),
+  member: v.object({ memberId: optionalNumber, name: optionalText }).nullable().optional(),
+  organisation: v.object({ name: optionalTitle }).nullable().optional(),
 });
 
 const billDetailSchema = v.object({
-  ...billSchema.entries,
+  ...billSchema.shape,
   longTitle: optionalTitle,
   formerShortTitle: optionalTitle,
   sponsors: createOptionalRowsSchema(sponsorSchema),
@@ -67,7 +66,7 @@ const stageSchema = v.object({
 
 const billTypeSchema = v.object({ id: v.number(), name: requiredText });
 
-type Bill = v.InferOutput<typeof billSchema>;
+type Bill = v.Infer<typeof billSchema>;
 
 /** The source has no date filter, so one page holds all of the member's bills. */
 export async function getBillPage(

@@ -1,4 +1,4 @@
-import type * as v from 'valibot';
+import type * as v from '@badrap/valita';
 
 import { type Client, HOSTS } from '@/api/http/client';
 import type { Query } from '@/api/http/fetchJson';
@@ -11,7 +11,7 @@ const BATCH_SIZE = 100;
 export async function fetchList<Row>(
   client: Client,
   path: string,
-  rowSchema: v.GenericSchema<unknown, Row>,
+  rowSchema: v.Type<Row>,
   query: Query = {},
 ): Promise<Row[]> {
   const host = HOSTS.bills;

@@ -1,4 +1,4 @@
-import * as v from 'valibot';
+import * as v from '@badrap/valita';
 
 import { removeDuplicates } from '@/api/collections';
 import type { Client } from '@/api/http/client';
@@ -12,7 +12,7 @@ import { contributionSchema, toSpeechItem } from './speechItem';
 /** A response can exceed 500 KB. */
 const MAX_BATCH_COUNT = 4;
 
-const rowSchema = v.object({ ...contributionSchema.entries, MemberName: optionalText });
+const rowSchema = v.object({ ...contributionSchema.shape, MemberName: optionalText });
 
 /** Searches everyone's Commons contributions within `range` for `phrase`, in debates on bills. */
 export async function findBillMentions(

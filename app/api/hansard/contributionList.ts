@@ -1,9 +1,9 @@
-import * as v from 'valibot';
+import * as v from '@badrap/valita';
 
 import { type Client, HOSTS, prefixQuery } from '@/api/http/client';
 import type { Query } from '@/api/http/fetchJson';
 import type { PagedList } from '@/api/http/paging';
-import { createRowListSchema } from '@/api/http/schemas';
+import { addDefault, createRowListSchema } from '@/api/http/schemas';
 
 export const CONTRIBUTION_BATCH_SIZE = 50;
 
@@ -11,13 +11,13 @@ export const CONTRIBUTION_BATCH_SIZE = 50;
 export function createContributionList<Row>(
   client: Client,
   filter: Query,
-  rowSchema: v.GenericSchema<unknown, Row>,
+  rowSchema: v.Type<Row>,
 ): PagedList<Row> {
   const query = { ...filter, house: 'Commons', orderBy: 'SittingDateDesc' };
   const schema = v.object({
     Results: createRowListSchema(rowSchema),
     TotalResultCount: v.number(),
-    SearchTerms: v.nullish(v.array(v.unknown()), []),
+    SearchTerms: addDefault(v.array(v.unknown()), []),
   });
   return {
     host: HOSTS.hansard,

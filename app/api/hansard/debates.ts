@@ -1,7 +1,13 @@
-import * as v from 'valibot';
+import * as v from '@badrap/valita';
 
 import { type Client, HOSTS } from '@/api/http/client';
-import { optionalNumber, optionalText, requiredDate, requiredText } from '@/api/http/schemas';
+import {
+  addDefault,
+  optionalNumber,
+  optionalText,
+  requiredDate,
+  requiredText,
+} from '@/api/http/schemas';
 import { optionalTitle } from '@/api/http/titleSchema';
 import { findColumns } from '@/model/debate/columns';
 import type { Attribution, Debate, DebateItem, DivisionItem } from '@/model/debate/debate';
@@ -10,11 +16,11 @@ import { collapseWhitespace } from '@/model/text/whitespace';
 
 const itemSchema = v.object({
   ItemType: v.string(),
-  ExternalId: v.nullish(v.string()),
-  HRSTag: v.nullish(v.string()),
-  MemberId: v.nullish(v.number()),
-  AttributedTo: v.nullish(v.string()),
-  Value: v.nullish(v.string(), ''),
+  ExternalId: v.string().nullable().optional(),
+  HRSTag: v.string().nullable().optional(),
+  MemberId: v.number().nullable().optional(),
+  AttributedTo: v.string().nullable().optional(),
+  Value: addDefault(v.string(), ''),
 });
 
 const overviewSchema = v.object({
@@ -25,19 +31,19 @@ const overviewSchema = v.object({
   VolumeNo: optionalNumber,
 });
 
-type ItemRow = v.InferOutput<typeof itemSchema>;
+type ItemRow = v.Infer<typeof itemSchema>;
 
 interface Section {
-  Overview: v.InferOutput<typeof overviewSchema>;
+  Overview: v.Infer<typeof overviewSchema>;
   Items: ItemRow[];
   ChildDebates: Section[];
 }
 
 // One malformed item fails the debate: dropping it would make its neighbours look adjacent.
-const sectionSchema: v.GenericSchema<unknown, Section> = v.object({
+const sectionSchema: v.Type<Section> = v.object({
   Overview: overviewSchema,
-  Items: v.nullish(v.array(itemSchema), []),
-  ChildDebates: v.nullish(v.array(v.lazy(() => sectionSchema)), []),
+  Items: addDefault(v.array(itemSchema), []),
+  ChildDebates: addDefault(v.array(v.lazy(() => sectionSchema)), []),
 });
 
 export async function getDebate(client: Client, debateId: string): Promise<Debate> {

@@ -1,4 +1,4 @@
-import * as v from 'valibot';
+import * as v from '@badrap/valita';
 
 import { removeDuplicates } from '@/api/collections';
 import { type Client, HOSTS, prefixQuery } from '@/api/http/client';
@@ -14,7 +14,7 @@ const MAX_DIVISION_COUNT = 100;
 const divisionSchema = v.object({
   ExternalId: requiredText,
   DebateSectionExtId: requiredText,
-  Number: v.nullish(v.union([v.string(), v.number()])),
+  Number: v.union(v.string(), v.number()).nullable().optional(),
   House: v.string(),
   IsCommitteeDivision: v.boolean(),
   AyesCount: v.number(),
@@ -46,7 +46,7 @@ export async function getHansardDivisions(
     .map(toHansardDivision);
 }
 
-function toHansardDivision(row: v.InferOutput<typeof divisionSchema>): HansardDivision {
+function toHansardDivision(row: v.Infer<typeof divisionSchema>): HansardDivision {
   const isDeferred = isSameHansardId(row.DebateSectionExtId, row.ExternalId);
   return {
     itemId: row.ExternalId,

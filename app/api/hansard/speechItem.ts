@@ -1,4 +1,4 @@
-import * as v from 'valibot';
+import * as v from '@badrap/valita';
 
 import {
   optionalNumber,
@@ -29,7 +29,7 @@ export const contributionSchema = v.object({
   ContributionTextFull: optionalRawText,
 });
 
-export type Contribution = v.InferOutput<typeof contributionSchema>;
+export type Contribution = v.Infer<typeof contributionSchema>;
 
 export function toSpeechItem(row: Contribution): SpeechItem {
   const fullText = row.ContributionTextFull;

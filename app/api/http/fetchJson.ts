@@ -1,4 +1,4 @@
-import * as v from 'valibot';
+import type * as v from '@badrap/valita';
 
 import { RequestError } from '@/model/requestError';
 import { rejectOnAbort, throwIfAborted } from './abort';
@@ -21,7 +21,7 @@ export interface JsonRequest<Body> {
   /** Parameters whose value is undefined are omitted. */
   query?: Query;
   headers?: Record<string, string>;
-  schema: v.GenericSchema<unknown, Body>;
+  schema: v.Type<Body>;
 }
 
 export type FetchJson = <Body>(request: JsonRequest<Body>, signal?: AbortSignal) => Promise<Body>;
@@ -127,9 +127,9 @@ function parseResponse<Body>({ host, schema }: JsonRequest<Body>, response: Text
     const message = `Unexpected HTTP status ${status} from ${host}`;
     throw new RequestError({ kind: 'httpStatus', status }, message);
   }
-  const result = v.safeParse(schema, parseJson(host, text));
-  if (!result.success) throw createMalformedBodyError(host, 'schema validation failed');
-  return result.output;
+  const result = schema.try(parseJson(host, text), { mode: 'strip' });
+  if (!result.ok) throw createMalformedBodyError(host, 'schema validation failed');
+  return result.value;
 }
 
 function parseJson(host: string, text: string): unknown {

@@ -1,37 +1,36 @@
-import * as v from 'valibot';
+import * as v from '@badrap/valita';
 
-import { getDatePart, optionalText } from '@/api/http/schemas';
+import { addDefault, getDatePart, optionalText } from '@/api/http/schemas';
 import { isCalendarDate } from '@/model/dates/calendarDate';
 import type { InterestField } from '@/model/member/interest';
 import { collapseWhitespace } from '@/model/text/whitespace';
 
 const scalarEntries = {
   name: v.string(),
-  type: v.nullish(v.string()),
-  typeInfo: v.nullish(v.object({ currencyCode: optionalText })),
-  value: v.nullish(v.union([v.string(), v.boolean(), v.number()]), null),
+  type: v.string().nullable().optional(),
+  typeInfo: v.object({ currencyCode: optionalText }).nullable().optional(),
+  value: addDefault(v.union(v.string(), v.boolean(), v.number()), null),
 };
 
 const scalarSchema = v.object(scalarEntries);
 
 const fieldSchema = v.object({
   ...scalarEntries,
-  values: v.nullish(v.array(v.array(scalarSchema)), []),
+  values: addDefault(v.array(v.array(scalarSchema)), []),
 });
 
 /** The fields of an entry that have a value. Most are null. */
-export const fieldsSchema = v.pipe(
-  v.nullish(v.array(fieldSchema), []),
-  v.transform((rows) => rows.flatMap(toField)),
+export const fieldsSchema = addDefault(v.array(fieldSchema), []).map((rows) =>
+  rows.flatMap(toField),
 );
 
-function toField(row: v.InferOutput<typeof fieldSchema>): InterestField[] {
+function toField(row: v.Infer<typeof fieldSchema>): InterestField[] {
   if (row.values.length === 0) return toScalarField(row);
   const groups = row.values.map((group) => group.flatMap(toScalarField));
   return [{ name: row.name, type: 'groups', value: groups }];
 }
 
-function toScalarField(row: v.InferOutput<typeof scalarSchema>): InterestField[] {
+function toScalarField(row: v.Infer<typeof scalarSchema>): InterestField[] {
   const { name, value } = row;
   if (typeof value === 'boolean') return [{ name, type: 'flag', value }];
 

@@ -1,10 +1,11 @@
-import * as v from 'valibot';
+import * as v from '@badrap/valita';
 
 import { removeDuplicates, sortDescending } from '@/api/collections';
 import { type Client, HOSTS } from '@/api/http/client';
 import { createMalformedBodyError } from '@/api/http/fetchJson';
 import { type Batch, fetchRowsConcurrently } from '@/api/http/paging';
 import {
+  addDefault,
   optionalDate,
   optionalFlag,
   optionalNumber,
@@ -30,7 +31,7 @@ const rowSchema = v.object({
   summary: optionalText,
   registrationDate: optionalDate,
   publishedDate: optionalDate,
-  updatedDates: v.nullish(v.array(requiredDate), []),
+  updatedDates: addDefault(v.array(requiredDate), []),
   rectified: optionalFlag,
   rectifiedDetails: optionalText,
   category: v.object({ number: requiredText, name: requiredText }),
@@ -41,7 +42,7 @@ const rowSchema = v.object({
 // One malformed row fails the response: without it, the rest would read as the whole register.
 const batchSchema = v.object({ items: v.array(rowSchema), totalResults: v.number() });
 
-type Row = v.InferOutput<typeof rowSchema>;
+type Row = v.Infer<typeof rowSchema>;
 
 export async function getInterests(client: Client, memberId: number): Promise<InterestCategory[]> {
   return groupByCategory(await fetchRegister(client, memberId));

@@ -1,4 +1,4 @@
-import * as v from 'valibot';
+import * as v from '@badrap/valita';
 
 import { removeDuplicates, sortDescending } from '@/api/collections';
 import { type Client, HOSTS } from '@/api/http/client';
@@ -41,8 +41,8 @@ const biographySchema = createEnvelopeSchema(
   }),
 );
 
-export type Biography = v.InferOutput<typeof biographySchema>;
-export type BiographyEntry = v.InferOutput<typeof entrySchema>;
+export type Biography = v.Infer<typeof biographySchema>;
+export type BiographyEntry = v.Infer<typeof entrySchema>;
 
 export function fetchBiography(client: Client, memberId: number): Promise<Biography> {
   const path = `/api/Members/${memberId}/Biography`;

@@ -1,4 +1,4 @@
-import * as v from 'valibot';
+import * as v from '@badrap/valita';
 
 import { removeDuplicates } from '@/api/collections';
 import { type Client, HOSTS } from '@/api/http/client';
@@ -32,7 +32,7 @@ const contactRowSchema = v.object({
 
 const contactSchema = createEnvelopeSchema(createRowsSchema(contactRowSchema));
 
-type ContactRow = v.InferOutput<typeof contactRowSchema>;
+type ContactRow = v.Infer<typeof contactRowSchema>;
 
 const OFFICE_KINDS_BY_TYPE_ID: Record<number, ContactPoint['kind']> = {
   1: 'parliamentary',

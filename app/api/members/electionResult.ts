@@ -1,8 +1,9 @@
-import * as v from 'valibot';
+import * as v from '@badrap/valita';
 
 import { sortDescending } from '@/api/collections';
 import { type Client, HOSTS } from '@/api/http/client';
 import {
+  addDefault,
   createEnvelopeSchema,
   optionalColor,
   optionalFlag,
@@ -16,14 +17,14 @@ import { RequestError } from '@/model/requestError';
 
 const candidateSchema = v.object({
   name: requiredText,
-  party: v.nullish(v.object({ name: optionalText, backgroundColour: optionalColor })),
+  party: v.object({ name: optionalText, backgroundColour: optionalColor }).nullable().optional(),
   votes: v.number(),
   voteShare: optionalNumber,
 });
 
 const resultSchema = createEnvelopeSchema(
-  v.nullable(
-    v.object({
+  v
+    .object({
       isNotional: optionalFlag,
       electionTitle: optionalText,
       electionDate: requiredDate,
@@ -32,12 +33,12 @@ const resultSchema = createEnvelopeSchema(
       turnout: optionalNumber,
       electorate: optionalNumber,
       // Validated strictly: without the winner's row, the runner-up would read as the winner.
-      candidates: v.nullish(v.array(candidateSchema), []),
-    }),
-  ),
+      candidates: addDefault(v.array(candidateSchema), []),
+    })
+    .nullable(),
 );
 
-type ResultRow = v.InferOutput<typeof resultSchema>;
+type ResultRow = v.Infer<typeof resultSchema>;
 
 async function fetchResultRow(client: Client, seatId: number): Promise<ResultRow> {
   try {

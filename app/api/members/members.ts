@@ -1,4 +1,4 @@
-import * as v from 'valibot';
+import * as v from '@badrap/valita';
 
 import { removeDuplicates, sortDescending } from '@/api/collections';
 import { type Client, HOSTS } from '@/api/http/client';
@@ -29,7 +29,10 @@ export const memberSchema = createEnvelopeSchema(
   v.object({
     id: v.number(),
     nameDisplayAs: optionalText,
-    latestParty: v.nullish(v.object({ name: optionalText, backgroundColour: optionalColor })),
+    latestParty: v
+      .object({ name: optionalText, backgroundColour: optionalColor })
+      .nullable()
+      .optional(),
     latestHouseMembership: membershipSchema,
     thumbnailUrl: optionalText,
   }),
@@ -41,7 +44,7 @@ const historySchema = v.array(
   ),
 );
 
-type MemberRow = v.InferOutput<typeof memberSchema>;
+type MemberRow = v.Infer<typeof memberSchema>;
 
 export async function searchMembers(client: Client, name: string): Promise<SearchResult<Member>> {
   // Without IsCurrentMember, the search returns both sitting and former members.

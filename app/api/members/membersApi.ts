@@ -1,4 +1,4 @@
-import type * as v from 'valibot';
+import type * as v from '@badrap/valita';
 
 import { type Client, HOSTS } from '@/api/http/client';
 import type { JsonRequest } from '@/api/http/fetchJson';
@@ -13,7 +13,7 @@ export const LORDS_HOUSE_ID = 2;
 const BATCH_SIZE = 20;
 
 interface SearchRequest<Row> extends Pick<JsonRequest<Row>, 'path' | 'query' | 'headers'> {
-  rowSchema: v.GenericSchema<unknown, Row>;
+  rowSchema: v.Type<Row>;
 }
 
 export function createSearchList<Row>(

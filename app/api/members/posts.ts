@@ -1,4 +1,4 @@
-import * as v from 'valibot';
+import * as v from '@badrap/valita';
 
 import { type Client, HOSTS } from '@/api/http/client';
 import {
@@ -38,7 +38,7 @@ export async function getCabinetPosts(client: Client): Promise<Post[]> {
     );
 }
 
-function toHolder(client: Client, row: v.InferOutput<typeof memberSchema>): Post['holder'] {
+function toHolder(client: Client, row: v.Infer<typeof memberSchema>): Post['holder'] {
   return isLastInCommons(row)
     ? { house: 'commons', member: toMember(client, row) }
     : { house: 'lords', displayName: row.nameDisplayAs ?? NOT_RECORDED };

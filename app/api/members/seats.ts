@@ -1,4 +1,4 @@
-import * as v from 'valibot';
+import * as v from '@badrap/valita';
 
 import { removeDuplicates } from '@/api/collections';
 import { type Client, HOSTS } from '@/api/http/client';
@@ -16,20 +16,19 @@ const seatSchema = createEnvelopeSchema(
   v.object({
     id: v.number(),
     name: optionalText,
-    currentRepresentation: v.nullish(representationSchema),
+    currentRepresentation: representationSchema.nullable().optional(),
   }),
 );
 
 // Only the newest representation is validated: skipping it would name the wrong last member.
 const lastRepresentationSchema = createEnvelopeSchema(
-  v.pipe(
-    v.array(v.unknown()),
-    v.transform((representations) => representations.slice(0, 1)),
-    v.array(representationSchema),
-  ),
+  v
+    .array(v.unknown())
+    .map((representations) => representations.slice(0, 1))
+    .chain(v.array(representationSchema)),
 );
 
-type SeatRow = v.InferOutput<typeof seatSchema>;
+type SeatRow = v.Infer<typeof seatSchema>;
 
 export async function searchSeats(client: Client, searchText: string): Promise<SearchResult<Seat>> {
   const rows = await fetchMatches(createSeatList(client, searchText));

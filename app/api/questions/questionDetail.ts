@@ -1,4 +1,4 @@
-import * as v from 'valibot';
+import * as v from '@badrap/valita';
 
 import { type Client, HOSTS } from '@/api/http/client';
 import {
@@ -14,7 +14,7 @@ import { toWebUrl } from '@/model/recordUrls';
 import { NOT_RECORDED } from '@/model/text/messages';
 import { getQuestionState, isCorrected, questionFieldsSchema } from './questionFields';
 
-const ministerSchema = v.nullish(v.object({ name: optionalText }));
+const ministerSchema = v.object({ name: optionalText }).nullable().optional();
 
 const attachmentSchema = v.object({
   url: optionalText,
@@ -25,7 +25,7 @@ const attachmentSchema = v.object({
 
 const detailSchema = createEnvelopeSchema(
   v.object({
-    ...questionFieldsSchema.entries,
+    ...questionFieldsSchema.shape,
     memberHasInterest: optionalFlag,
     answeringMember: ministerSchema,
     correctingMember: ministerSchema,
@@ -52,7 +52,7 @@ export async function getQuestionDetail(
   };
 }
 
-function toAnswer(question: v.InferOutput<typeof detailSchema>): Answer | null {
+function toAnswer(question: v.Infer<typeof detailSchema>): Answer | null {
   const attachments = question.attachments.flatMap((row) => toAttachment(row) ?? []);
   if (question.answerText === null && attachments.length === 0) return null;
   const minister = isCorrected(question) ? question.correctingMember : question.answeringMember;
@@ -65,7 +65,7 @@ function toAnswer(question: v.InferOutput<typeof detailSchema>): Answer | null {
   };
 }
 
-function toAttachment(row: v.InferOutput<typeof attachmentSchema>): Attachment | null {
+function toAttachment(row: v.Infer<typeof attachmentSchema>): Attachment | null {
   const url = toWebUrl(row.url ?? '');
   if (url === null) return null;
   return {

@@ -1,4 +1,4 @@
-import * as v from 'valibot';
+import * as v from '@badrap/valita';
 
 import { optionalDate, optionalFlag, optionalRawText } from '@/api/http/schemas';
 import { optionalTitle } from '@/api/http/titleSchema';
@@ -18,7 +18,7 @@ export const questionFieldsSchema = v.object({
   dateAnswerCorrected: optionalDate,
 });
 
-type QuestionFields = v.InferOutput<typeof questionFieldsSchema>;
+type QuestionFields = v.Infer<typeof questionFieldsSchema>;
 
 export function isCorrected(question: QuestionFields): boolean {
   return question.answerIsCorrection || question.dateAnswerCorrected !== null;

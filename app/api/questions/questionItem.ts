@@ -1,4 +1,4 @@
-import * as v from 'valibot';
+import * as v from '@badrap/valita';
 
 import { createEnvelopeSchema, optionalText, requiredDate } from '@/api/http/schemas';
 import { optionalTitle } from '@/api/http/titleSchema';
@@ -10,7 +10,7 @@ import { getQuestionState, questionFieldsSchema } from './questionFields';
 
 export const questionSchema = createEnvelopeSchema(
   v.object({
-    ...questionFieldsSchema.entries,
+    ...questionFieldsSchema.shape,
     askingMemberId: v.number(),
     house: v.string(),
     dateTabled: requiredDate,
@@ -19,7 +19,7 @@ export const questionSchema = createEnvelopeSchema(
   }),
 );
 
-export type Question = v.InferOutput<typeof questionSchema>;
+export type Question = v.Infer<typeof questionSchema>;
 
 export function toQuestionItem(row: Question): QuestionItem {
   const department = row.answeringBodyName;

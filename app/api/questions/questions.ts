@@ -1,4 +1,4 @@
-import * as v from 'valibot';
+import * as v from '@badrap/valita';
 
 import type { ActivityPageRequest } from '@/api/activityApi';
 import { sortDescending } from '@/api/collections';

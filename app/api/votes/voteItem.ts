@@ -1,6 +1,12 @@
-import * as v from 'valibot';
+import * as v from '@badrap/valita';
 
-import { getDatePart, optionalNumber, optionalText, timestamp } from '@/api/http/schemas';
+import {
+  addDefault,
+  getDatePart,
+  optionalNumber,
+  optionalText,
+  timestamp,
+} from '@/api/http/schemas';
 import { optionalTitle } from '@/api/http/titleSchema';
 import { getDivisionOutcome } from '@/model/activity/divisionOutcome';
 import type { MemberVote, VoteItem } from '@/model/activity/vote';
@@ -8,7 +14,7 @@ import type { CalendarDate } from '@/model/dates/calendarDate';
 import { getDivisionUrl } from '@/model/recordUrls';
 import { NOT_RECORDED } from '@/model/text/messages';
 
-const tellersSchema = v.nullish(v.array(v.object({ MemberId: v.number() })), []);
+const tellersSchema = addDefault(v.array(v.object({ MemberId: v.number() })), []);
 
 export const divisionSchema = v.object({
   DivisionId: v.number(),
@@ -26,7 +32,7 @@ export const divisionSchema = v.object({
   NoTellers: tellersSchema,
 });
 
-export type Division = v.InferOutput<typeof divisionSchema>;
+export type Division = v.Infer<typeof divisionSchema>;
 
 export function getDivisionDate(division: Division): CalendarDate {
   return getDatePart(division.Date);

@@ -1,4 +1,4 @@
-import * as v from 'valibot';
+import * as v from '@badrap/valita';
 
 import { removeDuplicates } from '@/api/collections';
 import { type Client, HOSTS } from '@/api/http/client';
@@ -29,7 +29,7 @@ const divisionDetailSchema = v.object({
   NoVoteRecorded: createOptionalRowsSchema(voterSchema),
 });
 
-type VoterRow = v.InferOutput<typeof voterSchema>;
+type VoterRow = v.Infer<typeof voterSchema>;
 
 export async function getVoters(client: Client, divisionId: number): Promise<Voter[]> {
   const division = await client.fetchJson({

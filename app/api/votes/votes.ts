@@ -1,4 +1,4 @@
-import * as v from 'valibot';
+import * as v from '@badrap/valita';
 
 import type { ActivityPageRequest } from '@/api/activityApi';
 import { sortDescending } from '@/api/collections';
@@ -25,7 +25,7 @@ const votingRecordSchema = v.object({
 });
 
 const divisionListSchema = createRowListSchema(divisionSchema);
-type VotingRecord = v.InferOutput<typeof votingRecordSchema>;
+type VotingRecord = v.Infer<typeof votingRecordSchema>;
 
 /** The member's list omits divisions without their vote, so the page joins it to the full list. */
 export async function getVotePage(
@@ -57,19 +57,18 @@ export async function getVotePage(
 }
 
 // Any bad row fails the response, because a dropped row would read as "No vote recorded".
-function createRecordListSchema(memberId: number): v.GenericSchema<unknown, RowList<VotingRecord>> {
-  return v.pipe(
-    v.array(votingRecordSchema),
-    v.check((rows) => rows.every((row) => row.MemberId === memberId)),
-    v.transform((rows) => ({ rows, rowCount: rows.length })),
-  );
+function createRecordListSchema(memberId: number): v.Type<RowList<VotingRecord>> {
+  return v
+    .array(votingRecordSchema)
+    .assert((rows) => rows.every((row) => row.MemberId === memberId))
+    .map((rows) => ({ rows, rowCount: rows.length }));
 }
 
 function createList<Row>(
   client: Client,
   endpoint: 'search' | 'membervoting',
   query: Query,
-  schema: v.GenericSchema<unknown, RowList<Row>>,
+  schema: v.Type<RowList<Row>>,
 ): PagedList<Row> {
   return {
     host: HOSTS.votes,

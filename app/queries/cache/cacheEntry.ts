@@ -1,4 +1,4 @@
-import * as v from 'valibot';
+import * as v from '@badrap/valita';
 
 import { parseJson } from '@/model/text/parseJson';
 
@@ -18,8 +18,8 @@ const rowSchema = v.object({
   json: v.string(),
   fetchedAt: v.number(),
   ttlHours: v.number(),
-  partIndex: v.optional(v.number(), 0),
-  partCount: v.optional(v.number(), 1),
+  partIndex: v.number().optional(() => 0),
+  partCount: v.number().optional(() => 1),
 });
 
 /** Returns the rows that hold `entry`, in order. */
@@ -37,10 +37,11 @@ export function countParts({ json }: CacheEntry): number {
 
 /** Joins `rows`, in any order, into entries. An entry with a corrupt or missing part is left out. */
 export function parseEntries(rows: string[]): CacheEntry[] {
-  const partsByWrite = new Map<string, v.InferOutput<typeof rowSchema>[]>();
+  const partsByWrite = new Map<string, v.Infer<typeof rowSchema>[]>();
   for (const row of rows) {
-    const { success, output: part } = v.safeParse(rowSchema, parseJson(row));
-    if (!success) continue;
+    const result = rowSchema.try(parseJson(row), { mode: 'strip' });
+    if (!result.ok) continue;
+    const part = result.value;
     const writeId = `${part.key} ${part.fetchedAt}`;
     partsByWrite.set(writeId, [...(partsByWrite.get(writeId) ?? []), part]);
   }

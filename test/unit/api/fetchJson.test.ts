@@ -1,4 +1,4 @@
-import * as v from 'valibot';
+import * as v from '@badrap/valita';
 
 import { createFetchJson } from '@/api/http/fetchJson';
 import { installFixedClock } from './fixedClock';

@@ -1,4 +1,4 @@
-import * as v from 'valibot';
+import * as v from '@badrap/valita';
 
 import { createPersistedStore } from '@/store/createPersistedStore';
 import { loadStores } from '@/store/stores';
