@@ -1,3 +1,5 @@
+import { useEffect } from 'react';
+
 import { isLeadingGap } from '@/components/feed/feedRows';
 import {
   countNewItems,
@@ -12,6 +14,7 @@ import type { Member } from '@/model/member/member';
 import type { FeedResult } from '@/queries/feed/selectFeed';
 import { type FeedControls, useFeed } from '@/queries/feed/useFeed';
 import { useUnseenItems } from '@/queries/feed/useUnseenItems';
+import { useQueryRuntime } from '@/queries/queryRuntime';
 import { useMember } from '@/queries/useMember';
 import type { ResourceState } from '@/queries/useResource';
 import { useToday } from '@/services/useToday';
@@ -42,6 +45,12 @@ export function useLatestActivity(
   const memberState = useMember(savedMember.id, { isFetchEnabled });
   const member = memberState.data ?? savedMember;
   const canFetchPages = isFetchEnabled && member.status === 'current';
+
+  // Home stays mounted, so each return to it has to repeat the failed requests.
+  const { feeds } = useQueryRuntime();
+  useEffect(() => {
+    if (canFetchPages) feeds.getFeed(member).open(member);
+  }, [canFetchPages, feeds, member]);
 
   const freeWindow = getLastDays(FREE_WINDOW_DAYS, useToday());
   const recentFeed = useFeed(member, {

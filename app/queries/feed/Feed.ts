@@ -72,7 +72,15 @@ export class Feed {
     };
   }
 
-  /** Takes `member` if it is a newer record, and repeats the requests that failed earlier. */
+  /** Takes `member` if it is a newer record. */
+  updateMember(member: Member): void {
+    if (isNewerRecord(member, this.store.getState().member)) this.update(() => ({ member }));
+  }
+
+  /**
+   * Starts a visit: as `updateMember`, and repeats the requests that failed earlier. A change of
+   * this feed's state must never cause a call, or two slow failures would restart each other.
+   */
   open(member: Member): void {
     this.update((state) => {
       const failures = state.failures.filter(

@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { useStore } from 'zustand';
 
 import type { Member } from '@/model/member/member';
@@ -50,8 +50,13 @@ export function useFeedRequests(
   const { startDate, endDate } = range;
   const isFetchEnabled = fetchPolicy !== 'none';
 
+  // `fetchPolicy` can depend on the feed's failures, so only a mount repeats them.
+  const openFeed = useEffectEvent((mountedFeed: Feed) => {
+    if (isFetchEnabled) mountedFeed.open(member);
+  });
+  useEffect(() => openFeed(feed), [feed]);
   useEffect(() => {
-    if (isFetchEnabled) feed.open(member);
+    if (isFetchEnabled) feed.updateMember(member);
   }, [feed, isFetchEnabled, member]);
   useEffect(
     () => feed.addView({ types, range: { startDate, endDate }, fetchPolicy }),
