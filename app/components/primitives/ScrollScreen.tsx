@@ -1,5 +1,5 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { ScrollView, type ScrollViewProps, type ViewStyle } from 'react-native';
+import { Keyboard, ScrollView, type ScrollViewProps, type ViewStyle } from 'react-native';
 
 import { SPACING } from '@/theme/metrics';
 import { useContentInsets } from '@/theme/useContentInsets';
@@ -7,11 +7,12 @@ import { useContentInsets } from '@/theme/useContentInsets';
 /** The padding and keyboard behaviour of every scrolling screen. */
 export function useScrollProps(): Pick<
   ScrollViewProps,
-  'automaticallyAdjustKeyboardInsets' | 'keyboardDismissMode' | 'keyboardShouldPersistTaps'
+  'automaticallyAdjustKeyboardInsets' | 'onScrollBeginDrag' | 'keyboardShouldPersistTaps'
 > & { contentContainerStyle: ViewStyle } {
   return {
     automaticallyAdjustKeyboardInsets: true,
-    keyboardDismissMode: 'on-drag',
+    // Only a drag dismisses the keyboard, not the scroll that brings a focused field to the top.
+    onScrollBeginDrag: () => Keyboard.dismiss(),
     keyboardShouldPersistTaps: 'handled',
     contentContainerStyle: { ...useContentInsets(), paddingTop: SPACING.xs },
   };
