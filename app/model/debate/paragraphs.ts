@@ -39,6 +39,11 @@ export function splitParagraphs(markup: string, firstColumn: string | null): Par
   const paragraphs: Paragraph[] = [];
   let column = firstColumn;
   for (const line of splitLines(markup)) {
+    // Most lines have no tag, and a search reads every line of every saved speech.
+    if (!line.includes('<')) {
+      paragraphs.push({ markup: line, column });
+      continue;
+    }
     const leadingMarkers = LEADING_MARKERS.exec(line)?.[0] ?? '';
     column = findColumns(leadingMarkers).at(-1) ?? column;
     const content = line.slice(leadingMarkers.length);
@@ -49,9 +54,12 @@ export function splitParagraphs(markup: string, firstColumn: string | null): Par
 }
 
 function splitLines(markup: string): string[] {
+  const rawLines = markup.replaceAll('\r', '\n').split('\n');
+  if (!markup.includes('<table')) return rawLines.map((line) => line.trim()).filter(Boolean);
+
   const lines: string[] = [];
   let pendingText = '';
-  for (const line of markup.replaceAll('\r', '\n').split('\n')) {
+  for (const line of rawLines) {
     pendingText += line;
     if (pendingText.lastIndexOf('<table') > pendingText.lastIndexOf('</table>')) {
       pendingText += ' ';
