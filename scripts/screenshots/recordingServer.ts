@@ -14,12 +14,55 @@ const registerSchema = v.object({
   items: v.array(v.object({ member: v.object({ id: v.number() }) })),
 });
 const speechSchema = v.object({ MemberId: v.number(), SittingDate: v.string() });
+const datedSchema = v.object({ Date: v.string() });
+const debateSchema = v.object({
+  Overview: v.object({
+    ExtId: v.string(),
+    Title: v.string(),
+    Date: v.string(),
+    Location: v.string(),
+  }),
+  Items: v.array(
+    v.object({
+      MemberId: v.number().nullable(),
+      ExternalId: v.string().nullable(),
+      OrderInSection: v.number(),
+      Value: v.string().nullable(),
+    }),
+  ),
+});
 
-// The member's own votes have no recording, so only the Speaker's, an empty list, can be served.
+type Debate = v.Infer<typeof debateSchema>;
+
+/** The Speaker does not vote, so an empty list is his true record for every date. */
 export const SPEAKER_ID = 467;
+/** The one member whose votes are recorded. The recording is complete from `FIRST_VOTER_DATE`. */
+export const VOTER_ID = 4456;
+export const FIRST_VOTER_DATE = '2026-09-07';
 
-/** Serves each member's own recorded responses. Anything without a recording gets HTTP 404. */
-export function createRecordingServer(directory: string): AnswerRequest {
+/** Returns a debate's contributions as Hansard's search lists them. */
+function listSpeeches({
+  Overview,
+  Items,
+}: Debate): { MemberId: number | null; SittingDate: string }[] {
+  return Items.map((item) => ({
+    MemberId: item.MemberId,
+    ContributionExtId: item.ExternalId,
+    ContributionTextFull: item.Value,
+    OrderInDebateSection: item.OrderInSection,
+    House: 'Commons',
+    SittingDate: Overview.Date,
+    Section: Overview.Location,
+    DebateSection: Overview.Title,
+    DebateSectionExtId: Overview.ExtId,
+  }));
+}
+
+/**
+ * Serves each member's own recorded responses, and no division before `firstVoteDate`. Anything
+ * without a recording gets HTTP 404.
+ */
+export function createRecordingServer(directory: string, firstVoteDate = ''): AnswerRequest {
   function readBodies<Body>(
     subdirectory: string,
     filePattern: string,
@@ -37,7 +80,21 @@ export function createRecordingServer(directory: string): AnswerRequest {
   const readBody = (subdirectory: string, filePattern: string): unknown =>
     readBodies(subdirectory, filePattern, v.unknown())[0];
 
-  const routes: [pattern: RegExp, getBody: (id: string, skip: number) => unknown][] = [
+  const readDebates = (): Debate[] => readBodies('hansard', 'debate-', debateSchema);
+
+  /** Applies the date filter and paging that the two divisions APIs share. */
+  function selectRows<Row>(rows: Row[], getDate: (row: Row) => string, url: URL): Row[] {
+    const getParameter = (name: string): string | null =>
+      url.searchParams.get(`queryParameters.${name}`);
+    const startDate = getParameter('startDate') ?? firstVoteDate;
+    const endDate = getParameter('endDate') ?? '9999';
+    const skip = Number(getParameter('skip'));
+    return rows
+      .filter((row) => getDate(row) >= startDate && getDate(row).slice(0, 10) <= endDate)
+      .slice(skip, skip + Number(getParameter('take')));
+  }
+
+  const routes: [pattern: RegExp, getBody: (id: string, url: URL) => unknown][] = [
     [/Members\/(\d+)\/Biography/, (id) => readBody('members', `biography-${id}-`)],
     [/Members\/(\d+)\/Contact/, (id) => readBody('members', `contact-${id}-`)],
     [
@@ -60,20 +117,39 @@ export function createRecordingServer(directory: string): AnswerRequest {
     ],
     [new RegExp(`membervoting.*memberId=${SPEAKER_ID}\\b`), () => []],
     [
-      /divisions\.json\/search/,
-      (_, skip) =>
-        readBody('commons-votes', `divisions-search-skip-${String(skip).padStart(4, '0')}`),
+      new RegExp(`membervoting.*memberId=${VOTER_ID}\\b`),
+      (_, url) => {
+        const schema = v.array(v.object({ PublishedDivision: datedSchema }));
+        const rows = readBodies('commons-votes', 'member-voting-', schema).flat();
+        return selectRows(rows, (row) => row.PublishedDivision.Date, url);
+      },
     ],
+    [
+      /divisions\.json\/search/,
+      (_, url) => {
+        const rows = readBodies('commons-votes', 'divisions-search-', v.array(datedSchema)).flat();
+        return selectRows(rows, (row) => row.Date, url);
+      },
+    ],
+    [
+      /search\/divisions\.json/,
+      (_, url) => {
+        const schema = v.object({ Results: v.array(datedSchema) });
+        const rows = readBodies('hansard', 'divisions-', schema).flatMap((body) => body.Results);
+        return { Results: selectRows(rows, (row) => row.Date, url) };
+      },
+    ],
+    [/debate\/([\w-]+)/, (id) => readDebates().find(({ Overview }) => Overview.ExtId === id)],
     [/division\/(\d+)/, (id) => readBody('commons-votes', `division-${id}-`)],
     [
       /Spoken.*memberId=(\d+)/,
       (id) => {
-        const speeches = readBodies(
-          'hansard',
-          'spoken-[mt]',
-          v.object({ Results: v.array(speechSchema) }),
-        )
-          .flatMap(({ Results }) => Results.filter(({ MemberId }) => MemberId === Number(id)))
+        const schema = v.object({ Results: v.array(speechSchema) });
+        const speeches = [
+          ...readBodies('hansard', 'spoken-[mt]', schema).flatMap(({ Results }) => Results),
+          ...readDebates().flatMap(listSpeeches),
+        ]
+          .filter(({ MemberId }) => MemberId === Number(id))
           .sort((first, second) => second.SittingDate.localeCompare(first.SittingDate));
         return { Results: speeches, TotalResultCount: speeches.length };
       },
@@ -87,6 +163,12 @@ export function createRecordingServer(directory: string): AnswerRequest {
         );
         return { results, totalResults: results.length };
       },
+    ],
+    [/Amendments\/(\d+)/, (id) => readBody('bills', `amendment-${id}`)],
+    [/Stages\/(\d+)\/Amendments/, (id) => readBody('bills', `amendments-\\d+-${id}`)],
+    [
+      /Bills\?.*SearchTerm=(\w+)/,
+      (word) => readBody('bills', `search-term-${word.toLowerCase()}-`),
     ],
     [/Bills\/(\d+)\/Stages/, (id) => readBody('bills', `bill-${id}-stages`)],
     [/Bills\/(\d+)/, (id) => readBody('bills', `bill-${id}-(?!stages)`)],
@@ -104,7 +186,7 @@ export function createRecordingServer(directory: string): AnswerRequest {
 
   return async (url) => {
     const [pattern, getBody] = routes.find(([routePattern]) => routePattern.test(url)) ?? [];
-    const body = getBody?.(pattern?.exec(url)?.[1] ?? '', Number(/skip=(\d+)/.exec(url)?.[1] ?? 0));
+    const body = getBody?.(pattern?.exec(url)?.[1] ?? '', new URL(url));
     return body === undefined ? new Response('', { status: 404 }) : Response.json(body);
   };
 }
