@@ -1,10 +1,11 @@
+import { capitalize } from '@/model/text/formatText';
 import { collapseWhitespace } from '@/model/text/whitespace';
 
 export interface BillTitleParts {
   /** As the title spells it: "Bus Services Bill [Lords]". */
   billName: string;
   billKey: string;
-  /** "Report Stage: New Clause 4". Empty when the title is only the bill's name. */
+  /** "Report Stage: New Clause 4", capitalised. Empty when the title is only the bill's name. */
   remainder: string;
 }
 
@@ -42,7 +43,11 @@ export function splitDivisionTitle(title: string): BillTitleParts | null {
   for (const pattern of NAME_PATTERNS) {
     const billName = pattern.exec(title)?.[1];
     if (billName) {
-      return { billName, billKey: getBillKey(billName), remainder: removeName(title, billName) };
+      return {
+        billName,
+        billKey: getBillKey(billName),
+        remainder: capitalize(removeName(title, billName)),
+      };
     }
   }
   return null;

@@ -29,20 +29,37 @@ export interface SubjectSources extends BillSources {
 
 type Vote = DivisionKey & Pick<VoteItem, 'title' | 'date'>;
 
+/** What a vote names in the Bills API. */
+interface BillTarget {
+  bill: SittingBill;
+  /** Null for a reading of the whole bill. */
+  reference: AmendmentReference | null;
+}
+
 /** Returns null when no source joins exactly. Rejects when a request fails. */
 export async function findVoteSubject(
   sources: SubjectSources,
   vote: Vote,
 ): Promise<VoteSubject | null> {
-  return (await findInBills(sources, vote)) ?? findInHansard(sources, vote);
+  const target = await findBillTarget(sources, vote);
+  // Hansard's list is requested beside the bill's text, so that a miss costs no extra round trip.
+  const divisionsRequest = sources.getHansardDivisions(vote.date);
+  // Its failure matters only if it is awaited below.
+  divisionsRequest.catch(() => undefined);
+  const billSubject = target && (await findInBill(sources, target));
+  return billSubject ?? findInHansard(sources, await divisionsRequest, vote);
 }
+
+/** A heading names one part, so it says nothing of several parts, or of a change to a change. */
+const COMPOUND_PROPOSAL = /\b(amendments \d|clauses|schedules|insists?|in lieu)|\([a-z]\)/;
 
 /** False for a vote whose subject never has a heading, so that a row need not request it. */
 export function canHaveHeading(title: string): boolean {
   const titleParts = splitDivisionTitle(title);
   if (!titleParts || getVoteKind(title) === 'reasonedAmendment') return false;
   if (parseAmendmentReference(titleParts.remainder)?.proposalType === 'amendment') return false;
-  return /amendment|clause|schedule/.test(normalizeDivisionTitle(titleParts.remainder));
+  const procedure = normalizeDivisionTitle(titleParts.remainder);
+  return /amendment|clause|schedule/.test(procedure) && !COMPOUND_PROPOSAL.test(procedure);
 }
 
 export function isBillReading(title: string): boolean {
@@ -50,13 +67,19 @@ export function isBillReading(title: string): boolean {
   return kind === 'secondReading' || kind === 'thirdReading';
 }
 
-async function findInBills(sources: SubjectSources, vote: Vote): Promise<VoteSubject | null> {
+async function findBillTarget(sources: BillSources, vote: Vote): Promise<BillTarget | null> {
   const titleParts = splitDivisionTitle(vote.title);
   if (!titleParts) return null;
   const reference = parseAmendmentReference(titleParts.remainder);
   if (!reference && !isBillReading(vote.title)) return null;
   const bill = await findBillOnDate(sources, titleParts.billName, vote.date);
-  if (!bill) return null;
+  return bill && { bill, reference };
+}
+
+async function findInBill(
+  sources: SubjectSources,
+  { bill, reference }: BillTarget,
+): Promise<VoteSubject | null> {
   if (reference) return findAmendmentSubject(sources, bill, reference);
   const { longTitle } = await sources.getBillDetail(bill.billId);
   return longTitle === null ? null : { kind: 'longTitle', heading: null, longTitle };
@@ -76,8 +99,12 @@ async function findAmendmentSubject(
   return locator && createAmendmentSubject(reference, locator, await sources.getAmendment(locator));
 }
 
-async function findInHansard(sources: SubjectSources, vote: Vote): Promise<VoteSubject | null> {
-  const division = findHansardDivision(await sources.getHansardDivisions(vote.date), vote);
+async function findInHansard(
+  sources: SubjectSources,
+  divisions: HansardDivision[],
+  vote: Vote,
+): Promise<VoteSubject | null> {
+  const division = findHansardDivision(divisions, vote);
   if (division?.motionText) return createMotionSubject(division.motionText);
   if (!division?.debateId) return null;
   return findQuestionSubject(await sources.getDebate(division.debateId), vote);

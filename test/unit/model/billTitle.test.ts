@@ -12,6 +12,7 @@ it.each([
   ['New Clause 5 to the Ferries Bill', 'Ferries Bill', 'New Clause 5'],
   ['Second Reading: Use of the Sea Bill', 'Use of the Sea Bill', 'Second Reading'],
   ['Motion to agree with LA4 (Ferries Bill)', 'Ferries Bill', 'Motion to agree with LA4'],
+  ['Ferries Bill: motion to agree with LA4', 'Ferries Bill', 'Motion to agree with LA4'],
   ['Ferries Bill', 'Ferries Bill', ''],
 ])('splits "%s"', (input, billName, remainder) => {
   expect(splitDivisionTitle(input)).toMatchObject({ billName, remainder });
