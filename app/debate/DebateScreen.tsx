@@ -1,6 +1,7 @@
 import { type ReactNode, useLayoutEffect } from 'react';
 import { useWindowDimensions } from 'react-native';
 
+import { LockedRecord } from '@/components/activity/LockedRecord';
 import { ContributionSkeleton } from '@/components/debate/ContributionSkeleton';
 import { IconButton } from '@/components/primitives/Button';
 import { ExternalLink } from '@/components/primitives/ExternalLink';
@@ -9,8 +10,6 @@ import { ScrollScreen } from '@/components/primitives/ScrollScreen';
 import { SHARE_ICON } from '@/components/primitives/shareIcon';
 import { MessageCard } from '@/components/states/MessageCard';
 import { ResourceStatus } from '@/components/states/ResourceStatus';
-import { UnlockBanner } from '@/components/states/UnlockBanner';
-import { FREE_WINDOW_DAYS } from '@/model/access';
 import { createDebateShareText, toCitedDebate } from '@/model/debate/citation';
 import type { Member } from '@/model/member/member';
 import { getMemberPageUrl } from '@/model/recordUrls';
@@ -83,7 +82,7 @@ export function DebateScreen({ navigation, route }: ScreenProps<'Debate'>): Reac
           status={status}
         />
       ) : (
-        <LockedDebate />
+        <LockedRecord recordName="debate" />
       )}
       <OriginalRecordBar url={citedDebate.getUrl(null)} />
     </>
@@ -102,17 +101,5 @@ function UnknownDebate({ member }: { member: Member }): ReactNode {
         url={getMemberPageUrl(member.id, 'contributions')}
       />
     </MessageCard>
-  );
-}
-
-function LockedDebate(): ReactNode {
-  return (
-    <ScrollScreen>
-      <MessageCard
-        icon="lock-closed-outline"
-        title={`This debate is more than ${FREE_WINDOW_DAYS} days old.`}
-      />
-      <UnlockBanner title="See older activity here" />
-    </ScrollScreen>
   );
 }

@@ -43,16 +43,14 @@ export function DivisionCard({ division, debate, member, hasTitle }: Props): Rea
   const result = getPlainText(division.resultMarkup);
   const counts = ayeCount !== null && noCount !== null ? { ayeCount, noCount } : null;
   const nonVotingNote = vote && getNonVotingNote(vote);
-  const resultText = result !== '' && (
-    <AppText variant="secondary" style={layoutStyles.shrink}>
-      {result}
-    </AppText>
-  );
 
   const content = (
     <>
       <Row isSpaceBetween canWrap>
-        <TypeBadge type="vote" />
+        <Row canWrap>
+          <TypeBadge type="vote" />
+          {vote && <StatusLabel status={vote.outcome} />}
+        </Row>
         <Row gap="xs">
           <AppText variant="secondary">{name}</AppText>
           {vote && <Icon name="chevron-forward" color="textSecondary" size={18} />}
@@ -60,13 +58,20 @@ export function DivisionCard({ division, debate, member, hasTitle }: Props): Rea
       </Row>
       {vote && hasTitle && <VoteTitle vote={vote} />}
       {counts && <TallyBar {...counts} />}
-      {state.status !== 'none' && resultText}
-      <Row canWrap>
-        {state.status === 'none' ? resultText : <MemberVoteStatus state={state} />}
-        {counts && (
-          <AppText variant="secondary" style={styles.counts}>{`${ayeCount} to ${noCount}`}</AppText>
-        )}
+      <Row style={layoutStyles.alignTop}>
+        <AppText variant="secondary" style={layoutStyles.fill}>
+          {result}
+        </AppText>
+        {counts && <AppText variant="secondary">{`${ayeCount} to ${noCount}`}</AppText>}
       </Row>
+      {state.status !== 'none' && (
+        <Row canWrap>
+          <AppText variant="secondaryStrong" style={layoutStyles.shrink}>
+            {member.displayName}
+          </AppText>
+          <MemberVoteStatus state={state} />
+        </Row>
+      )}
       {nonVotingNote && <AppText variant="secondary">{nonVotingNote}</AppText>}
     </>
   );
@@ -111,12 +116,7 @@ function MemberVoteStatus({
 }): ReactNode {
   switch (state.status) {
     case 'found':
-      return (
-        <>
-          <Badge label={MEMBER_VOTE_LABELS[state.vote.memberVote]} />
-          <StatusLabel status={state.vote.outcome} />
-        </>
-      );
+      return <Badge label={MEMBER_VOTE_LABELS[state.vote.memberVote]} />;
     case 'loading':
       return <Badge label="Loading their vote" color="textSecondary" background="surfaceMuted" />;
     case 'unavailable':
@@ -136,6 +136,5 @@ function MemberVoteStatus({
 }
 
 const styles = StyleSheet.create({
-  counts: { marginLeft: 'auto' },
   failure: { flexShrink: 1, alignItems: 'flex-start' },
 });

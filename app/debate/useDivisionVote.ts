@@ -1,8 +1,10 @@
-import type { ActivityItem, ActivityType } from '@/model/activity/activity';
+import type { ActivityType } from '@/model/activity/activity';
 import type { VoteItem } from '@/model/activity/vote';
 import { addCalendarDays } from '@/model/dates/calendarDate';
 import type { Debate, DivisionItem } from '@/model/debate/debate';
 import type { Member } from '@/model/member/member';
+import { isSameDivision } from '@/model/subject/hansardDivision';
+import { getSoleElement } from '@/model/subject/soleElement';
 import { useFeed } from '@/queries/feed/useFeed';
 
 /** `none` means that Commons Votes has no such division, as for one in a committee. */
@@ -13,19 +15,6 @@ export type DivisionVote =
   | { status: 'unavailable'; retry: () => void };
 
 const VOTE_TYPES: ActivityType[] = ['vote'];
-
-/** Hansard and Commons Votes share no id, so the number and both counts must match one vote. */
-function findVote(items: ActivityItem[], division: DivisionItem): VoteItem | undefined {
-  const matches = items
-    .filter((item) => item.type === 'vote')
-    .filter(
-      ({ divisionNumber, ayeCount, noCount }) =>
-        divisionNumber === division.number &&
-        ayeCount === division.ayeCount &&
-        noCount === division.noCount,
-    );
-  return matches.length === 1 ? matches[0] : undefined;
-}
 
 /** Finds how `member` voted in a division of `debate`. */
 export function useDivisionVote(
@@ -42,7 +31,9 @@ export function useDivisionVote(
   });
   if (!isInHouse) return { status: 'none' };
 
-  const vote = findVote(items, division);
+  const vote = getSoleElement(
+    items.filter((item) => item.type === 'vote').filter((item) => isSameDivision(division, item)),
+  );
   if (vote) return { status: 'found', vote };
   if (gaps.some(({ status }) => status !== 'loading')) return { status: 'unavailable', retry };
   return { status: gaps.length > 0 ? 'loading' : 'none' };

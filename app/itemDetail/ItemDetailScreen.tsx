@@ -1,11 +1,8 @@
 import { type ReactNode, useLayoutEffect, useState } from 'react';
 
+import { LockedRecord } from '@/components/activity/LockedRecord';
 import { IconButton } from '@/components/primitives/Button';
-import { ScrollScreen } from '@/components/primitives/ScrollScreen';
 import { SHARE_ICON } from '@/components/primitives/shareIcon';
-import { MessageCard } from '@/components/states/MessageCard';
-import { UnlockBanner } from '@/components/states/UnlockBanner';
-import { FREE_WINDOW_DAYS } from '@/model/access';
 import type { ActivityItem } from '@/model/activity/activity';
 import { getHighlightPatterns, type Snippet } from '@/model/activity/itemSearch';
 import { createShareText } from '@/model/activity/shareText';
@@ -34,19 +31,6 @@ function ItemDetailView({ item, ...props }: ItemDetailProps<ActivityItem>): Reac
     case 'bill':
       return <BillDetailView {...props} item={item} />;
   }
-}
-
-/** Seen when a membership ends while an older item is open. */
-function LockedItem(): ReactNode {
-  return (
-    <ScrollScreen>
-      <MessageCard
-        icon="lock-closed-outline"
-        title={`This item is more than ${FREE_WINDOW_DAYS} days old.`}
-      />
-      <UnlockBanner title="See older activity here" />
-    </ScrollScreen>
-  );
 }
 
 export function ItemDetailScreen({ navigation, route }: ScreenProps<'ItemDetail'>): ReactNode {
@@ -81,7 +65,7 @@ export function ItemDetailScreen({ navigation, route }: ScreenProps<'ItemDetail'
           onPassageChange={setPassage}
         />
       ) : (
-        <LockedItem />
+        <LockedRecord recordName="item" />
       )}
       <ItemCorrection item={item} />
       <ItemActionBar item={item} member={member} />

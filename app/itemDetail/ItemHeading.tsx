@@ -10,7 +10,7 @@ import type { SearchPatterns } from '@/model/text/textSearch';
 interface Props {
   item: Pick<ActivityItem, 'type' | 'title'>;
   details: string;
-  /** The search terms to highlight in a topic. */
+  /** The search terms to highlight in the title. */
   patterns?: SearchPatterns;
 }
 
@@ -20,7 +20,7 @@ export function ItemHeading({ item, details, patterns = [] }: Props): ReactNode 
       {details !== '' && <ExplainedText variant="secondary" text={details} />}
       {/* Other titles are topics, in which a word such as "closure" is not procedure. */}
       {item.type === 'vote' ? (
-        <ExplainedText role="heading" variant="title" text={item.title} />
+        <ExplainedText role="heading" variant="title" text={item.title} patterns={patterns} />
       ) : (
         <AppText selectable role="heading" variant="title">
           <HighlightedText text={item.title} patterns={patterns} />

@@ -249,6 +249,15 @@ describe('a division', () => {
     ).toHaveLength(1);
   });
 
+  it('names the MP beside the vote, where a mover’s name can stand just above', async () => {
+    addDivision();
+
+    await openDebate();
+
+    const [card] = queryControls(DIVISION_CARD);
+    expect(within(card).getByText('Priya Ashworth')).toBeOnTheScreen();
+  });
+
   it('opens its vote', async () => {
     const division = addDivision();
     await openDebate();

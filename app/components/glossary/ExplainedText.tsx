@@ -4,7 +4,9 @@ import { StyleSheet, Text, View } from 'react-native';
 import { AppText } from '@/components/primitives/AppText';
 import { Icon, type IconName } from '@/components/primitives/Icon';
 import { Row, Stack } from '@/components/primitives/Stack';
+import { HighlightedRanges } from '@/components/recordText/HighlightedText';
 import { splitAtGlossaryTerms } from '@/model/activity/glossary';
+import { findMatchRanges, type SearchPatterns } from '@/model/text/textSearch';
 import { useAnnouncement } from '@/services/useAnnouncement';
 import { layoutStyles } from '@/theme/layoutStyles';
 import { createStyleHook } from '@/theme/theme';
@@ -14,31 +16,38 @@ interface Props extends Omit<ComponentProps<typeof AppText>, 'children'> {
   text: string;
   /** Stands before the text, as in a `Note`. */
   icon?: IconName;
+  /** The search terms to highlight. */
+  patterns?: SearchPatterns;
 }
 
 /** Text whose parliamentary terms open an explanation below it. */
-export function ExplainedText({ text, icon, ...textProps }: Props): ReactNode {
+export function ExplainedText({ text, icon, patterns = [], ...textProps }: Props): ReactNode {
   const styles = useStyles();
   const [openName, setOpenName] = useState<string | null>(null);
   const segments = splitAtGlossaryTerms(text);
   const openTerm = segments.find(({ term }) => term?.name === openName)?.term;
   useAnnouncement(openTerm?.explanation ?? null);
+  const ranges = findMatchRanges(text, patterns);
 
-  // iOS and Android both expose a nested text to screen readers only when its role is "link".
-  const content = segments.map(({ text: segmentText, term }, index) =>
-    term ? (
+  const content = segments.map(({ text: segmentText, term }, index) => {
+    const offset = sumLengths(segments.slice(0, index));
+    const highlightedText = (
+      <HighlightedRanges key={index} text={segmentText} ranges={ranges} offset={offset} />
+    );
+    // iOS and Android both expose a nested text to screen readers only when its role is "link".
+    return term ? (
       <Text
         key={index}
         role="link"
         style={[styles.term, textProps.role !== 'heading' && styles.coloredTerm]}
         onPress={() => setOpenName(term === openTerm ? null : term.name)}
       >
-        {segmentText}
+        {highlightedText}
       </Text>
     ) : (
-      segmentText
-    ),
-  );
+      highlightedText
+    );
+  });
 
   return (
     <Stack gap="sm" style={layoutStyles.shrink}>
@@ -57,6 +66,10 @@ export function ExplainedText({ text, icon, ...textProps }: Props): ReactNode {
       {openTerm && <TermExplanation term={openTerm} onClose={() => setOpenName(null)} />}
     </Stack>
   );
+}
+
+function sumLengths(segments: { text: string }[]): number {
+  return segments.reduce((total, { text }) => total + text.length, 0);
 }
 
 const useStyles = createStyleHook((colors) =>

@@ -8,15 +8,22 @@ interface RangeProps {
   text: string;
   /** In order. They can reach beyond either end of `text`. */
   ranges: TextRange[];
+  /** The index at which `text` starts in the text that `ranges` refer to. */
+  offset?: number;
   /** The index in `ranges` of the match that the reader has moved to. */
   currentIndex?: number;
 }
 
 /** Inline content for a text component. */
-export function HighlightedRanges({ text, ranges, currentIndex }: RangeProps): ReactNode {
+export function HighlightedRanges({
+  text,
+  ranges,
+  offset = 0,
+  currentIndex,
+}: RangeProps): ReactNode {
   const styles = useStyles();
-  const slice = (startIndex = 0, endIndex = text.length): string =>
-    text.slice(Math.max(0, startIndex), Math.max(0, endIndex));
+  const slice = (startIndex = 0, endIndex = Infinity): string =>
+    text.slice(Math.max(0, startIndex - offset), Math.max(0, endIndex - offset));
   return (
     <>
       {slice(0, ranges[0]?.startIndex)}

@@ -4,7 +4,7 @@ import { StyleSheet, Text } from 'react-native';
 import { getSpanText } from '@/model/text/blockMatches';
 import type { TextSpan } from '@/model/text/richText';
 import { toScriptText } from '@/model/text/scriptText';
-import { findMatchRanges, type SearchPatterns, type TextRange } from '@/model/text/textSearch';
+import { findMatchRanges, type SearchPatterns } from '@/model/text/textSearch';
 import { openWebPage } from '@/services/deviceActions';
 import { createStyleHook } from '@/theme/theme';
 import { SERIF_FONTS } from '@/theme/typography';
@@ -28,11 +28,6 @@ export function TextSpans({ spans, patterns, isSerif }: Props): ReactNode {
   const currentIndex = ranges.findIndex(
     ({ startIndex }) => currentMatch?.startIndex === startIndex && currentMatch.text === wholeText,
   );
-  const getSpanRanges = (spanIndex: number): TextRange[] =>
-    ranges.map(({ startIndex, endIndex }) => {
-      const offset = getSpanText(spans.slice(0, spanIndex)).length;
-      return { startIndex: startIndex - offset, endIndex: endIndex - offset };
-    });
 
   return spans.map(({ text, isItalic, isBold, script, url }, index) => {
     const scriptText = script ? toScriptText(text, script) : text;
@@ -50,7 +45,8 @@ export function TextSpans({ spans, patterns, isSerif }: Props): ReactNode {
       >
         <HighlightedRanges
           text={scriptText ?? text}
-          ranges={getSpanRanges(index)}
+          ranges={ranges}
+          offset={getSpanText(spans.slice(0, index)).length}
           currentIndex={currentIndex}
         />
       </Text>

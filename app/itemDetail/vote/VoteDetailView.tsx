@@ -25,6 +25,7 @@ import { useAnnouncement } from '@/services/useAnnouncement';
 import { useBookmarks } from '@/store/bookmarkStore';
 import { useMyMp } from '@/store/myMpStore';
 import { SPACING } from '@/theme/metrics';
+import { HansardResult } from './HansardResult';
 import { PartyBreakdown } from './PartyBreakdown';
 import { SubjectSection } from './SubjectSection';
 import { useVoterFilter } from './useVoterFilter';
@@ -34,7 +35,7 @@ import { VoterRow } from './VoterRow';
 import { selectPinnedVoters } from './voters';
 
 export function VoteDetailView(props: ItemDetailProps<VoteItem>): ReactNode {
-  const { item, member, isUnlocked, fetchedAt } = props;
+  const { item, member, isUnlocked, fetchedAt, patterns } = props;
   const listRef = useRef<FlashListRef<Voter>>(null);
   const filterHeight = useRef(0);
   const myMpId = useMyMp().myMp?.member.id;
@@ -73,9 +74,14 @@ export function VoteDetailView(props: ItemDetailProps<VoteItem>): ReactNode {
       header={
         <>
           <OfflineBanner fetchedAt={votersState.fetchedAt ?? fetchedAt} />
-          <ItemHeading item={item} details={joinDetails([formatLongDate(item.date), division])} />
+          <ItemHeading
+            item={item}
+            patterns={patterns}
+            details={joinDetails([formatLongDate(item.date), division])}
+          />
           <VoteResultCard item={item} member={member} />
           <SubjectSection item={item} />
+          <HansardResult item={item} />
           <VoteLinks item={item} member={member} />
           <PartyBreakdown voters={voters} officialCounts={item} />
           <SectionHeading title="How every MP voted" />

@@ -12,7 +12,6 @@ import { Portrait } from '@/components/profile/Portrait';
 import { getVoteNote, MEMBER_VOTE_LABELS, OUTCOME_LABELS } from '@/model/activity/activityLabels';
 import type { VoteItem } from '@/model/activity/vote';
 import type { Member } from '@/model/member/member';
-import { useHansardDivision } from '@/queries/useHansardDivision';
 import { useNonVotingNotes } from '@/queries/useNonVotingNotes';
 import { layoutStyles } from '@/theme/layoutStyles';
 import { SPACING } from '@/theme/metrics';
@@ -21,7 +20,6 @@ const PORTRAIT_SIZE = 48;
 
 /** The member's own vote, in a neutral colour, then the result and what an Aye decided. */
 export function VoteResultCard({ item, member }: { item: VoteItem; member: Member }): ReactNode {
-  const resultText = useHansardDivision(item)?.resultText;
   const nonVotingNote = useNonVotingNotes(member)(item);
   const voteNote = getVoteNote(item);
   const { ayeCount, noCount } = item;
@@ -58,9 +56,6 @@ export function VoteResultCard({ item, member }: { item: VoteItem; member: Membe
         <AppText selectable variant="quote">
           {item.description}
         </AppText>
-      )}
-      {!!resultText && (
-        <ExplainedText variant="secondary" text={`Hansard records: “${resultText}”`} />
       )}
     </Card>
   );
