@@ -35,11 +35,14 @@ const PROPOSAL_TYPES = ['amendment', 'new clause', 'new schedule'] as const;
 const NUMBER_PREFIXES = { amendment: '', 'new clause': 'NC', 'new schedule': 'NS' };
 
 /** Marks a title that names a second proposal, or a text that is no longer the one tabled. */
-const INEXACT_REFERENCE = /\d|amend|clause|schedule|lords|motion|\([a-z]{1,2}\)/;
+const INEXACT_REFERENCE = /\d|amend|clause|schedule|lords|\([a-z]{1,2}\)/;
+/** An amendment to a motion can share its day and number with an amendment to the bill's text. */
+const MOTION = /motion|reading|reasoned|programme|instruction|resolution|business of the house/;
 
 /** Returns null unless `procedure`, a title without its bill, names one numbered proposal alone. */
 export function parseAmendmentReference(procedure: string): AmendmentReference | null {
   const text = normalizeDivisionTitle(procedure);
+  if (MOTION.test(text)) return null;
   for (const proposalType of PROPOSAL_TYPES) {
     const match = new RegExp(`\\b${proposalType} (?:no\\.? ?)?(\\d+)\\b`).exec(text);
     if (!match || INEXACT_REFERENCE.test(text.replace(match[0], ''))) continue;

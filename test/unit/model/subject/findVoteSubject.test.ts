@@ -79,6 +79,24 @@ it.each([
   },
 );
 
+it.each([
+  'Ferries Bill: Second Reading: Amendment 1',
+  'Ferries Bill: Reasoned Amendment 1',
+  'Ferries Bill: Programme: Amendment 1',
+  'Ferries Bill: Instruction: Amendment 1',
+  'Ferries Bill: Money Resolution: Amendment 1',
+  'Ferries Bill: Business of the House: Amendment 1',
+])('does not give "%s" the text of a later stage of that day', async (input) => {
+  const amendment = {
+    marshalledNumber: '1',
+    lines: ['Leave out “fares”.'],
+    sponsorId: SAMPLE_MEMBER_IDS.veteran,
+  };
+  addBill('Ferries Bill', buildStage('Fares', { amendments: [amendment] }));
+
+  expect(await findSubject(input)).toBeNull();
+});
+
 it('asks for the stages of at most four bills of a name that recurs', async () => {
   addBill('Ferries Bill', buildStage('Fares'));
   for (let year = 2022; year < 2030; year++) {
