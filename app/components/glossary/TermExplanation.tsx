@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/primitives/AppText';
 import { IconButton } from '@/components/primitives/Button';
-import { Row, Stack } from '@/components/primitives/Stack';
+import { Stack } from '@/components/primitives/Stack';
 import type { GlossaryTerm } from '@/model/activity/glossary';
 import { RADIUS, SPACING } from '@/theme/metrics';
 import { createStyleHook } from '@/theme/theme';
@@ -17,25 +17,26 @@ interface Props {
 export function TermExplanation({ term, onClose }: Props): ReactNode {
   const styles = useStyles();
   return (
-    <Row gap="xs" style={styles.panel}>
-      <Stack accessible isFlexible gap="xs" style={styles.text}>
-        <AppText variant="strong">{term.name}</AppText>
+    <View style={styles.panel}>
+      <Stack accessible gap="xs">
+        <AppText variant="strong" style={styles.name}>
+          {term.name}
+        </AppText>
         <AppText>{term.explanation}</AppText>
         <AppText variant="secondary">Our words, not the record</AppText>
       </Stack>
-      <IconButton icon="close" size={20} label={`Close: ${term.name}`} onPress={onClose} />
-    </Row>
+      <View style={styles.closeButton}>
+        <IconButton icon="close" size={20} label={`Close: ${term.name}`} onPress={onClose} />
+      </View>
+    </View>
   );
 }
 
 const useStyles = createStyleHook((colors) =>
   StyleSheet.create({
-    panel: {
-      alignItems: 'flex-start',
-      paddingLeft: SPACING.md,
-      borderRadius: RADIUS.button,
-      backgroundColor: colors.brandTint,
-    },
-    text: { paddingVertical: SPACING.md },
+    panel: { padding: SPACING.md, borderRadius: RADIUS.button, backgroundColor: colors.brandTint },
+    // Only the name makes room for the button, so that the explanation has the whole width.
+    name: { paddingRight: 2 * SPACING.lg },
+    closeButton: { position: 'absolute', top: 0, right: 0 },
   }),
 );
