@@ -73,13 +73,19 @@ describe('a sponsored bill', () => {
     expect(screen.getByText('No votes on this bill found.')).toBeOnTheScreen();
   });
 
-  it('offers a retry, and does not say that there are no votes, when its stages fail', async () => {
-    device.parliament.addRule({ match: REQUESTS.billStages, response: SERVER_ERROR });
+  describe('whose stages fail', () => {
+    beforeEach(async () => {
+      device.parliament.addRule({ match: REQUESTS.billStages, response: SERVER_ERROR });
+      await openSponsoredBill();
+    });
 
-    await openSponsoredBill();
+    it('offers a retry', () => {
+      expect(queryControls('Try again: The stages and votes')).toHaveLength(1);
+    });
 
-    expect(queryControls('Try again: The stages and votes')).toHaveLength(1);
-    expect(screen.queryByText(/^No votes/)).toBeNull();
+    it('does not say that there are no votes', () => {
+      expect(screen.queryByText(/^No votes/)).toBeNull();
+    });
   });
 });
 

@@ -9,12 +9,10 @@ import { pressControl, queryControls } from '../support/actions';
 import { REQUESTS, SERVER_ERROR } from '../support/requests';
 import { device } from '../support/testDevice';
 import { advanceTime, DAY_MS, HOUR_MS } from '../support/time';
-import { DEBATE_REQUEST, openSpeech } from './debateSupport';
+import { buildMinisterItem, DEBATE_REQUEST, LONG_TEXT, openSpeech } from './debateSupport';
 
 const TITLE = 'Village Halls Bill';
-const LONG_TEXT = `${'Halls matter. '.repeat(30)}That is the ending.`;
 const DIVISION_CARD = /^Division 77\./;
-const sayAsMinister = (text) => ({ memberId: MINISTER_IDS.health, text });
 
 async function openDebate(fields = {}, beforeOpening = undefined) {
   await openSpeech(buildSpeech({ title: TITLE, ...fields }), beforeOpening);
@@ -34,7 +32,7 @@ function addDivision(fields = {}) {
 
 describe('opening a debate', () => {
   const listPoints = (name) =>
-    Array.from({ length: 200 }, (_, index) => sayAsMinister(`${name} ${index}.`));
+    Array.from({ length: 200 }, (_, index) => buildMinisterItem(`${name} ${index}.`));
 
   it('mounts the speech and not the distant contributions', async () => {
     await openDebate({ itemsBefore: listPoints('Earlier'), itemsAfter: listPoints('Later') });
@@ -124,21 +122,27 @@ describe('a returning reader', () => {
   it('gets what has been said since in a debate of today', async () => {
     const itemsAfter = [];
     await openDebate({ itemsAfter });
-    itemsAfter.push(sayAsMinister('A later reply.'));
+    itemsAfter.push(buildMinisterItem('A later reply.'));
 
     await device.resumeFromBackground(HOUR_MS);
 
     expect(screen.getByText('A later reply.')).toBeOnTheScreen();
   });
 
-  it('keeps the text and is told when the refresh fails', async () => {
-    await openDebate();
-    device.parliament.addRule({ match: DEBATE_REQUEST, response: SERVER_ERROR });
+  describe('whose refresh fails', () => {
+    beforeEach(async () => {
+      await openDebate();
+      device.parliament.addRule({ match: DEBATE_REQUEST, response: SERVER_ERROR });
+      await device.resumeFromBackground(HOUR_MS);
+    });
 
-    await device.resumeFromBackground(HOUR_MS);
+    it('keeps the text', () => {
+      expect(screen.getByText(/^Will the Minister join me/)).toBeOnTheScreen();
+    });
 
-    expect(screen.getByText('The debate could not be updated.')).toBeOnTheScreen();
-    expect(screen.getByText(/^Will the Minister join me/)).toBeOnTheScreen();
+    it('is told of the failure', () => {
+      expect(screen.getByText('The debate could not be updated.')).toBeOnTheScreen();
+    });
   });
 
   it('is told when the text was fetched, once offline', async () => {
@@ -152,7 +156,7 @@ describe('a returning reader', () => {
 
 describe('a speaker', () => {
   it('opens their profile', async () => {
-    await openDebate({ itemsAfter: [sayAsMinister('I will.')] });
+    await openDebate({ itemsAfter: [buildMinisterItem('I will.')] });
 
     await pressControl(/^Tom Ellery\..*Open profile\.$/);
 
@@ -191,7 +195,7 @@ describe('procedural text at the end of a speech', () => {
 });
 
 describe('another member’s long contribution', () => {
-  const fields = { itemsAfter: [sayAsMinister(LONG_TEXT)] };
+  const fields = { itemsAfter: [buildMinisterItem(LONG_TEXT)] };
 
   it('is an excerpt for a free user', async () => {
     await openDebate(fields);
@@ -219,7 +223,7 @@ describe('another member’s long contribution', () => {
 
 describe('the filter', () => {
   it('shows this MP alone', async () => {
-    await openDebate({ itemsAfter: [sayAsMinister('I will.')] });
+    await openDebate({ itemsAfter: [buildMinisterItem('I will.')] });
 
     await pressControl('Priya Ashworth 1');
 

@@ -46,13 +46,19 @@ describe('a question', () => {
     expect(screen.queryByText(/counted once/)).toBeNull();
     expect(queryControls(/^Read the whole answer here/)).toHaveLength(1);
   });
+});
 
-  it('keeps the excerpt and offers a retry when the full text fails', async () => {
+describe('a question whose full text fails', () => {
+  beforeEach(async () => {
     device.parliament.addRule({ match: REQUESTS.questionDetail, response: SERVER_ERROR });
-
     await openQuestion('Dentistry: Northwold');
+  });
 
+  it('keeps its excerpt', () => {
     expect(screen.getByText(/^To ask the Secretary of State for Health/)).toBeOnTheScreen();
+  });
+
+  it('offers a retry', () => {
     expect(queryControls('Try again: The full text')).toHaveLength(1);
   });
 });

@@ -112,7 +112,9 @@ describe('a vote in full', () => {
 
     await scrollTo(15_000);
 
-    expect(getCardLabels(VOTER_ROW).length).toBeLessThan(40);
+    const rowCount = getCardLabels(VOTER_ROW).length;
+    expect(rowCount).toBeGreaterThan(0);
+    expect(rowCount).toBeLessThan(40);
   });
 
   it('marks the four tellers', async () => {
@@ -181,10 +183,17 @@ describe('a vote in full', () => {
     ).toBeOnTheScreen();
   });
 
-  it('keeps the result and offers a retry when the list fails', async () => {
+  it('keeps the result when the list fails', async () => {
+    device.parliament.addRule({ match: REQUESTS.voters, response: SERVER_ERROR });
+
+    await pressControl(OPEN_VOTE);
+
+    expect(screen.getByLabelText('Ayes: 312. Noes: 198.')).toBeOnTheScreen();
+  });
+
+  it('loads a failed list on a retry', async () => {
     device.parliament.addRule({ match: REQUESTS.voters, count: 1, response: SERVER_ERROR });
     await pressControl(OPEN_VOTE);
-    expect(screen.getByLabelText('Ayes: 312. Noes: 198.')).toBeOnTheScreen();
 
     await pressControl('Try again: The list of MPs');
 

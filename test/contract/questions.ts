@@ -45,6 +45,7 @@ async function getQuestionsById(): Promise<Map<number, QuestionItem>> {
   const memberIds = [...new Set(listRows.map((row) => row.value.askingMemberId))];
   const histories = await Promise.all(memberIds.map((id) => getAllItems(api, 'question', id)));
   const items = histories.flat().filter((item) => item.type === 'question');
+  assert.ok(items.length > 0);
   assert.equal(items.length, listRows.length);
   return new Map(items.map((item) => [item.questionId, item]));
 }

@@ -28,7 +28,7 @@ const billSchema = v.object({
     .optional(),
 });
 
-/** The two APIs differ in "[Lords]", "[HL]" and "(No. 2)", and the search wants every word. */
+/** The two APIs differ in "[Lords]", "[HL]" and "(No. 2)", and the search requires every word. */
 const NAME_MARKERS = /[[(](Lords?|HL)[\])]|\(?\bNo\.? ?\d+\)?|&|\bBills?\b/gi;
 
 /** The search is loose, so the device keeps the rows that have the whole name. */
