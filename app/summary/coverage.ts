@@ -3,10 +3,10 @@ import type { ActivityType } from '@/model/activity/activity';
 import type { CalendarDate } from '@/model/dates/calendarDate';
 import { type DateRange, hasOverlap, includesDate, subtractRanges } from '@/model/dates/dateRange';
 import { formatDayAndMonth } from '@/model/dates/formatDate';
+import { groupBy } from '@/model/groupBy';
 import type { Member } from '@/model/member/member';
 import { capitalize, joinSentences, joinWords } from '@/model/text/formatText';
 import type { FeedGap } from '@/queries/feed/selectFeed';
-import { groupBy } from './groupBy';
 
 /** The dates for which one source's items are all on the device. */
 export interface Coverage {

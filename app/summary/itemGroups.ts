@@ -1,7 +1,7 @@
 import { sortDescending } from '@/api/collections';
 import type { ActivityItem } from '@/model/activity/activity';
 import { type BillTitleParts, splitDivisionTitle } from '@/model/activity/billTitle';
-import { groupBy } from './groupBy';
+import { groupBy } from '@/model/groupBy';
 
 /** The votes on one bill, or the speeches in one debate. */
 export interface ItemGroup {

@@ -6,11 +6,11 @@ import {
 } from '@/model/activity/activity';
 import { addCalendarDays, type CalendarDate } from '@/model/dates/calendarDate';
 import { type DateRange, getLastDays } from '@/model/dates/dateRange';
+import { groupBy } from '@/model/groupBy';
 import type { Member } from '@/model/member/member';
 import { isUnrecordedVote } from '@/model/member/service';
 import type { FeedResult } from '@/queries/feed/selectFeed';
 import { type Coverage, coversDate, getCoverage } from './coverage';
-import { groupBy } from './groupBy';
 import { groupSpeechesByDebate, groupVotesByBill, type ItemGroup } from './itemGroups';
 import { findTopics, type Topic } from './topics/topics';
 

@@ -1,5 +1,6 @@
 import { getBillKey } from '@/model/activity/billTitle';
 import type { CalendarDate } from '@/model/dates/calendarDate';
+import { groupBy } from '@/model/groupBy';
 import {
   type BillSources,
   findBillOnDate,
@@ -25,12 +26,9 @@ function groupMentions(
   mentions: BillMention[],
   getKey: (mention: BillMention) => string,
 ): BillMention[][] {
-  const groups = new Map<string, BillMention[]>();
-  for (const mention of mentions) {
-    const key = getKey(mention);
-    groups.set(key, [...(groups.get(key) ?? []), mention]);
-  }
-  return [...groups.values()].sort((first, second) => second.length - first.length);
+  return [...groupBy(mentions, getKey).values()].sort(
+    (first, second) => second.length - first.length,
+  );
 }
 
 /** Returns the mentions of each bill name that has enough of them, largest group first. */
