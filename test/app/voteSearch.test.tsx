@@ -19,6 +19,7 @@ describe('by title', () => {
       expected: ['Night Trains (Minimum Service) Bill: Second Reading'],
     },
     { input: 'third reading bus bill', expected: ['Bus Services Bill: Third Reading'] },
+    { input: 'bus bill 3rd reading', expected: ['Bus Services Bill: Third Reading'] },
     { input: 'post office', expected: ['Opposition Day: Rural Post Offices'] },
     { input: 'librar third', expected: ['Public Libraries Bill: Third Reading'] },
   ];
@@ -160,6 +161,14 @@ describe('bill suggestions', () => {
     await pressControl(SUGGESTION);
 
     expect(queryControls(/Second Reading.*Voted Aye/)).toHaveLength(1);
+  });
+
+  it('does not promise an owner every vote, since a title can omit the bill', async () => {
+    device.store.setAccount('oneOff');
+
+    await searchRecord('hosepipe ban');
+
+    expect(screen.getByText('Votes on this bill')).toBeOnTheScreen();
   });
 
   it('suggests nothing from two speeches with the phrase and one with its words apart', async () => {

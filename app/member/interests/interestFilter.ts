@@ -1,4 +1,7 @@
 import type { Interest, InterestCategory, InterestField } from '@/model/member/interest';
+import { isStopWord } from '@/model/text/searchPatterns';
+import { cleanText } from '@/model/text/searchText';
+import { foldText } from '@/model/text/textSearch';
 
 interface IndexedInterest {
   interest: Interest;
@@ -21,16 +24,11 @@ export interface FilteredCategory extends Omit<InterestCategory, 'interests'> {
   matches: InterestMatch[];
 }
 
-const ACCENTS_AND_INVISIBLE_CHARACTERS = /[\u0300-\u036f\u00ad\u200b-\u200f\u2060\ufeff]/g;
-
 /** Lower-case words with a space before each. "£2,500" gives "2500", and "F.C." gives "fc". */
 function normalizeText(text: string): string {
-  return ` ${text}`
-    .normalize('NFD')
-    .replace(ACCENTS_AND_INVISIBLE_CHARACTERS, '')
-    .toLowerCase()
+  return ` ${foldText(cleanText(text))}`
     .replace(/(\d),(?=\d{3})/g, '$1')
-    .replace(/['‘’ʼ]|\.(?!\d)/g, '')
+    .replace(/'|\.(?!\d)/g, '')
     .replaceAll('&', ' and ')
     .replace(/[\s!-/:-@[-`{-~£“”–—]+/g, ' ');
 }
@@ -64,9 +62,10 @@ export function filterInterests(
   categories: IndexedCategory[],
   searchText: string,
 ): FilteredCategory[] {
-  const prefixes = normalizeText(searchText)
-    .split(' ')
-    .filter(Boolean)
+  const words = normalizeText(searchText).split(' ').filter(Boolean);
+  // "the Guardian" finds "Guardian News". The last word can be the start of another, such as "theatre".
+  const prefixes = words
+    .filter((word, index) => index === words.length - 1 || !isStopWord(word))
     .map((word) => ` ${word}`);
 
   function findMatch({ interest, text, payments }: IndexedInterest): InterestMatch[] {

@@ -7,6 +7,7 @@ import {
   createPhrasePatterns,
   createPrefixPatterns,
   createWordPatterns,
+  getOrdinalSpellings,
   getRequiredWords,
 } from '@/model/text/searchPatterns';
 import { createSnippet } from '@/model/text/snippet';
@@ -23,7 +24,7 @@ export interface Snippet {
 
 /** Nearly every title has some of these, so they would make the source return most divisions. */
 const PROCEDURAL_WORD =
-  /^(act|amendment|bill|clause|committee|day|draft|lord|motion|new|opposition|order|reading|reasoned|regulation|report|second|stage|third|vote)?$/;
+  /^(act|amendment|bill|clause|committee|day|draft|lord|motion|new|opposition|order|reading|reasoned|regulation|report|stage|vote)?$/;
 
 export function createSearchPatterns(searchText: string, type: ActivityType): SearchPatterns {
   if (type === 'question') return createPhrasePatterns(searchText);
@@ -35,16 +36,21 @@ export function createSearchPatterns(searchText: string, type: ActivityType): Se
  * matching `searchText` holds: the stem of "childrens" is also in "Children’s".
  */
 export function getVoteSearchTerm(searchText: string): string {
-  const stems = getRequiredWords(searchText).map((word) => word.replace(/'.*|s$/, ''));
+  const words = getRequiredWords(searchText);
+  const stems = words
+    .filter((word) => getOrdinalSpellings(word).length === 0)
+    .map((word) => word.replace(/'.*|s$/, ''));
   const topicStems = stems.filter((stem) => !PROCEDURAL_WORD.test(stem));
-  return (topicStems.length > 0 ? topicStems : stems).reduce(
-    (longest, stem) => (stem.length > longest.length ? stem : longest),
+  // An ordinal has two spellings, so it is sent only when there is no other word.
+  const candidates = [topicStems, stems, words.flatMap(getOrdinalSpellings)];
+  return (candidates.find((terms) => terms.length > 0) ?? []).reduce(
+    (longest, term) => (term.length > longest.length ? term : longest),
     '',
   );
 }
 
 /** The member's own words, without the witnesses' answers that Hansard files with them. */
-function getSpokenText({ fullText, excerpt }: SpeechItem): string {
+export function getSpokenText({ fullText, excerpt }: SpeechItem): string {
   return fullText === null ? excerpt : getSearchableText(getSpokenMarkup(fullText));
 }
 

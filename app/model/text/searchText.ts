@@ -6,14 +6,19 @@ export const MAX_SEARCH_LENGTH = 100;
 export type ParsedSearchText =
   { status: 'valid'; text: string } | { status: 'invalid'; message: string };
 
+/** Removes what a keyboard or a paste adds: curled apostrophes, ligatures and invisible characters. */
+export function cleanText(input: string): string {
+  return collapseWhitespace(
+    input
+      .replace(/[‘’ʼ`´]/g, "'")
+      .normalize('NFKC')
+      .replace(/\p{Cf}/gu, ''),
+  );
+}
+
 /** Cleans typed or pasted text into the form that Parliament's searches match. */
 export function parseSearchText(input: string): ParsedSearchText {
-  const text = collapseWhitespace(
-    input
-      .normalize('NFC')
-      .replace(/\p{Cf}/gu, '')
-      .replace(/[‘’ʼ`]/g, "'"),
-  );
+  const text = cleanText(input);
   if (text.length > MAX_SEARCH_LENGTH) {
     return { status: 'invalid', message: `Use ${MAX_SEARCH_LENGTH} characters or fewer.` };
   }

@@ -16,16 +16,19 @@ export interface TextRange {
   endIndex: number;
 }
 
-const FOLDED_CHARACTER = /[\u00c0-\u024f‘’]/g;
+const ACCENTED_LETTER = /[\u00c0-\u024f]/g;
 const LETTER = /\p{L}/u;
 
-/** Removes case, accents and the style of apostrophes. Every character keeps its index. */
+/** Removes case and accents. Every character keeps its index. */
 export function foldText(text: string): string {
-  return text.replace(FOLDED_CHARACTER, foldCharacter).toLowerCase();
+  // Most texts have no accent, which `normalize` shows several times sooner than a regular expression.
+  const hasAccent = text.normalize('NFD').length !== text.length;
+  const baseText = hasAccent ? text.replace(ACCENTED_LETTER, removeAccent) : text;
+  return baseText.toLowerCase();
 }
 
-function foldCharacter(character: string): string {
-  return character === '’' || character === '‘' ? "'" : character.normalize('NFD').charAt(0);
+function removeAccent(letter: string): string {
+  return letter.normalize('NFD').charAt(0);
 }
 
 function isWordCharacter(character: string): boolean {

@@ -69,9 +69,7 @@ export function BillSuggestionCard({ suggestion, isSample, member, searchText }:
           <IconBox name={ACTIVITY_STYLES.vote.icon} color="brand" />
           <Stack isFlexible>
             <AppText variant="strong">{action}</AppText>
-            <AppText variant="secondary">
-              {isUnlocked ? 'Every vote on this bill' : 'Votes on this bill'}
-            </AppText>
+            <AppText variant="secondary">Votes on this bill </AppText>
           </Stack>
           <Icon name="chevron-forward" color="textSecondary" size={18} />
         </Row>

@@ -1,8 +1,7 @@
 import type { ActivityItem } from '@/model/activity/activity';
+import { getSpokenText } from '@/model/activity/itemSearch';
 import type { QuestionItem } from '@/model/activity/question';
 import type { SpeechItem } from '@/model/activity/speech';
-import { getSpokenMarkup } from '@/model/debate/passages';
-import { getSearchableText } from '@/model/text/searchableText';
 
 /** "To ask the Secretary of State for Transport, " names a department, and not a subject. */
 const QUESTION_OPENING =
@@ -16,6 +15,7 @@ export function isSpeechOrQuestion(item: ActivityItem): item is SpeechOrQuestion
 
 /** The member's own words as plain text, without a witness's or a minister's. */
 export function getOwnWords(item: SpeechOrQuestion): string {
-  if (item.type === 'question') return item.excerpt.replace(QUESTION_OPENING, '');
-  return item.fullText === null ? item.excerpt : getSearchableText(getSpokenMarkup(item.fullText));
+  return item.type === 'question'
+    ? item.excerpt.replace(QUESTION_OPENING, '')
+    : getSpokenText(item);
 }

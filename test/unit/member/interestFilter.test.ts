@@ -19,6 +19,8 @@ it.each([
   'and co',
   '£2,500',
   '2500',
+  'the eastmere fc',
+  'ｅａｓｔｍｅｒｅ',
   ' East\u200bmere\u00a0\n',
 ])('finds the entry for %j', (input) => {
   expect(findMatches(GIFT, input)).toHaveLength(1);

@@ -24,6 +24,9 @@ it.each([
   { text: 'A café', input: 'caf', expected: [] },
   { text: 'Waits in A&E, part e', input: 'a&e', expected: ['A&E'] },
   { text: 'From £5,000 to £5', input: '£5,000', expected: ['5,000'] },
+  { text: 'PM₂.₅ and PM₁₀', input: 'pm2.5', expected: ['PM₂.₅'] },
+  { text: 'CO₂ and CO2', input: 'co2', expected: ['CO₂', 'CO2'] },
+  { text: 'PM2 in 5 towns', input: 'pm2.5', expected: [] },
   { text: 'Any text', input: '.* [', expected: [] },
 ])('finds the words "$input" in "$text" as $expected', ({ text, input, expected }) => {
   expect(findMatches(text, createWordPatterns(input))).toEqual(expected);
@@ -46,6 +49,9 @@ it.each([
   { text: 'Public Libraries Bill', input: 'the libraries bill', expected: true },
   { text: 'Public Libraries Bill', input: 'libraries act', expected: false },
   { text: 'Children’s Wellbeing Bill', input: 'childrens', expected: true },
+  { text: 'Finance Bill: Third Reading', input: 'finance 3rd reading', expected: true },
+  { text: 'Finance Bill: 2nd Reading', input: 'finance second reading', expected: true },
+  { text: 'Finance Bill: Third Reading', input: 'finance 2nd reading', expected: false },
   { text: 'Childrens Wellbeing Bill', input: 'children’s', expected: true },
 ])('matches the prefixes "$input" in "$text": $expected', ({ text, input, expected }) => {
   expect(matchesAllPatterns(text, createPrefixPatterns(input))).toBe(expected);
