@@ -53,6 +53,16 @@ for (const [kind, pattern] of Object.entries({
   });
 }
 
+test('finds a topic in four of five member-months that have five items or more', () => {
+  const busyMonths = readMemberMonths().filter((items) => items.length >= 5);
+  const monthsWithTopic = busyMonths.filter((items) => findTopics(items, null).length > 0);
+
+  assert.ok(
+    monthsWithTopic.length > 0.8 * busyMonths.length,
+    `${monthsWithTopic.length} of ${busyMonths.length}`,
+  );
+});
+
 test('lists as many items for each topic as it counted', () => {
   assert.ok(topics.length > 0);
   for (const { term, count, items } of topics)

@@ -28,7 +28,7 @@ export function TopicList({ summary: { topics, coverage }, onSelect }: Props): R
       <AppText variant="secondary">
         {topics.length > 0
           ? 'Speeches and questions that use these words, whether for or against'
-          : 'No recurring subject was found in these speeches and questions.'}
+          : 'No subject stands out as recurring. Tap Speeches or Questions above to read what was raised.'}
       </AppText>
       <OmissionNote coverages={TOPIC_TYPES.map((type) => coverage[type])} />
       {topics.length > 0 && (

@@ -1,4 +1,4 @@
-import { isNounPhrase, type Phrase, splitPhrases } from './phrases';
+import { isNounPhrase, isWholeName, type Phrase, splitPhrases } from './phrases';
 import { createTokenizer } from './tokens';
 
 const MAX_TERM_WORD_COUNT = 4;
@@ -10,6 +10,8 @@ export interface TermCount {
   textIndexes: number[];
   /** Whether any text uses the term as a whole noun phrase, and not only as part of one. */
   isNounPhrase: boolean;
+  /** Whether any text uses the term as a whole run of capitalised words. */
+  isName: boolean;
 }
 
 /**
@@ -25,9 +27,12 @@ export function countTerms(
 
   function addTerm(key: string, spelling: string, textIndex: number): TermCount {
     let count = counts.get(key);
-    if (!count)
-      counts.set(key, (count = { spelling, textIndexes: [textIndex], isNounPhrase: false }));
-    else if (count.textIndexes.at(-1) !== textIndex) count.textIndexes.push(textIndex);
+    if (!count) {
+      count = { spelling, textIndexes: [textIndex], isNounPhrase: false, isName: false };
+      counts.set(key, count);
+    } else if (count.textIndexes.at(-1) !== textIndex) {
+      count.textIndexes.push(textIndex);
+    }
     return count;
   }
 
@@ -47,6 +52,7 @@ export function countTerms(
         const count = addTerm(key, spelling, textIndex);
         if (first.isLowerCase) count.spelling = spelling;
         if (start === 0 && end === words.length - 1) count.isNounPhrase ||= isNounPhrase(phrase);
+        if (first.isName) count.isName ||= isWholeName(phrase, start, end);
       }
     }
   }

@@ -6,8 +6,8 @@ const TOKEN_PATTERN = /[A-Za-zÀ-ž]+(?:['’-][A-Za-zÀ-ž]+)*|\S/g;
 export interface Token {
   spelling: string;
   key: string;
-  /** `connector` is the "of" in "cost of living". `other` is punctuation, a possessive or a stop word. */
-  role: 'content' | 'connector' | 'determiner' | 'preposition' | 'other';
+  /** `connector` is the "of" in "cost of living". `other` is other punctuation, a possessive or a stop word. */
+  role: 'content' | 'connector' | 'determiner' | 'preposition' | 'sentenceEnd' | 'other';
   isLowerCase: boolean;
   /** Capitalised, and not an abbreviation such as "ID". */
   isName: boolean;
@@ -15,6 +15,7 @@ export interface Token {
 
 function getRole(key: string): Token['role'] {
   if (key === 'of') return 'connector';
+  if ('.?!:“"'.includes(key)) return 'sentenceEnd';
   if (DETERMINERS.has(key)) return 'determiner';
   if (PREPOSITIONS.has(key)) return 'preposition';
   const isPossessive = key.includes('’') || key.includes("'");

@@ -26,20 +26,37 @@ interface Candidate {
   topic: Topic;
   words: string[];
   score: number;
+  isClear: boolean;
+}
+
+function isBackground(key: string): boolean {
+  return GENERIC_WORDS.has(key) || BACKGROUND_PHRASES.some((phrase) => key.includes(phrase));
 }
 
 /** A title is never counted: it marks which words are subjects. */
-function isSubject(
+function isClearSubject(
   key: string,
   { isNounPhrase, textIndexes }: TermCount,
   isInTitle: boolean,
 ): boolean {
-  if (GENERIC_WORDS.has(key) || BACKGROUND_PHRASES.some((phrase) => key.includes(phrase)))
-    return false;
   if (!key.includes(' ') || BROAD_NAMES.has(key)) return isInTitle && isNounPhrase;
   if (isInTitle) return true;
   const isWordPair = key.split(' ').filter((word) => word !== 'of').length === 2;
   return isNounPhrase && (!isWordPair || textIndexes.length >= MIN_WORD_PAIR_ITEM_COUNT);
+}
+
+/**
+ * A name, or a noun phrase that shares a word with a title. These can be fragments, such as the
+ * "Innovation" of "UK Research and Innovation", so they are topics only where no subject is clear.
+ */
+function isLikelySubject(
+  key: string,
+  { isNounPhrase, isName }: TermCount,
+  titleTerms: Map<string, TermCount>,
+): boolean {
+  if (!key.includes(' ') || BROAD_NAMES.has(key)) return isName && titleTerms.has(key);
+  const isTitleWord = (word: string): boolean => titleTerms.has(word) && !GENERIC_WORDS.has(word);
+  return isName || (isNounPhrase && key.split(' ').some(isTitleWord));
 }
 
 /**
@@ -58,15 +75,17 @@ export function findTopics(items: ActivityItem[], seatName: string | null): Topi
   const candidates: Candidate[] = [];
   countTerms(texts, titleTerms).forEach((termCount, key) => {
     const count = termCount.textIndexes.length;
-    if (count < MIN_ITEM_COUNT || seatTerms.has(key)) return;
+    if (count < MIN_ITEM_COUNT || seatTerms.has(key) || isBackground(key)) return;
     const isInTitle = titleTerms.has(key);
-    if (!isSubject(key, termCount, isInTitle)) return;
+    const isClear = isClearSubject(key, termCount, isInTitle);
+    if (!isClear && !isLikelySubject(key, termCount, titleTerms)) return;
     const words = key.split(' ');
     const score = count * (LENGTH_WEIGHTS[words.length - 1] ?? 0) * (isInTitle ? TITLE_WEIGHT : 1);
-    candidates.push({ topic: { term: termCount.spelling, count }, words, score });
+    candidates.push({ topic: { term: termCount.spelling, count }, words, score, isClear });
   });
 
-  return selectDistinctTopics(candidates);
+  const clearCandidates = candidates.filter(({ isClear }) => isClear);
+  return selectDistinctTopics(clearCandidates.length > 0 ? clearCandidates : candidates);
 }
 
 /** Takes the best candidates that share no specific word, and orders them by count. */

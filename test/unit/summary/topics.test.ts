@@ -112,3 +112,36 @@ it('lists a topic’s speeches without those that hold its words apart', () => {
 it('takes one topic from two forms of a word', () => {
   expect(findTerms('In Israel, for the Israeli.', 'Israel: Israeli Elections')).toEqual(['Israel']);
 });
+
+it('takes a name that a title holds, whatever word precedes it', () => {
+  expect(findTerms('What was paid to Tarnworks?', 'Grants: Tarnworks')).toEqual(['Tarnworks']);
+});
+
+it('takes a name from within a longer phrase', () => {
+  const speeches = ['errors', 'technology procured', 'results'].map((ending) =>
+    buildSpeechItem(`It is about Facial Age Estimation ${ending}.`),
+  );
+
+  expect(findTopics(speeches, SEAT_NAME)).toEqual([{ term: 'Facial Age Estimation', count: 3 }]);
+});
+
+it('takes no name from the capital that starts a sentence', () => {
+  expect(findTerms('Ban it. Ban it now.', 'Fireworks Ban')).toEqual([]);
+});
+
+it('takes two words that occur twice when a title holds the second', () => {
+  const speeches = ['It is for egg donors.', 'It is about egg donors.'].map((text) =>
+    buildSpeechItem(text, 'IVF: Donors'),
+  );
+
+  expect(findTopics(speeches, SEAT_NAME)).toEqual([{ term: 'egg donors', count: 2 }]);
+});
+
+it('takes no part of a longer name when another subject is clear', () => {
+  expect(
+    findTerms(
+      'It is about flood defences, says UK Research and Innovation.',
+      'Flood Defences: Innovation',
+    ),
+  ).toEqual(['flood defences']);
+});
