@@ -104,3 +104,15 @@ it.each([
   expect(getCardLabels()).not.toEqual([]);
   expect(device.getRequestUrls()).toEqual([]);
 });
+
+it('resumes a profile on the next day in at most 7 requests', async () => {
+  await device.launchProfile();
+  await advanceTime(1000);
+  device.parliament.requests.length = 0;
+
+  await device.resumeFromBackground(14 * HOUR_MS);
+  await advanceTime(1000);
+
+  expect(device.getRequestUrls(REQUESTS.memberVotes)).toHaveLength(1);
+  expect(device.getRequestUrls().length).toBeLessThanOrEqual(7);
+});

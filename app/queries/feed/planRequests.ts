@@ -1,6 +1,11 @@
 import { sortDescending } from '@/api/collections';
 import type { ActivityType } from '@/model/activity/activity';
-import { BEFORE_ALL_DATES, getMonth, getMonthEnd } from '@/model/dates/calendarDate';
+import {
+  BEFORE_ALL_DATES,
+  getEarlierDate,
+  getMonth,
+  getMonthEnd,
+} from '@/model/dates/calendarDate';
 import { hasOverlap, intersectRanges } from '@/model/dates/dateRange';
 import {
   type FeedRequest,
@@ -53,7 +58,9 @@ function listNeededRequests(
   const requests: FeedRequest[] = [];
 
   const isNewestPageNeeded = !hasCurrentNewestPage(state, type) || newestPage?.isInvalidated;
-  if (isNewestPageNeeded && range.endDate >= state.today) {
+  // After a night in the background, a view ends with the saved page until its screen renders again.
+  const newestDate = getEarlierDate(newestPage?.endDate ?? state.today, state.today);
+  if (isNewestPageNeeded && range.endDate >= newestDate) {
     const startDate = newestPage?.startDate ?? BEFORE_ALL_DATES;
     requests.push({ kind: 'newestPage', type, range: { startDate, endDate: state.today } });
   }
