@@ -7,12 +7,7 @@ import { SectionHeading } from '@/components/primitives/SectionHeading';
 import { RetryCard } from '@/components/states/RetryCard';
 import { MatchCard, PostCard } from '@/home/components/MatchCard';
 import { describeInexactResult, NoExactMatchCard } from '@/home/components/NoExactMatchCard';
-import {
-  countMatches,
-  type LookupMatch,
-  type LookupResult,
-  type Post,
-} from '@/model/member/lookup';
+import type { LookupMatch, LookupResult, Post } from '@/model/member/lookup';
 import { formatCount } from '@/model/text/formatText';
 import { useAnnouncement } from '@/services/useAnnouncement';
 import type { ScreenProps } from '@/services/useAppNavigation';
@@ -39,7 +34,7 @@ function listRows({ posts, exactMatches, similarMatches }: LookupResult): Result
 export function ResultsScreen({ navigation, route }: ScreenProps<'Results'>): ReactNode {
   const { lookup, result } = route.params;
   const exactCount = result.exactMatches.length + result.posts.length;
-  const heading = `${formatCount(countMatches(result), 'match', 'matches')} for “${lookup.query}”`;
+  const heading = `${formatCount(exactCount, 'match', 'matches')} for “${lookup.query}”`;
   useAnnouncement(exactCount > 0 ? heading : describeInexactResult(lookup, result));
 
   return (
