@@ -87,11 +87,11 @@ export function ActivityScreen(): ReactNode {
       <ProfileList
         {...listProps}
         {...scrollUpHandlers}
-        filterKey={`${filter}/${month}`}
+        filterKey={list.listId}
         fetchedAt={fetchedAt}
         onRefresh={() => Promise.all([list.refresh(), lastSitting.refetch()])}
         toolbar={<ChipBar options={FILTER_OPTIONS} selectedValue={filter} onSelect={setFilter} />}
-        header={
+        status={
           <>
             <Stack gap="sm">
               <FeedStatus feed={list} range={list.range} fetchedAt={fetchedAt} />

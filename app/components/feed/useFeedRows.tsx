@@ -34,6 +34,7 @@ export function useFeedRows(
   { renderItemRow, isGrouped = false, onChooseMonth }: FeedRowsOptions,
 ): FeedRows {
   const {
+    listId,
     member,
     range,
     items,
@@ -83,7 +84,8 @@ export function useFeedRows(
       .flatMap((row) => (row.kind === 'item' ? [row.item] : [])),
     listProps: {
       data: rows,
-      keyExtractor: (row) => row.key,
+      // FlashList holds a row still if it finds its key again, which must not happen in another list.
+      keyExtractor: (row) => `${listId}/${row.key}`,
       getItemType: (row) => (row.kind === 'item' ? row.item.type : row.kind),
       renderItem: ({ item: row, index }) => <>{renderRow(row, index)}</>,
       maintainVisibleContentPosition: { disabled: false },

@@ -9,10 +9,13 @@ import {
   useRef,
   useState,
 } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { ListScreen, type ListScreenProps } from '@/components/primitives/ListScreen';
 import { useRefreshControl } from '@/components/primitives/useRefreshControl';
 import { OfflineBanner } from '@/components/states/OfflineBanner';
+import { SPACING } from '@/theme/metrics';
+import { HeightLock } from './HeightLock';
 import { ToolbarLayoutContext, ToolbarScrollView } from './ToolbarScrollView';
 import { useProfile } from './useProfile';
 
@@ -22,6 +25,8 @@ interface Props<Item> extends Omit<ListScreenProps<Item>, 'onRefresh' | 'ref'> {
   ref?: RefObject<FlashListRef<Item> | null>;
   /** Lies between the profile header and `header`, and sticks to the top of the screen. */
   toolbar?: ReactNode;
+  /** Lies below the toolbar, and changes while rows load. It never moves a scrolled list. */
+  status?: ReactNode;
   /** Identifies the toolbar's selection. When it changes, a scrolled list returns to its first row. */
   filterKey?: string;
   /** True while a field in the toolbar has focus: the toolbar moves up to clear the keyboard. */
@@ -35,17 +40,22 @@ interface Props<Item> extends Omit<ListScreenProps<Item>, 'onRefresh' | 'ref'> {
 export function ProfileList<Item>({
   ref,
   toolbar,
+  status,
   filterKey,
   isToolbarFocused = false,
   fetchedAt,
   onRefresh,
   onScroll,
+  header,
   ...listProps
 }: Props<Item>): ReactNode {
   const { member, profileHeader, refetchMember, setIsHeaderVisible } = useProfile();
   const refreshControl = useRefreshControl(() => Promise.all([onRefresh?.(), refetchMember()]));
   const [isNameVisible, setIsNameVisible] = useState(true);
   const [toolbarOffset, setToolbarOffset] = useState(0);
+  const [statusHeight, setStatusHeight] = useState(0);
+  const [isLeadingContentHidden, setIsLeadingContentHidden] = useState(false);
+  const [isStatusHidden, setIsStatusHidden] = useState(false);
   const defaultRef = useRef<FlashListRef<Item>>(null);
   const listRef = ref ?? defaultRef;
   useScrollToTop(listRef);
@@ -74,13 +84,33 @@ export function ProfileList<Item>({
   );
 
   return (
-    <ToolbarLayoutContext value={{ leadingContent, toolbar, toolbarOffset, setToolbarOffset }}>
+    <ToolbarLayoutContext
+      value={{ leadingContent, isLeadingContentHidden, toolbar, toolbarOffset, setToolbarOffset }}
+    >
       <ListScreen
         {...listProps}
         ref={listRef}
         renderScrollComponent={ToolbarScrollView}
+        header={
+          <>
+            {status && (
+              <HeightLock
+                testID="list-status"
+                isLocked={isStatusHidden}
+                style={styles.status}
+                onLayout={({ nativeEvent }) => setStatusHeight(nativeEvent.layout.height)}
+              >
+                {status}
+              </HeightLock>
+            )}
+            {header}
+          </>
+        }
         onScroll={(event) => {
-          setIsNameVisible(event.nativeEvent.contentOffset.y < NAME_HIDDEN_OFFSET);
+          const offset = event.nativeEvent.contentOffset.y;
+          setIsNameVisible(offset < NAME_HIDDEN_OFFSET);
+          setIsLeadingContentHidden(Math.ceil(offset) >= toolbarOffset);
+          setIsStatusHidden(offset > toolbarOffset + statusHeight);
           onScroll?.(event);
         }}
         refreshControl={refreshControl}
@@ -88,3 +118,5 @@ export function ProfileList<Item>({
     </ToolbarLayoutContext>
   );
 }
+
+const styles = StyleSheet.create({ status: { gap: SPACING.md } });

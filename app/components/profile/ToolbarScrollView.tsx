@@ -4,10 +4,12 @@ import { ScrollView, type ScrollViewProps, StyleSheet, View } from 'react-native
 import { useRequiredContext } from '@/services/useRequiredContext';
 import { SPACING } from '@/theme/metrics';
 import { createStyleHook } from '@/theme/theme';
+import { HeightLock } from './HeightLock';
 
 interface ToolbarLayout {
   /** Scrolls away above the toolbar. */
   leadingContent: ReactNode;
+  isLeadingContentHidden: boolean;
   toolbar: ReactNode;
   /** The scroll offset at which the toolbar reaches the top. */
   toolbarOffset: number;
@@ -26,12 +28,11 @@ const STICKY_INDICES = [1];
 export function ToolbarScrollView({
   children,
   contentContainerStyle,
+  maintainVisibleContentPosition,
   ...scrollProps
 }: ScrollViewProps): ReactNode {
-  const { leadingContent, toolbar, toolbarOffset, setToolbarOffset } = useRequiredContext(
-    ToolbarLayoutContext,
-    'ToolbarLayoutContext',
-  );
+  const { leadingContent, isLeadingContentHidden, toolbar, toolbarOffset, setToolbarOffset } =
+    useRequiredContext(ToolbarLayoutContext, 'ToolbarLayoutContext');
   const styles = useStyles();
   const [viewportHeight, setViewportHeight] = useState(0);
 
@@ -39,6 +40,14 @@ export function ToolbarScrollView({
     <ScrollView
       {...scrollProps}
       stickyHeaderIndices={STICKY_INDICES}
+      // The platform must track FlashList's anchor view. That follows `leadingContent`, because the
+      // sticky toolbar's z-index mounts it last.
+      maintainVisibleContentPosition={
+        maintainVisibleContentPosition && {
+          ...maintainVisibleContentPosition,
+          minIndexForVisible: 1,
+        }
+      }
       // The toolbar keeps its position when a filter leaves less than a screenful of rows.
       contentContainerStyle={[
         contentContainerStyle,
@@ -46,13 +55,14 @@ export function ToolbarScrollView({
       ]}
       onLayout={({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height)}
     >
-      <View
+      <HeightLock
         testID="leading-content"
+        isLocked={isLeadingContentHidden}
         style={styles.leadingContent}
         onLayout={({ nativeEvent: { layout } }) => setToolbarOffset(layout.y + layout.height)}
       >
         {leadingContent}
-      </View>
+      </HeightLock>
       <View style={styles.toolbar}>{toolbar}</View>
       {children}
     </ScrollView>

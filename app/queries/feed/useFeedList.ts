@@ -15,6 +15,8 @@ export interface FeedListOptions extends Omit<FeedOptions, 'range'> {
 }
 
 export interface FeedList extends FeedResult, FeedControls {
+  /** Differs for each choice of types, search text and month. */
+  listId: string;
   member: Member;
   options: FeedListOptions;
   /** The dates that the list shows, which the user's access limits. */
@@ -67,6 +69,7 @@ export function useFeedList(member: Member, options: FeedListOptions): FeedList 
   const newerEndDate = getNewerEndDate(feed, range);
   return {
     ...feed,
+    listId,
     member,
     options,
     range,
