@@ -86,6 +86,25 @@ describe('for an entitled user', () => {
     ).toBeOnTheScreen();
   });
 
+  it('claims no absence of votes or questions before their sources start', async () => {
+    await goToMonth('2010', 'August');
+
+    expect(screen.getByText('No speeches or bills in August 2010.')).toBeOnTheScreen();
+  });
+
+  it('says once why a month before 2016 lists no votes', async () => {
+    await goToMonth('2015', 'June');
+
+    expect(screen.getAllByText(/^Parliament’s voting data starts/)).toHaveLength(1);
+  });
+
+  it('treats the current month as the latest activity', async () => {
+    await goToMonth('2027', 'January');
+
+    expect(getMonths(getCardLabels())).toEqual(['January 2027']);
+    expect(queryControls('Show newer')).toEqual([]);
+  });
+
   it('does not call a month empty that could not be loaded', async () => {
     device.parliament.setCondition('error');
 

@@ -18,7 +18,7 @@ import { useProfile } from '@/components/profile/useProfile';
 import { FREE_WINDOW_DAYS } from '@/model/access';
 import { ACTIVITY_TYPES, type ActivityType } from '@/model/activity/activity';
 import { TYPE_LABELS } from '@/model/activity/activityLabels';
-import type { CalendarMonth } from '@/model/dates/calendarDate';
+import { type CalendarMonth, getMonth } from '@/model/dates/calendarDate';
 import { getLastDays } from '@/model/dates/dateRange';
 import { useFeed } from '@/queries/feed/useFeed';
 import { useFeedList } from '@/queries/feed/useFeedList';
@@ -37,6 +37,7 @@ const FILTER_OPTIONS: { value: Filter; label: string }[] = [
 export function ActivityScreen(): ReactNode {
   const { member, hasFirstActivity } = useProfile();
   const { isUnlocked } = useAccess();
+  const today = useToday();
   const [filter, setFilter] = useState<Filter>('all');
   const [selectedMonth, setSelectedMonth] = useState<CalendarMonth | null>(null);
   const [pickerMonth, setPickerMonth] = useState<CalendarMonth | null>(null);
@@ -45,7 +46,7 @@ export function ActivityScreen(): ReactNode {
   // The free window of every source is loaded under any chip, so that chips, the Summary and offline use need no request.
   const recentFeed = useFeed(member, {
     types: ACTIVITY_TYPES,
-    range: getLastDays(FREE_WINDOW_DAYS, useToday()),
+    range: getLastDays(FREE_WINDOW_DAYS, today),
     fetchPolicy: hasFirstActivity ? 'missingPages' : 'newestPage',
   });
   const lastSitting = useLastSittingDate({
@@ -78,7 +79,7 @@ export function ActivityScreen(): ReactNode {
 
   function goToMonth(nextMonth: CalendarMonth | null): void {
     resetScrollUp();
-    setSelectedMonth(nextMonth);
+    setSelectedMonth(nextMonth === getMonth(today) ? null : nextMonth);
     setPickerMonth(null);
   }
 

@@ -15,6 +15,7 @@ import { useToday } from '@/services/useToday';
 import { useAccess } from '@/store/useAccess';
 import { formatTypeNames } from './formatTypeNames';
 import { FullRecordLinks } from './FullRecordLinks';
+import { getMonthLimitNotes } from './monthLimits';
 
 const FREE_WINDOW = `the last ${FREE_WINDOW_DAYS} days`;
 
@@ -75,12 +76,15 @@ function RecordEnd({
     member,
     items,
     range,
-    options: { types },
+    options: { types, month },
   },
 }: Props): ReactNode {
   const isWholeRecord = range.endDate >= useToday();
   const history = useServicePeriods(member.id, { isFetchEnabled: hasSourceLimit(types) }).data;
-  const limitNotes = getSourceLimitNotes(types, getKnownPeriods(member, history));
+  const headingNotes = month ? getMonthLimitNotes(types, month) : [];
+  const limitNotes = getSourceLimitNotes(types, getKnownPeriods(member, history)).filter(
+    (note) => !headingNotes.includes(note),
+  );
   const isEmpty = isWholeRecord && items.length === 0;
   const endText = isWholeRecord
     ? 'That is everything in Parliament’s data.'

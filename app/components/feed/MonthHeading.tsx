@@ -12,15 +12,21 @@ import { layoutStyles } from '@/theme/layoutStyles';
 import { SPACING } from '@/theme/metrics';
 import type { MonthRow } from './feedRows';
 import { formatTypeNames } from './formatTypeNames';
+import { getMonthLimitNotes } from './monthLimits';
 
 interface Props {
   row: MonthRow;
+  /** True for the month that the user went to. */
+  isChosen: boolean;
   types: readonly ActivityType[];
   onChooseMonth: ((month: CalendarMonth) => void) | undefined;
 }
 
-export function MonthHeading({ row, types, onChooseMonth }: Props): ReactNode {
+export function MonthHeading({ row, isChosen, types, onChooseMonth }: Props): ReactNode {
   const title = formatMonth(row.date);
+  const coveredSources = types
+    .filter((type) => getMonthLimitNotes([type], row.key).length === 0)
+    .map((type) => ({ type }));
   return (
     <Stack gap="sm" style={layoutStyles.listItem}>
       <Row>
@@ -38,15 +44,14 @@ export function MonthHeading({ row, types, onChooseMonth }: Props): ReactNode {
           </View>
         )}
       </Row>
-      {row.isEmpty && (
+      {row.isEmpty && coveredSources.length > 0 && (
         <Note
           icon="calendar-outline"
-          text={`No ${formatTypeNames(
-            types.map((type) => ({ type })),
-            'or',
-          )} in ${title}.`}
+          text={`No ${formatTypeNames(coveredSources, 'or')} in ${title}.`}
         />
       )}
+      {isChosen &&
+        getMonthLimitNotes(types, row.key).map((note) => <Note key={note} text={note} />)}
     </Stack>
   );
 }

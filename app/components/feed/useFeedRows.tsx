@@ -69,7 +69,14 @@ export function useFeedRows(
       case 'anchor':
         return <View style={styles.anchor} />;
       case 'month':
-        return <MonthHeading row={row} types={types} onChooseMonth={onChooseMonth} />;
+        return (
+          <MonthHeading
+            row={row}
+            isChosen={row.key === month}
+            types={types}
+            onChooseMonth={onChooseMonth}
+          />
+        );
       case 'gap':
         return <GapMarker gaps={row.gaps} onRetry={list.retry} />;
       case 'item':
