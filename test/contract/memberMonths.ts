@@ -5,7 +5,7 @@ import { contributionSchema, toSpeechItem } from '@/api/hansard/speechItem';
 import { questionSchema, toQuestionItem } from '@/api/questions/questionItem';
 import type { ActivityItem } from '@/model/activity/activity';
 import { getMonth } from '@/model/dates/calendarDate';
-import { groupBy } from '@/summary/groupBy';
+import { groupBy } from '@/model/groupBy';
 import { readRecordings } from './recordings';
 
 const debateSchema = v.object({
