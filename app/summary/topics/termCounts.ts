@@ -52,7 +52,7 @@ export function countTerms(
         const count = addTerm(key, spelling, textIndex);
         if (first.isLowerCase) count.spelling = spelling;
         if (start === 0 && end === words.length - 1) count.isNounPhrase ||= isNounPhrase(phrase);
-        if (first.isName) count.isName ||= isWholeName(phrase, start, end);
+        if (first.isName && word.isName) count.isName ||= isWholeName(phrase, start, end);
       }
     }
   }
