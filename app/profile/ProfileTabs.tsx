@@ -3,7 +3,6 @@ import { type ReactNode, useLayoutEffect, useState } from 'react';
 
 import { ActivityScreen } from '@/activity/screens/ActivityScreen';
 import { ProfileContext } from '@/components/profile/useProfile';
-import { ResourceStatus } from '@/components/states/ResourceStatus';
 import { ContactScreen } from '@/member/contact/ContactScreen';
 import { InterestsScreen } from '@/member/interests/InterestsScreen';
 import { RolesScreen } from '@/member/roles/RolesScreen';
@@ -55,14 +54,12 @@ export function ProfileTabs({ member, memberState, vacantSeatName }: Props): Rea
       {member.status === 'former' && (
         <FormerMemberNotice member={member} vacantSeatName={vacantSeatName} />
       )}
-      <ResourceStatus state={memberState} subject="This MP’s details" />
     </>
   );
-  const refetchMember = memberState.refetch;
 
   return (
     <ProfileContext
-      value={{ member, hasFirstActivity, profileHeader, refetchMember, setIsHeaderVisible }}
+      value={{ member, memberState, hasFirstActivity, profileHeader, setIsHeaderVisible }}
     >
       <Tabs.Navigator
         tabBar={(tabBarProps) => <ProfileTabBar {...tabBarProps} />}

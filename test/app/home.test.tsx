@@ -272,6 +272,7 @@ describe('with My MP saved from a postcode', () => {
     await relaunchAfter(3 * DAY_MS);
 
     expect(screen.getByText(/Northwold and Eastmere, is vacant\.$/)).toBeOnTheScreen();
+    expect(queryControls('Find the current MP')).toEqual([]);
   });
 
   it('does not repeat an old answer about the seat when its check fails', async () => {

@@ -28,13 +28,31 @@ it('marks nothing on a first visit', () => {
   expect(getNewLabels()).toEqual([]);
 });
 
-it('marks what arrives on resuming from the background, and keeps the mark while it is read', async () => {
+it('marks an item that arrives on a resume for as long as it is read', async () => {
   publishSpeech({ title: 'Village Halls' });
 
   await device.resumeFromBackground(7 * HOUR_MS);
   await waitUntilViewed();
 
   expect(getNewLabels()).toEqual([expect.stringContaining('Village Halls')]);
+});
+
+it('marks an item that was published days after its date', async () => {
+  publishSpeech({ date: '2027-01-06', title: 'Village Halls' });
+
+  await relaunchAfter(DAY_MS);
+
+  expect(getNewLabels()).toEqual([expect.stringContaining('Village Halls')]);
+});
+
+it('drops the mark of a viewed item at the next launch', async () => {
+  publishSpeech({ title: 'Village Halls' });
+  await relaunchAfter(DAY_MS);
+
+  await relaunchAfter(DAY_MS);
+
+  expect(getCardLabels()[0]).toContain('Village Halls');
+  expect(getNewLabels()).toEqual([]);
 });
 
 it('drops the mark of a viewed item at the next resume', async () => {

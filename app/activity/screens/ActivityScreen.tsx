@@ -1,14 +1,14 @@
 import { type ReactNode, useState } from 'react';
 
+import { ActivityFailureCard } from '@/activity/components/ActivityFailureCard';
 import { MonthPicker } from '@/activity/components/MonthPicker';
 import { NewerMonths } from '@/activity/components/NewerMonths';
 import { RecessNote } from '@/activity/components/RecessNote';
-import { RolesFailureCard } from '@/activity/components/RolesFailureCard';
 import { useNewMarks, useViewTimer } from '@/activity/hooks/useNewMarks';
 import { useScrollUpHandlers } from '@/activity/hooks/useScrollUpHandlers';
 import { ActivityCard } from '@/components/feed/ActivityCard';
 import { FeedFooter } from '@/components/feed/FeedFooter';
-import { FeedFailureCard, FeedStatus } from '@/components/feed/FeedStatus';
+import { FeedStatus } from '@/components/feed/FeedStatus';
 import { useFeedRows } from '@/components/feed/useFeedRows';
 import { ChipBar } from '@/components/primitives/ChipGroup';
 import { Note } from '@/components/primitives/Note';
@@ -103,8 +103,7 @@ export function ActivityScreen(): ReactNode {
                 <RecessNote lastSitting={lastSitting} recentItems={recentFeed.items} />
               )}
             </Stack>
-            <FeedFailureCard feed={list} />
-            <RolesFailureCard member={member} items={list.items} />
+            <ActivityFailureCard list={list} />
             {month && (
               <NewerMonths onShowNewer={list.loadNewer} onShowLatest={() => goToMonth(null)} />
             )}

@@ -2,26 +2,53 @@ import type { ReactNode } from 'react';
 
 import { Note } from '@/components/primitives/Note';
 import { RetryCard } from '@/components/states/RetryCard';
+import { TYPE_LABELS } from '@/model/activity/activityLabels';
 import { getEarlierDate, getUkDate } from '@/model/dates/calendarDate';
 import type { DateRange } from '@/model/dates/dateRange';
 import { formatLongDate, formatTimestamp } from '@/model/dates/formatDate';
-import { capitalize } from '@/model/text/formatText';
+import { capitalize, joinWords } from '@/model/text/formatText';
 import type { FeedGap, FeedResult } from '@/queries/feed/selectFeed';
 import type { FeedControls } from '@/queries/feed/useFeed';
+import type { ResourceState } from '@/queries/useResource';
 import { useToday } from '@/services/useToday';
 import { isLeadingGap } from './feedRows';
 import { formatTypeNames } from './formatTypeNames';
 
-/** One retry card for all of the sources that failed. */
-export function FeedFailureCard({ feed }: { feed: FeedResult & FeedControls }): ReactNode {
-  const failedSources = feed.sources.filter(({ status }) => status === 'failed');
-  if (!failedSources[0]) return null;
+interface FailureCardProps {
+  feed: Pick<FeedResult & FeedControls, 'sources' | 'retry'>;
+  /** Other parts of the member's record that the screen shows. `name` follows "This MP’s". */
+  memberResources?: { name: string; state: ResourceState<unknown> }[];
+}
+
+/** One retry card for all of the sources and resources that failed. */
+export function FeedFailureCard({ feed, memberResources = [] }: FailureCardProps): ReactNode {
+  const failedResources = memberResources.filter(({ state }) => state.status === 'failed');
+  const failures = [
+    ...failedResources.map(({ name, state: { error, data } }) => ({
+      name,
+      error,
+      hasSavedData: data !== undefined,
+    })),
+    ...feed.sources
+      .filter(({ status }) => status === 'failed')
+      .map(({ type, error, checkedAt }) => ({
+        name: TYPE_LABELS[type].plural.toLowerCase(),
+        error,
+        hasSavedData: checkedAt !== null,
+      })),
+  ];
+  if (!failures[0]) return null;
+
+  const names = joinWords(failures.map(({ name }) => name));
   return (
     <RetryCard
-      subject={capitalize(formatTypeNames(failedSources))}
-      error={failedSources[0].error}
-      hasSavedData={failedSources.every(({ checkedAt }) => checkedAt !== null)}
-      onRetry={feed.retry}
+      subject={failedResources.length > 0 ? `This MP’s ${names}` : capitalize(names)}
+      error={failures[0].error}
+      hasSavedData={failures.every(({ hasSavedData }) => hasSavedData)}
+      onRetry={() => {
+        feed.retry();
+        for (const { state } of failedResources) void state.refetch();
+      }}
     />
   );
 }

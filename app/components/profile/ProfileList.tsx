@@ -14,6 +14,7 @@ import { StyleSheet } from 'react-native';
 import { ListScreen, type ListScreenProps } from '@/components/primitives/ListScreen';
 import { useRefreshControl } from '@/components/primitives/useRefreshControl';
 import { OfflineBanner } from '@/components/states/OfflineBanner';
+import { ResourceStatus } from '@/components/states/ResourceStatus';
 import { SPACING } from '@/theme/metrics';
 import { HeightLock } from './HeightLock';
 import { ToolbarLayoutContext, ToolbarScrollView } from './ToolbarScrollView';
@@ -25,7 +26,10 @@ interface Props<Item> extends Omit<ListScreenProps<Item>, 'onRefresh' | 'ref'> {
   ref?: RefObject<FlashListRef<Item> | null>;
   /** Lies between the profile header and `header`, and sticks to the top of the screen. */
   toolbar?: ReactNode;
-  /** Lies below the toolbar, and changes while rows load. It never moves a scrolled list. */
+  /**
+   * The tab's own account of what is loading or has failed, which includes the member record. It
+   * lies below the toolbar, and never moves a scrolled list.
+   */
   status?: ReactNode;
   /** Identifies the toolbar's selection. When it changes, a scrolled list returns to its first row. */
   filterKey?: string;
@@ -49,8 +53,10 @@ export function ProfileList<Item>({
   header,
   ...listProps
 }: Props<Item>): ReactNode {
-  const { member, profileHeader, refetchMember, setIsHeaderVisible } = useProfile();
-  const refreshControl = useRefreshControl(() => Promise.all([onRefresh?.(), refetchMember()]));
+  const { member, memberState, profileHeader, setIsHeaderVisible } = useProfile();
+  const refreshControl = useRefreshControl(() =>
+    Promise.all([onRefresh?.(), memberState.refetch()]),
+  );
   const [isNameVisible, setIsNameVisible] = useState(true);
   const [toolbarOffset, setToolbarOffset] = useState(0);
   const [statusHeight, setStatusHeight] = useState(0);
@@ -80,6 +86,7 @@ export function ProfileList<Item>({
     <>
       <OfflineBanner fetchedAt={fetchedAt ?? member.lastFetched} />
       {profileHeader}
+      {!status && <ResourceStatus state={memberState} subject="This MP’s details" />}
     </>
   );
 

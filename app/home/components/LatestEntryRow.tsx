@@ -26,6 +26,11 @@ interface Props {
   onPress: () => void;
 }
 
+/** Keeps the number in "New Clause 4" from wrapping onto a line of its own. */
+function bindFinalNumber(title: string): string {
+  return title.replace(/ (\d+)$/, '\u00a0$1');
+}
+
 export function LatestEntryRow({ entry, isNew, isFetchEnabled, onPress }: Props): ReactNode {
   const { item } = entry;
   const { icon, color } = ACTIVITY_STYLES[item.type];
@@ -40,7 +45,7 @@ export function LatestEntryRow({ entry, isNew, isFetchEnabled, onPress }: Props)
     <Touchable aria-label={label} style={styles.row} onPress={onPress}>
       <IconBox name={icon} color={color} />
       <Stack isFlexible>
-        <AppText variant="control">{item.title}</AppText>
+        <AppText variant="control">{bindFinalNumber(item.title)}</AppText>
         {meaning && <AppText variant="secondary">{meaning}</AppText>}
         <AppText variant="secondary">
           {isNew && (

@@ -6,7 +6,6 @@ import { Card, Divider } from '@/components/primitives/Card';
 import { Note } from '@/components/primitives/Note';
 import { Touchable } from '@/components/primitives/Touchable';
 import { describeMemberRow, getStatusBadges, MemberRow } from '@/components/profile/MemberRow';
-import { RetryCard } from '@/components/states/RetryCard';
 import { type LatestActivity, useLatestActivity } from '@/home/hooks/useLatestActivity';
 import type { LookupControls } from '@/home/hooks/useLookup';
 import { ACTIVITY_NOT_SAVED, NO_RECENT_ACTIVITY } from '@/home/latestEntries';
@@ -58,31 +57,6 @@ function EntryList({ activity, isFetchEnabled }: EntryListProps): ReactNode {
   );
 }
 
-/** One retry card: the feed's if a source failed, or else the member record's. */
-function RefreshFailureCard({ activity }: { activity: LatestActivity }): ReactNode {
-  const { member, memberState, feed } = activity;
-  const isMemberFailed = memberState.status === 'failed';
-
-  function retryRequests(): void {
-    feed.retry();
-    if (isMemberFailed) void memberState.refetch();
-  }
-
-  if (member.status === 'current' && feed.sources.some(({ status }) => status === 'failed')) {
-    return <FeedFailureCard feed={{ ...feed, retry: retryRequests }} />;
-  }
-  return (
-    isMemberFailed && (
-      <RetryCard
-        subject="Your MP’s details"
-        error={memberState.error}
-        hasSavedData
-        onRetry={retryRequests}
-      />
-    )
-  );
-}
-
 interface Props {
   myMp: MyMp;
   controls: LookupControls;
@@ -93,7 +67,7 @@ export function MyMpCard({ myMp, controls, isFetchEnabled }: Props): ReactNode {
   const { colors } = useTheme();
   const openMember = useOpenMember();
   const activity = useLatestActivity(myMp.member, { entryCount: ENTRY_COUNT, isFetchEnabled });
-  const { member, newCountLabel } = activity;
+  const { member, memberState, feed, newCountLabel } = activity;
   const row = { person: member, badges: getStatusBadges(member), newCountLabel };
 
   return (
@@ -114,7 +88,10 @@ export function MyMpCard({ myMp, controls, isFetchEnabled }: Props): ReactNode {
           <EntryList activity={activity} isFetchEnabled={isFetchEnabled} />
         )}
       </Card>
-      <RefreshFailureCard activity={activity} />
+      <FeedFailureCard
+        feed={{ retry: feed.retry, sources: member.status === 'current' ? feed.sources : [] }}
+        memberResources={[{ name: 'details', state: memberState }]}
+      />
     </>
   );
 }

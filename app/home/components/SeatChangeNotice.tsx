@@ -80,7 +80,7 @@ export function SeatChangeNotice({
   const { member, postcode } = myMp;
   const seats = usePostcodeSeats(myMp, { isFetchEnabled });
   const otherSeats = seats.some((seat) => seat.member?.id === member.id) ? [] : seats;
-  const newMp = otherSeats.length === 1 ? otherSeats[0]?.member : null;
+  const newSeat = otherSeats.length === 1 ? otherSeats[0] : undefined;
   const text = joinSentences([
     member.status === 'former' && `${member.displayName} is no longer an MP.`,
     describeOtherSeats(otherSeats),
@@ -90,11 +90,8 @@ export function SeatChangeNotice({
   return (
     <Card gap="md">
       <Banner text={text} />
-      {newMp ? (
-        <NewMpOffer member={newMp} postcode={postcode} />
-      ) : (
-        <FindCurrentMpButton myMp={myMp} controls={controls} />
-      )}
+      {newSeat?.member && <NewMpOffer member={newSeat.member} postcode={postcode} />}
+      {!newSeat && <FindCurrentMpButton myMp={myMp} controls={controls} />}
     </Card>
   );
 }
