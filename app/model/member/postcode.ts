@@ -58,7 +58,8 @@ function listSubstitutions(text: string): string[] {
 /** Returns the full postcode that `input` is with one or two of O, 0, I and 1 exchanged, or null. */
 export function suggestPostcode(input: string): string | null {
   const text = normalizeAddress(input).replaceAll(' ', '');
-  if (text.length > MAX_POSTCODE_LENGTH) return null;
+  // Without a digit, "prisons" would be read as "PR1S 0NS".
+  if (text.length > MAX_POSTCODE_LENGTH || !/\d/.test(text)) return null;
   const findPostcode = (variants: string[]): string | null =>
     getOnlyPostcode(variants.map((variant) => COMPACT_POSTCODE_PATTERN.exec(variant)));
   const variants = listSubstitutions(text);

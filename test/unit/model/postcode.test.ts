@@ -80,3 +80,7 @@ it.each([
 it('refuses a mistyped postcode as a name', () => {
   expect(parseLookup('name', 'NW9 4Z')).toMatchObject({ status: 'invalid' });
 });
+
+it.each(['prisons', 'riots', 'floods'])('suggests no postcode for the word "%s"', (input) => {
+  expect(suggestPostcode(input)).toBeNull();
+});
