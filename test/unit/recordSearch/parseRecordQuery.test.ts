@@ -14,6 +14,22 @@ it.each(['HS2', 'M25', 'A1 dualling', 'covid 19', 'in 21st century', 'clause 4']
   },
 );
 
+it.each(['prisons', 'riots', 'unions', 'floods'])(
+  'accepts "%s", which has the form of a postcode with I for 1 and O for 0',
+  (input) => {
+    expect(parseRecordQuery(input)).toEqual({ status: 'valid', text: input });
+  },
+);
+
+it.each([
+  { input: 'ﬁnance', expected: 'finance' },
+  { input: 'ｂｕｓ', expected: 'bus' },
+  { input: 'children´s', expected: "children's" },
+  { input: ' fer\u00adry\u00a0fares\n', expected: 'ferry fares' },
+])('cleans the pasted text $input to "$expected"', ({ input, expected }) => {
+  expect(parseRecordQuery(input)).toEqual({ status: 'valid', text: expected });
+});
+
 it('refuses words that Hansard does not index', () => {
   expect(parseRecordQuery('of the')).toMatchObject({
     message: expect.stringContaining('too common'),
