@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { focusManager } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 
@@ -6,10 +5,6 @@ import type { ActivityItem } from '@/model/activity/activity';
 import type { Member } from '@/model/member/member';
 import type { FeedResult } from '@/queries/feed/selectFeed';
 import { useUnseenItems } from '@/queries/feed/useUnseenItems';
-import { useIsAppActive } from '@/services/useIsAppActive';
-
-/** An item counts as seen once it has stayed on screen for this long. */
-const MIN_VIEW_TIME_MS = 500;
 
 const NO_IDS: ReadonlySet<string> = new Set();
 
@@ -42,19 +37,4 @@ export function useNewMarks(
       markAsSeen(newItems);
     },
   };
-}
-
-/** Calls `onView` with `visibleItems` once they have stayed on a screen that the user can see. */
-export function useViewTimer(
-  visibleItems: ActivityItem[],
-  onView: (items: ActivityItem[]) => void,
-): void {
-  const isScreenFocused = useIsFocused();
-  const isAppActive = useIsAppActive();
-
-  useEffect(() => {
-    if (!isScreenFocused || !isAppActive) return;
-    const timer = setTimeout(() => onView(visibleItems), MIN_VIEW_TIME_MS);
-    return () => clearTimeout(timer);
-  }, [isAppActive, isScreenFocused, onView, visibleItems]);
 }

@@ -4,7 +4,8 @@ import { ActivityFailureCard } from '@/activity/components/ActivityFailureCard';
 import { MonthPicker } from '@/activity/components/MonthPicker';
 import { NewerMonths } from '@/activity/components/NewerMonths';
 import { RecessNote } from '@/activity/components/RecessNote';
-import { useNewMarks, useViewTimer } from '@/activity/hooks/useNewMarks';
+import { ViewTimer } from '@/activity/components/ViewTimer';
+import { useNewMarks } from '@/activity/hooks/useNewMarks';
 import { useScrollUpHandlers } from '@/activity/hooks/useScrollUpHandlers';
 import { ActivityCard } from '@/components/feed/ActivityCard';
 import { FeedFooter } from '@/components/feed/FeedFooter';
@@ -74,7 +75,6 @@ export function ActivityScreen(): ReactNode {
       />
     ),
   });
-  useViewTimer(visibleItems, recordView);
   const { reset: resetScrollUp, ...scrollUpHandlers } = useScrollUpHandlers(list.loadNewer);
 
   function goToMonth(nextMonth: CalendarMonth | null): void {
@@ -111,6 +111,7 @@ export function ActivityScreen(): ReactNode {
         }
         footer={<FeedFooter list={list} />}
       />
+      <ViewTimer visibleItems={visibleItems} onView={recordView} />
       {pickerMonth && (
         <MonthPicker
           member={member}
