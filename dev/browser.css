@@ -9,3 +9,12 @@ input {
   display: flex !important;
   visibility: hidden;
 }
+
+/* A phone's navigation bar shortens its title to leave room for the buttons. */
+div[style*='max-width']:has(> h1) {
+  flex-shrink: 1;
+}
+
+div:has(> div[style*='max-width'] > h1) > div:last-child {
+  min-width: max-content;
+}
