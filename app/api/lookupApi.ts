@@ -2,13 +2,9 @@ import type { Post } from '@/model/member/lookup';
 import type { Member, Seat } from '@/model/member/member';
 import type { CreateClient } from './http/client';
 import { searchMembers } from './members/members';
+import type { SearchResult } from './members/membersApi';
 import { getCabinetPosts } from './members/posts';
 import { getAllSeats, getLastMemberOfSeat, searchSeats } from './members/seats';
-
-export const MAX_MATCH_COUNT = 200;
-
-/** `tooMany` stands for more than `MAX_MATCH_COUNT` matches, which are not fetched. */
-export type SearchResult<Match> = Match[] | 'tooMany';
 
 /** Finds seats and members. */
 export interface LookupApi {

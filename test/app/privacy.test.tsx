@@ -4,7 +4,7 @@ import { visitAllScreens } from '../support/visitAllScreens';
 
 const POSTCODE = /NW9[^a-z]*4ZZ/i;
 
-describe('across a tour of every screen', () => {
+describe('after every screen is visited', () => {
   beforeEach(() => visitAllScreens(() => undefined));
 
   it('contacts only parliament.uk, over HTTPS', () => {

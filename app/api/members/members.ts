@@ -9,13 +9,12 @@ import {
   optionalNumber,
   optionalText,
 } from '@/api/http/schemas';
-import type { SearchResult } from '@/api/lookupApi';
 import type { CalendarDate } from '@/model/dates/calendarDate';
 import type { Member, ServicePeriod } from '@/model/member/member';
 import { RequestError } from '@/model/requestError';
 import { NOT_RECORDED } from '@/model/text/messages';
 import { type Biography, type BiographyEntry, fetchBiography } from './biography';
-import { COMMONS_HOUSE_ID, createSearchList, fetchMatches } from './membersApi';
+import { COMMONS_HOUSE_ID, createSearchList, fetchMatches, type SearchResult } from './membersApi';
 
 const membershipSchema = v.object({
   house: v.number(),

@@ -4,13 +4,17 @@ import { type Client, HOSTS } from '@/api/http/client';
 import type { JsonRequest } from '@/api/http/fetchJson';
 import { fetchRowsConcurrently, type PagedList } from '@/api/http/paging';
 import { createItemListSchema } from '@/api/http/schemas';
-import { MAX_MATCH_COUNT, type SearchResult } from '@/api/lookupApi';
 
 export const COMMONS_HOUSE_ID = 1;
 export const LORDS_HOUSE_ID = 2;
 
 /** The Members API caps `take` at 20. */
 const BATCH_SIZE = 20;
+
+const MAX_MATCH_COUNT = 200;
+
+/** `tooMany` stands for more than `MAX_MATCH_COUNT` matches, which are not fetched. */
+export type SearchResult<Match> = Match[] | 'tooMany';
 
 interface SearchRequest<Row> extends Pick<JsonRequest<Row>, 'path' | 'query' | 'headers'> {
   rowSchema: v.Type<Row>;

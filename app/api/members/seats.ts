@@ -4,11 +4,10 @@ import { removeDuplicates } from '@/api/collections';
 import { type Client, HOSTS } from '@/api/http/client';
 import { fetchRowsConcurrently, type PagedList } from '@/api/http/paging';
 import { createEnvelopeSchema, optionalText } from '@/api/http/schemas';
-import type { SearchResult } from '@/api/lookupApi';
 import type { Member, Seat } from '@/model/member/member';
 import { NOT_RECORDED } from '@/model/text/messages';
 import { memberSchema, resolveMember, toMember } from './members';
-import { createSearchList, fetchMatches } from './membersApi';
+import { createSearchList, fetchMatches, type SearchResult } from './membersApi';
 
 const representationSchema = v.object({ member: memberSchema });
 

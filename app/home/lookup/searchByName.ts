@@ -1,5 +1,5 @@
 import { removeDuplicates } from '@/api/collections';
-import type { SearchResult } from '@/api/lookupApi';
+import type { SearchResult } from '@/api/members/membersApi';
 import { splitName } from '@/model/member/nameMatching';
 import { RequestError } from '@/model/requestError';
 

@@ -12,7 +12,7 @@ import { findPassageMatches, MATCH_SCREEN_POSITION, type PassageMatch } from './
 import { type MatchNavigation, useMatchNavigation } from './useMatchNavigation';
 
 const MAX_SCROLL_COUNT = 4;
-/** A jump over more unmeasured rows than this may not settle, so the list mounts again at the match. */
+/** A jump over more unmeasured rows than this may not converge, so the list mounts again at the match. */
 const MAX_JUMP_ROW_COUNT = 12;
 
 interface SpeechMatch extends PassageMatch {

@@ -6,7 +6,7 @@ const LAPSED_REPLY = /^It has not proved possible to \w+\b.{0,100}?\b(prorogatio
 /** Enough markup for the standard sentence. An answer can hold a table of 650 rows. */
 const MARKUP_PREFIX_LENGTH = 500;
 
-/** Recognises the standard reply that stands in for an answer when a session or Parliament ends. */
+/** Recognises the standard reply that replaces an answer at a prorogation or dissolution. */
 export function getLapsedState(answerMarkup: string): 'prorogued' | 'dissolved' | null {
   if (!answerMarkup.includes('proved')) return null;
   const text = collapseWhitespace(getPlainText(answerMarkup.slice(0, MARKUP_PREFIX_LENGTH)));

@@ -1,5 +1,5 @@
 import { createParliamentApi } from '@/api/createParliamentApi';
-import { MAX_MATCH_COUNT } from '@/api/lookupApi';
+import { MAX_MATCH_COUNT } from '@/api/members/membersApi';
 import { installFixedClock } from './fixedClock';
 import { createStubApi, sliceRows } from './stubApi';
 
