@@ -11,7 +11,7 @@ export const LORDS_HOUSE_ID = 2;
 /** The Members API caps `take` at 20. */
 const BATCH_SIZE = 20;
 
-const MAX_MATCH_COUNT = 200;
+export const MAX_MATCH_COUNT = 200;
 
 /** `tooMany` stands for more than `MAX_MATCH_COUNT` matches, which are not fetched. */
 export type SearchResult<Match> = Match[] | 'tooMany';
