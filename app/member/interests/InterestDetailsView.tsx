@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/primitives/AppText';
 import { Button } from '@/components/primitives/Button';
+import { SHARE_ICON } from '@/components/primitives/shareIcon';
 import { Row, Stack } from '@/components/primitives/Stack';
 import { useProfile } from '@/components/profile/useProfile';
 import type { Interest } from '@/model/member/interest';
@@ -65,7 +66,7 @@ export function InterestDetailsView(props: Props): ReactNode {
         />
         <Button
           variant="plain"
-          icon="share-outline"
+          icon={SHARE_ICON}
           label="Share"
           onPress={() => shareText(createInterestShareText(member, props))}
         />
