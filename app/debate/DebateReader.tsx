@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -47,7 +46,6 @@ interface Props {
 export function DebateReader(props: Props): ReactNode {
   const { debate, member, itemId, isUnlocked, isTitleFixed, fetchedAt, status } = props;
   const { paddingHorizontal } = useContentInsets();
-  const isFocused = useIsFocused();
   const [filter, setFilter] = useState<DebateFilter>('everyone');
   const [selectedKey, setSelectedKey] = useState<string | null>(null);
 
@@ -111,8 +109,8 @@ export function DebateReader(props: Props): ReactNode {
         key={filter}
         data={rows}
         initialScrollIndex={openingIndex > 0 ? openingIndex : undefined}
-        // Rows above the opening one are measured as the user scrolls up. A covered screen has no sizes to keep.
-        maintainVisibleContentPosition={{ disabled: !isFocused }}
+        // Rows above the opening one are measured as the user scrolls up.
+        maintainVisibleContentPosition={{ disabled: false }}
         keyExtractor={(row) => row.key}
         getItemType={(row) => row.kind}
         renderItem={({ item: row }) => renderRow(row)}

@@ -10,7 +10,7 @@ export type RootStackParams = {
   /** `memberId` is text because a deep link can hold anything. */
   Profile: { memberId?: string; vacantSeatName?: string };
   ItemDetail: { member: Member; item: ActivityItem; searchText?: string };
-  RecordSearch: { member: Member; searchText?: string };
+  RecordSearch: { member: Member };
   /** `itemId` is Hansard's id of the contribution or division at which the debate opens. */
   Debate: { member: Member; debateId: string; itemId?: string };
   Bill: { member: Member; billId: number; title: string };

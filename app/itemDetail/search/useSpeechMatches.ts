@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import type { FlashListProps, FlashListRef } from '@shopify/flash-list';
 import { type Ref, useEffect, useRef, useState } from 'react';
 
@@ -76,7 +75,6 @@ export function useSpeechMatches(
   { member, isUnlocked, patterns, onPassageChange }: ItemDetailProps<SpeechItem>,
 ): SpeechMatches {
   const listRef = useRef<FlashListRef<PassageRow>>(null);
-  const isFocused = useIsFocused();
   const [loadedKey, setLoadedKey] = useState<number | null>(null);
   const navigation = useMatchNavigation(
     findSpeechMatches(rows, { member, isUnlocked, patterns }),
@@ -101,8 +99,8 @@ export function useSpeechMatches(
       ref: listRef,
       onLoad: () => setLoadedKey(listKey),
       initialScrollIndex: listKey > 0 ? listIndex : undefined,
-      // Rows above the match are measured after the jump, which would move it. A covered screen has no sizes to keep.
-      maintainVisibleContentPosition: { disabled: listIndex === undefined || !isFocused },
+      // Rows above the match are measured after the jump, which would move it.
+      maintainVisibleContentPosition: { disabled: listIndex === undefined },
     },
   };
 }

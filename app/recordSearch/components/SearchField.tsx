@@ -4,13 +4,12 @@ import { TextField } from '@/components/primitives/TextField';
 import { parseRecordQuery } from '@/recordSearch/parseRecordQuery';
 
 interface Props {
-  initialText: string | undefined;
   /** Receives clean text when the return key is pressed, and null when there is nothing to search for. */
   onSearch: (searchText: string | null) => void;
 }
 
-export function SearchField({ initialText, onSearch }: Props): ReactNode {
-  const [text, setText] = useState(initialText ?? '');
+export function SearchField({ onSearch }: Props): ReactNode {
+  const [text, setText] = useState('');
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
 
   function changeText(nextText: string): void {
@@ -30,7 +29,7 @@ export function SearchField({ initialText, onSearch }: Props): ReactNode {
       label="Search this MP’s record"
       placeholder="A topic, a bill or a phrase"
       icon="search-outline"
-      autoFocus={initialText === undefined}
+      autoFocus
       value={text}
       errorMessage={errorMessage}
       onChangeText={changeText}

@@ -18,15 +18,15 @@ const FILTER_OPTIONS: { value: SearchFilter; label: string }[] = [
 ];
 
 export function RecordSearchScreen({ route }: ScreenProps<'RecordSearch'>): ReactNode {
-  const { member, searchText: initialText } = route.params;
+  const { member } = route.params;
   const { paddingHorizontal } = useContentInsets();
-  const [searchText, setSearchText] = useState(initialText ?? null);
+  const [searchText, setSearchText] = useState<string | null>(null);
   const [filter, setFilter] = useState<SearchFilter>('all');
 
   return (
     <>
       <Stack gap="sm" style={[styles.controls, { paddingHorizontal }]}>
-        <SearchField initialText={initialText} onSearch={setSearchText} />
+        <SearchField onSearch={setSearchText} />
         <ChipBar options={FILTER_OPTIONS} selectedValue={filter} onSelect={setFilter} />
       </Stack>
       {searchText === null ? (
