@@ -106,7 +106,7 @@ export function getNextExpiry({ entitlement, pendingPurchase }: PurchaseState): 
   return Math.min(entitlement.expiresAt ?? Infinity, pendingPurchase?.expiresAt ?? Infinity);
 }
 
-/** Ends one thing that has expired: the membership first, then the pending purchase. */
+/** Applies at most one expiry: the membership's first, then the pending purchase's. */
 export function applyExpiry(state: PurchaseState, now: number): PurchaseTransition {
   if (hasExpired(state.entitlement, now)) {
     return {

@@ -3,18 +3,16 @@ import { useWindowDimensions } from 'react-native';
 
 import { LockedRecord } from '@/components/activity/LockedRecord';
 import { ContributionSkeleton } from '@/components/debate/ContributionSkeleton';
-import { IconButton } from '@/components/primitives/Button';
 import { ExternalLink } from '@/components/primitives/ExternalLink';
 import { OriginalRecordBar } from '@/components/primitives/OriginalRecordBar';
 import { ScrollScreen } from '@/components/primitives/ScrollScreen';
-import { SHARE_ICON } from '@/components/primitives/shareIcon';
+import { useShareButton } from '@/components/primitives/useShareButton';
 import { MessageCard } from '@/components/states/MessageCard';
 import { ResourceStatus } from '@/components/states/ResourceStatus';
 import { createDebateShareText, toCitedDebate } from '@/model/debate/citation';
 import type { Member } from '@/model/member/member';
 import { getMemberPageUrl } from '@/model/recordUrls';
 import { isUnknownDebateError, useDebate } from '@/queries/useDebate';
-import { shareText } from '@/services/deviceActions';
 import type { ScreenProps } from '@/services/useAppNavigation';
 import { useAccess } from '@/store/useAccess';
 import { useContentInsets } from '@/theme/useContentInsets';
@@ -40,19 +38,13 @@ export function DebateScreen({ navigation, route }: ScreenProps<'Debate'>): Reac
   const state = useDebate(debateId);
   const debate = state.data;
   const citedDebate = debate && toCitedDebate(debate);
-  const sharedText = citedDebate && createDebateShareText(citedDebate);
   const isTitleFixed = useIsTitleShort(debate?.title ?? '');
   const navigationTitle = debate && !isTitleFixed ? debate.title : 'Debate';
 
+  useShareButton(citedDebate ? createDebateShareText(citedDebate) : null);
   useLayoutEffect(() => {
-    navigation.setOptions({
-      title: navigationTitle,
-      headerRight: () =>
-        sharedText && (
-          <IconButton icon={SHARE_ICON} label="Share" onPress={() => shareText(sharedText)} />
-        ),
-    });
-  }, [navigation, navigationTitle, sharedText]);
+    navigation.setOptions({ title: navigationTitle });
+  }, [navigation, navigationTitle]);
 
   const status = (
     <ResourceStatus

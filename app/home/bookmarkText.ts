@@ -2,6 +2,7 @@ import type { ActivityItem } from '@/model/activity/activity';
 import { labelItemDate, MEMBER_VOTE_LABELS } from '@/model/activity/activityLabels';
 import { type CalendarDate, getUkDate } from '@/model/dates/calendarDate';
 import { formatShortDate } from '@/model/dates/formatDate';
+import { getEarliestTime } from '@/model/dates/timestamp';
 import { joinDetails } from '@/model/text/formatText';
 import type { LatestActivity } from './hooks/useLatestActivity';
 import { ACTIVITY_NOT_SAVED, formatEntryDate, NO_RECENT_ACTIVITY } from './latestEntries';
@@ -28,9 +29,9 @@ export function describeBookmarkStatus(
   if (feed.gaps.length === 0) return entries.length === 0 ? NO_RECENT_ACTIVITY : null;
 
   const isOffline = statuses.includes('offline');
-  const checkTimes = sources.flatMap(({ checkedAt }) => checkedAt ?? []);
-  if (checkTimes.length === 0) return isOffline ? ACTIVITY_NOT_SAVED : 'Loading…';
-  const checkDate = getUkDate(Math.min(...checkTimes));
+  const checkTime = getEarliestTime(sources.map(({ checkedAt }) => checkedAt));
+  if (checkTime === null) return isOffline ? ACTIVITY_NOT_SAVED : 'Loading…';
+  const checkDate = getUkDate(checkTime);
   if (checkDate < today) return `Not checked since ${formatShortDate(checkDate)}.`;
   return isOffline ? 'Some activity is not saved on this device.' : 'Loading…';
 }

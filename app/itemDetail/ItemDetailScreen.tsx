@@ -1,15 +1,13 @@
-import { type ReactNode, useLayoutEffect, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 
 import { LockedRecord } from '@/components/activity/LockedRecord';
-import { IconButton } from '@/components/primitives/Button';
-import { SHARE_ICON } from '@/components/primitives/shareIcon';
+import { useShareButton } from '@/components/primitives/useShareButton';
 import type { ActivityItem } from '@/model/activity/activity';
 import { getHighlightPatterns, type Snippet } from '@/model/activity/itemSearch';
 import { createShareText } from '@/model/activity/shareText';
 import { useCurrentItem } from '@/queries/feed/useCurrentItem';
 import { useNonVotingNotes } from '@/queries/useNonVotingNotes';
 import { useVoteHeadline } from '@/queries/useVoteSubject';
-import { shareText } from '@/services/deviceActions';
 import type { ScreenProps } from '@/services/useAppNavigation';
 import { useAccess } from '@/store/useAccess';
 import { BillDetailView } from './bill/BillDetailView';
@@ -33,7 +31,7 @@ function ItemDetailView({ item, ...props }: ItemDetailProps<ActivityItem>): Reac
   }
 }
 
-export function ItemDetailScreen({ navigation, route }: ScreenProps<'ItemDetail'>): ReactNode {
+export function ItemDetailScreen({ route }: ScreenProps<'ItemDetail'>): ReactNode {
   const { member, searchText = '' } = route.params;
   const { item, fetchedAt } = useCurrentItem(member, route.params.item);
   const { isUnlocked, cutoffDate } = useAccess();
@@ -44,14 +42,7 @@ export function ItemDetailScreen({ navigation, route }: ScreenProps<'ItemDetail'
     headline,
     passage,
   });
-
-  useLayoutEffect(() => {
-    navigation.setOptions({
-      headerRight: isVisible
-        ? () => <IconButton icon={SHARE_ICON} label="Share" onPress={() => shareText(sharedText)} />
-        : undefined,
-    });
-  }, [isVisible, navigation, sharedText]);
+  useShareButton(isVisible ? sharedText : null);
 
   return (
     <>

@@ -76,7 +76,11 @@ export function RootNavigator({ opensLaunchLink, onReady }: Props): ReactNode {
           options={({ route }) => ({ title: `Search ${route.params.member.displayName}’s record` })}
         />
         <Root.Screen name="Debate" component={DebateScreen} />
-        <Root.Screen name="Bill" component={BillScreen} />
+        <Root.Screen
+          name="Bill"
+          component={BillScreen}
+          options={{ title: TYPE_LABELS.bill.singular }}
+        />
         <Root.Screen name="Summary" component={SummaryScreen} />
         <Root.Screen
           name="SummaryItems"

@@ -5,6 +5,7 @@ import { type DateRange, includesDate } from '@/model/dates/dateRange';
 import { formatLongDate } from '@/model/dates/formatDate';
 import type { Member } from '@/model/member/member';
 import type { Role } from '@/model/member/profile';
+import { isRoleHeldOn } from '@/model/member/rolePeriod';
 import { getLastServiceDate } from '@/model/member/service';
 import { joinSentences } from '@/model/text/formatText';
 import type { Coverage } from './coverage';
@@ -82,11 +83,7 @@ function explainZero(
 /** The record lists envoys, who stay on the back benches, among government posts. */
 function isMinister(roles: Role[], date: CalendarDate): boolean {
   return roles.some(
-    ({ kind, name, start, end }) =>
-      kind === 'government' &&
-      !name.includes('Envoy') &&
-      !!start &&
-      start <= date &&
-      (!end || date <= end),
+    (role) =>
+      role.kind === 'government' && !role.name.includes('Envoy') && isRoleHeldOn(role, date),
   );
 }

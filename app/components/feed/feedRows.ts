@@ -11,6 +11,7 @@ import {
   getMonthStart,
 } from '@/model/dates/calendarDate';
 import { type DateRange, includesDate } from '@/model/dates/dateRange';
+import { groupBy } from '@/model/groupBy';
 import type { FeedGap, FeedResult } from '@/queries/feed/selectFeed';
 
 /** An item's position in a card that it shares with others. */
@@ -68,20 +69,16 @@ export function createFeedRows(
   { range, month, isGrouped }: RowOptions,
 ): FeedRow[] {
   const datedRows = [...createGapRows(gaps, range), ...createItemRows(items, isGrouped)];
-  const headingDates = new Map<CalendarMonth, CalendarDate>();
-  for (const { date } of datedRows) {
-    if (!headingDates.has(getMonth(date)))
-      headingDates.set(getMonth(date), getMonthEnd(getMonth(date)));
-  }
+  const headingMonths = new Set(datedRows.map(({ date }) => getMonth(date)));
   const isMonthEmpty =
     month !== null &&
-    !headingDates.has(month) &&
+    !headingMonths.has(month) &&
     !gaps.some((gap) => includesDate(gap, getMonthStart(month)));
-  if (month) headingDates.set(month, getMonthEnd(month));
-  const monthRows = [...headingDates].map(([key, date]): MonthRow => ({
+  if (month) headingMonths.add(month);
+  const monthRows = [...headingMonths].map((key): MonthRow => ({
     kind: 'month',
     key,
-    date,
+    date: getMonthEnd(key),
     isEmpty: key === month && isMonthEmpty,
   }));
 
@@ -109,40 +106,37 @@ export function isLeadingGap(gap: FeedGap, range: DateRange): boolean {
 }
 
 function createGapRows(gaps: FeedGap[], range: DateRange): GapRow[] {
-  const rows = new Map<string, GapRow>();
-  for (const gap of gaps) {
-    if (isLeadingGap(gap, range)) continue;
-    const key = `gap ${gap.startDate} ${gap.endDate} ${gap.status}`;
-    const row = rows.get(key);
-    if (row) row.gaps.push(gap);
-    else rows.set(key, { kind: 'gap', key, date: gap.endDate, gaps: [gap] });
-  }
-  return [...rows.values()];
+  const gapsByKey = groupBy(
+    gaps.filter((gap) => !isLeadingGap(gap, range)),
+    ({ startDate, endDate, status }) => `gap ${startDate} ${endDate} ${status}`,
+  );
+  return [...gapsByKey].map(([key, rowGaps]) => ({
+    kind: 'gap',
+    key,
+    date: rowGaps[0].endDate,
+    gaps: rowGaps,
+  }));
 }
 
 /** One bill's votes on one day share a card, as do the speeches in one debate. */
 function createItemRows(items: ActivityItem[], isGrouped: boolean): ItemRow[] {
-  const cards = new Map<string, { title: string | null; items: ActivityItem[] }>();
-  for (const item of items) {
-    const title = isGrouped ? getGroupTitle(item) : null;
-    const debateId = item.type === 'speech' && item.debateId;
-    const key = title === null ? item.id : `${item.type} ${item.date} ${title} ${debateId}`;
-    const card = cards.get(key);
-    if (card) card.items.push(item);
-    else cards.set(key, { title, items: [item] });
-  }
-  return [...cards.values()].flatMap(({ title, items: cardItems }) =>
-    cardItems.map((item, index): ItemRow => ({
+  const cards = groupBy(items, (item) => (isGrouped ? getCardKey(item) : item.id));
+  return [...cards.values()].flatMap((cardItems) => {
+    const title = cardItems.length > 1 ? getGroupTitle(cardItems[0]) : null;
+    return cardItems.map((item, index): ItemRow => ({
       kind: 'item',
       key: item.id,
       date: item.date,
       item,
-      group:
-        title !== null && cardItems.length > 1
-          ? { title, index, itemCount: cardItems.length }
-          : null,
-    })),
-  );
+      group: title === null ? null : { title, index, itemCount: cardItems.length },
+    }));
+  });
+}
+
+function getCardKey(item: ActivityItem): string {
+  const title = getGroupTitle(item);
+  const debateId = item.type === 'speech' && item.debateId;
+  return title === null ? item.id : `${item.type} ${item.date} ${title} ${debateId}`;
 }
 
 // A list is rebuilt whenever a page arrives, and parsing a title takes several regular expressions.

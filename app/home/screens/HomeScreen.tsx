@@ -1,12 +1,13 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { FlashListRef } from '@shopify/flash-list';
-import { type ReactNode, useEffect, useEffectEvent, useRef, useState } from 'react';
+import { type ReactNode, useEffect, useEffectEvent, useRef } from 'react';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { ListScreen } from '@/components/primitives/ListScreen';
 import { Banner } from '@/components/primitives/Note';
 import { SectionHeading } from '@/components/primitives/SectionHeading';
 import { useRefreshControl } from '@/components/primitives/useRefreshControl';
+import { useVisibleRows } from '@/components/primitives/useVisibleRows';
 import { MessageCard } from '@/components/states/MessageCard';
 import { OfflineBanner } from '@/components/states/OfflineBanner';
 import { BookmarkRow } from '@/home/components/BookmarkRow';
@@ -41,14 +42,12 @@ export function HomeScreen({ route: { params } }: ScreenProps<'Home'>): ReactNod
   const isFocused = useIsFocused();
   const isVisible = useIsAppActive() && isFocused;
   const isMyMpRefreshed = useIsMyMpRefreshed(myMp?.member, isVisible);
-  const [visibleIndexes, setVisibleIndexes] = useState<(number | null)[]>([]);
+  const { isRowVisible, onViewableItemsChanged } = useVisibleRows();
   const refreshMembers = useRefreshMembers();
   const refreshControl = useRefreshControl(() =>
     refreshMembers([
       ...(myMp ? [myMp.member] : []),
-      ...bookmarks.filter(
-        ({ id }, index) => id !== myMp?.member.id && visibleIndexes.includes(index),
-      ),
+      ...bookmarks.filter(({ id }, index) => id !== myMp?.member.id && isRowVisible(index)),
     ]),
   );
 
@@ -70,15 +69,13 @@ export function HomeScreen({ route: { params } }: ScreenProps<'Home'>): ReactNod
         data={bookmarks}
         keyExtractor={({ id }) => String(id)}
         refreshControl={refreshControl}
-        onViewableItemsChanged={({ viewableItems }) =>
-          setVisibleIndexes(viewableItems.map(({ index }) => index))
-        }
+        onViewableItemsChanged={onViewableItemsChanged}
         renderItem={({ item, index }) => (
           <BookmarkRow
             savedMember={item}
             isFirst={index === 0}
             isLast={index === bookmarks.length - 1}
-            isFetchEnabled={isMyMpRefreshed && visibleIndexes.includes(index)}
+            isFetchEnabled={isMyMpRefreshed && isRowVisible(index)}
           />
         )}
         header={

@@ -1,15 +1,17 @@
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 
 import { FullRecordLinks } from '@/components/feed/FullRecordLinks';
 import { ListScreen } from '@/components/primitives/ListScreen';
 import { Note } from '@/components/primitives/Note';
 import { SectionHeading } from '@/components/primitives/SectionHeading';
+import { useVisibleRows } from '@/components/primitives/useVisibleRows';
 import { OfflineBanner } from '@/components/states/OfflineBanner';
 import { UnlockBanner } from '@/components/states/UnlockBanner';
 import { ItemHeading } from '@/itemDetail/ItemHeading';
 import type { BillSummary } from '@/model/activity/bill';
 import { addCalendarDays, getEarlierDate } from '@/model/dates/calendarDate';
 import { formatLongDate } from '@/model/dates/formatDate';
+import { getEarliestTime } from '@/model/dates/timestamp';
 import type { Member } from '@/model/member/member';
 import { NOTHING_RECORDED } from '@/model/text/messages';
 import { useBillDetail } from '@/queries/useBillDetail';
@@ -53,32 +55,30 @@ export function BillView({ member, billId, title, listed }: Props): ReactNode {
   // The votes are matched on the bill's names and type, so "none" is unknown until those arrive.
   const isBillLoading = [detailState, typesState].some(({ status }) => status === 'loading');
   const getNonVotingNote = useNonVotingNotes(member);
-  const [visibleIndexes, setVisibleIndexes] = useState<(number | null)[]>([]);
-  const fetchTimes = [
+  const { isRowVisible, onViewableItemsChanged } = useVisibleRows();
+  const fetchedAt = getEarliestTime([
     detailState.fetchedAt ?? listed?.fetchedAt,
     stagesState.fetchedAt,
     billVotes.fetchedAt,
-  ].flatMap((time) => time ?? []);
+  ]);
 
   return (
     <ListScreen
       data={votes}
       keyExtractor={({ id }) => id}
-      onViewableItemsChanged={({ viewableItems }) =>
-        setVisibleIndexes(viewableItems.map(({ index }) => index))
-      }
+      onViewableItemsChanged={onViewableItemsChanged}
       renderItem={({ item: vote, index }) => (
         <BillVoteRow
           vote={vote}
           votes={votes}
           member={member}
           nonVotingNote={getNonVotingNote(vote)}
-          isOnScreen={visibleIndexes.includes(index)}
+          isOnScreen={isRowVisible(index)}
         />
       )}
       header={
         <>
-          <OfflineBanner fetchedAt={fetchTimes.length > 0 ? Math.min(...fetchTimes) : null} />
+          <OfflineBanner fetchedAt={fetchedAt} />
           <ItemHeading
             item={{ type: 'bill', title: summary?.title ?? title }}
             details={summary ? `Last updated ${formatLongDate(summary.date)}` : ''}

@@ -1,6 +1,7 @@
 import type { CalendarDate } from '@/model/dates/calendarDate';
 import type { Member } from '@/model/member/member';
 import type { Role } from '@/model/member/profile';
+import { isRoleHeldOn } from '@/model/member/rolePeriod';
 import type { ActivityItem } from './activity';
 import type { VoteItem } from './vote';
 import type { Voter } from './voter';
@@ -43,8 +44,7 @@ export function getNonVotingOffice(
 ): NonVotingOffice | null {
   if (member.party === 'Sinn Féin') return 'sinnFein';
   const postNames = roles
-    .filter(({ kind }) => kind === 'other')
-    .filter(({ start, end }) => start && start <= date && (!end || date <= end))
+    .filter((role) => role.kind === 'other' && isRoleHeldOn(role, date))
     .map(({ name }) => name);
   if (postNames.some((name) => /^Speaker\b(?!['’])/.test(name))) return 'speaker';
   const isDeputySpeaker = postNames.some((name) => /Deputy Speaker|of Ways and Means/.test(name));

@@ -2,9 +2,12 @@ import type { CalendarDate } from '@/model/dates/calendarDate';
 import type { ServicePeriod } from '@/model/member/member';
 import type { ActivityType } from './activity';
 
+/** The first month of the voting data. */
+export const VOTES_START_DATE = '2016-03-01';
+
 const SOURCE_LIMITS: Partial<Record<ActivityType, { startDate: CalendarDate; note: string }>> = {
   vote: {
-    startDate: '2016-03-01',
+    startDate: VOTES_START_DATE,
     note: 'Parliament’s voting data starts in about March 2016, so earlier votes are not listed.',
   },
   question: {

@@ -9,3 +9,8 @@ export function getRolePeriod(role: Role, member: Member, today: CalendarDate): 
   if (role.end) return role.end <= today || member.status === 'former' ? 'past' : 'current';
   return role.kind === 'billCommittee' || member.status === 'former' ? 'noEndDate' : 'current';
 }
+
+/** False for a role with no start date. */
+export function isRoleHeldOn({ start, end }: Role, date: CalendarDate): boolean {
+  return !!start && start <= date && (!end || date <= end);
+}

@@ -9,6 +9,7 @@ import {
   getLaterDate,
 } from '@/model/dates/calendarDate';
 import { type DateRange, hasOverlap } from '@/model/dates/dateRange';
+import { getEarliestTime } from '@/model/dates/timestamp';
 import { isUnrecordedVote } from '@/model/member/service';
 import type { LoadStatus } from '@/queries/useResource';
 import {
@@ -110,7 +111,7 @@ export function selectFetchTime(
   const fetchTimes = types
     .flatMap((type) => pages[type].filter((page) => hasOverlap(page, range)))
     .map(({ fetchedAt }) => fetchedAt);
-  return fetchTimes.length > 0 ? Math.min(...fetchTimes) : null;
+  return getEarliestTime(fetchTimes);
 }
 
 function findAdjacentDates(

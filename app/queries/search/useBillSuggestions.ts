@@ -1,3 +1,4 @@
+import { VOTES_START_DATE } from '@/model/activity/sourceLimits';
 import type { CalendarDate } from '@/model/dates/calendarDate';
 import type { Member } from '@/model/member/member';
 import { getLastServiceDate } from '@/model/member/service';
@@ -16,17 +17,15 @@ export interface BillSuggestions {
   isSample: boolean;
 }
 
-/** The first month of the voting data. No vote on an earlier bill could be shown. */
-const START_DATE = '2016-03-01';
-
 // The keys hold typed text, so neither resource is saved.
 function defineBillMentions(phrase: string, endDate: CalendarDate): Resource<BillMentions> {
   return {
     key: `billMentions/${endDate}/${phrase}`,
     ttlHours: ACTIVITY_TTL_HOURS,
     isPersisted: false,
+    // No vote on a bill from before `VOTES_START_DATE` could be shown.
     fetchData: (api, signal) =>
-      api.findBillMentions(phrase, { startDate: START_DATE, endDate }, signal),
+      api.findBillMentions(phrase, { startDate: VOTES_START_DATE, endDate }, signal),
   };
 }
 
@@ -39,7 +38,7 @@ function defineBillSuggestions(
     ttlHours: ACTIVITY_TTL_HOURS,
     isPersisted: false,
     deriveData: async (fetchSource) => {
-      if (endDate < START_DATE) return { suggestions: [], isSample: false };
+      if (endDate < VOTES_START_DATE) return { suggestions: [], isSample: false };
       const { mentions, isSample } = await fetchSource(defineBillMentions(phrase, endDate));
       const getSources = (date: CalendarDate): BillSources => createBillSources(fetchSource, date);
       return { suggestions: await findBillSuggestions(getSources, mentions), isSample };

@@ -1,10 +1,11 @@
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 
 import { ListScreen } from '@/components/primitives/ListScreen';
 import { Note } from '@/components/primitives/Note';
 import { ScrollScreen } from '@/components/primitives/ScrollScreen';
 import { SectionHeading } from '@/components/primitives/SectionHeading';
 import { Stack } from '@/components/primitives/Stack';
+import { useVisibleRows } from '@/components/primitives/useVisibleRows';
 import { OfflineCard } from '@/components/states/MessageCard';
 import type { Member } from '@/model/member/member';
 import { joinSentences } from '@/model/text/formatText';
@@ -41,7 +42,7 @@ export function SearchResults({ member, searchText, filter, onFilterChange }: Pr
   const getNonVotingNote = useNonVotingNotes(member);
   const search = useRecordSearch(member, searchText, filter);
   const { sections, suggestionState, fetchedAt, loadMore, retry } = search;
-  const [visibleIndexes, setVisibleIndexes] = useState<(number | null)[]>([]);
+  const { isRowVisible, onViewableItemsChanged } = useVisibleRows();
   const { suggestions = [], isSample = false } = suggestionState?.data ?? {};
   const isPreview = filter === 'all';
 
@@ -77,7 +78,7 @@ export function SearchResults({ member, searchText, filter, onFilterChange }: Pr
             member={member}
             searchText={searchText}
             nonVotingNote={getNonVotingNote(row.result.item)}
-            isOnScreen={visibleIndexes.includes(index)}
+            isOnScreen={isRowVisible(index)}
           />
         );
       case 'footer':
@@ -109,9 +110,7 @@ export function SearchResults({ member, searchText, filter, onFilterChange }: Pr
       getItemType={(row) => (row.kind === 'result' ? row.result.item.type : row.kind)}
       renderItem={({ item: row, index }) => <>{renderRow(row, index)}</>}
       onEndReached={loadMore}
-      onViewableItemsChanged={({ viewableItems }) =>
-        setVisibleIndexes(viewableItems.map(({ index }) => index))
-      }
+      onViewableItemsChanged={onViewableItemsChanged}
       header={<SearchStatus search={search} searchText={searchText} />}
       footer={<SearchFooter member={member} filter={filter} sections={sections} />}
     />

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 
+import { getEarliestTime } from '@/model/dates/timestamp';
 import type { Member } from '@/model/member/member';
 import { type BillSuggestions, useBillSuggestions } from '@/queries/search/useBillSuggestions';
 import type { ResourceState } from '@/queries/useResource';
@@ -76,11 +77,10 @@ export function useRecordSearch(
     if (needsSuggestions && suggestionState.error) void suggestionState.refetch();
   }
 
-  const fetchTimes = sections.flatMap(({ fetchedAt }) => fetchedAt ?? []);
   return {
     sections,
     suggestionState: needsSuggestions ? suggestionState : null,
-    fetchedAt: fetchTimes.length > 0 ? Math.min(...fetchTimes) : null,
+    fetchedAt: getEarliestTime(sections.map(({ fetchedAt }) => fetchedAt)),
     retry,
     loadMore,
   };
